@@ -1,0 +1,13 @@
+import type { Account, NamedAccount } from './accounts';
+import { SEED_ACCOUNTS, type SeedAccount } from './seedAccounts';
+import type { Language } from './text';
+
+const seedsByKey: Record<string, SeedAccount> = SEED_ACCOUNTS;
+
+export function getAccountName(account: Account, language: Language): string {
+  return account.customName ?? seedsByKey[account.seedKey ?? '']?.[language] ?? account.code;
+}
+
+export function nameAccounts(accounts: readonly Account[], language: Language): NamedAccount[] {
+  return accounts.map((account) => ({ ...account, name: getAccountName(account, language) }));
+}

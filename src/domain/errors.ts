@@ -1,0 +1,43 @@
+export type AppErrorCode =
+  // Entries
+  | 'entryUnbalanced'
+  | 'entryLineInvalid'
+  | 'entryNotFound'
+  | 'entryManaged'
+  | 'dateInvalid'
+  | 'yearLocked'
+  // Accounts
+  | 'accountArchived'
+  // Import
+  | 'fileUnrecognized'
+  // Classify
+  | 'rulePatternTooShort'
+  // Loans
+  | 'loanNotFound'
+  // Fixed assets
+  | 'fixedAssetNotFound'
+  // Budgets
+  | 'budgetAmountInvalid'
+  // Profiles and backups
+  | 'wrongPassword'
+  | 'databaseTooNew';
+
+/** Parameters named `...Cents` or `...Date` are formatted before they reach the message. */
+export type AppErrorParams = Record<string, string | number>;
+
+/** An error that a user can cause. `errors.<code>` in src/i18n holds its translated message. */
+export class AppError extends Error {
+  constructor(
+    readonly code: AppErrorCode,
+    readonly params: AppErrorParams = {},
+    options?: ErrorOptions,
+  ) {
+    const details = Object.entries(params).map(([name, value]) => `${name}=${value}`);
+    super([code, ...details].join(', '), options);
+    this.name = 'AppError';
+  }
+}
+
+export function hasErrorCode(error: unknown, code: AppErrorCode): error is AppError {
+  return error instanceof AppError && error.code === code;
+}

@@ -1,0 +1,18 @@
+export const LANGUAGES = ['fr', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Lower case without accents or ligatures: the form in which searches and rules compare text. */
+export function normalizeSearchText(text: string): string {
+  const lowerCaseText = collapseWhitespace(text).toLowerCase();
+  if (!/[^ -~]/.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/œ/g, 'oe')
+    .replace(/æ/g, 'ae')
+    .replace(/[‘’]/g, "'");
+}
