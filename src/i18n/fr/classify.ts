@@ -1,0 +1,3 @@
+import type { classify as english } from '../en/classify';
+
+export const classify: typeof english = {};

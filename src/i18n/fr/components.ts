@@ -1,0 +1,3 @@
+import type { components as english } from '../en/components';
+
+export const components: typeof english = {};

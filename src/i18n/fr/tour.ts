@@ -1,0 +1,3 @@
+import type { tour as english } from '../en/tour';
+
+export const tour: typeof english = {};
