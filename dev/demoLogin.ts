@@ -1,0 +1,2 @@
+export const DEMO_PROFILE_NAME = 'Famille Martin';
+export const DEMO_PASSWORD = 'testpass1';

@@ -1,0 +1,15 @@
+import type { IsoDate } from '../domain/dates';
+import type { Language } from '../domain/text';
+
+/**
+ * Mount the picker below its field while the user chooses, and unmount it on either callback.
+ * iOS shows a calendar in place, and Android opens a dialog.
+ */
+export interface DatePickerProps {
+  value: IsoDate;
+  accessibilityLabel: string;
+  language: Language;
+  accentColor?: string;
+  onSelect: (date: IsoDate) => void;
+  onDismiss: () => void;
+}
