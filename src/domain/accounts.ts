@@ -49,6 +49,10 @@ export interface DebitCredit {
   creditCents: number;
 }
 
+export interface AccountTotals extends DebitCredit {
+  lineCount: number;
+}
+
 export function isBalanceSheetType(type: AccountType): boolean {
   return type !== 'income' && type !== 'expense';
 }

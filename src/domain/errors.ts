@@ -7,6 +7,17 @@ export type AppErrorCode =
   | 'dateInvalid'
   | 'yearLocked'
   // Accounts
+  | 'accountNotFound'
+  | 'accountCodeTaken'
+  | 'accountCashNotAsset'
+  | 'accountParentInvalid'
+  | 'accountParentCycle'
+  | 'accountIsSystem'
+  | 'accountHasChildren'
+  | 'accountHasBalance'
+  | 'accountHasLines'
+  | 'bankNameTaken'
+  | 'balanceDateInFuture'
   | 'accountArchived'
   // Import
   | 'fileUnrecognized'

@@ -12,6 +12,18 @@ export const errors: Record<AppErrorCode | 'diskFull' | 'unexpected', string> = 
   dateInvalid: 'This date does not exist.',
   yearLocked: 'This would change a locked year. Unlock the year from the balance sheet first.',
   // Accounts
+  accountNotFound: 'This account no longer exists.',
+  accountCodeTaken: 'Another account already has the code {{code}}.',
+  accountCashNotAsset: 'Only an asset account can count as cash.',
+  accountParentInvalid: 'Choose a parent account of the same type that is not archived.',
+  accountParentCycle: 'An account cannot go inside itself or one of its sub-accounts.',
+  accountIsSystem: 'Foyer needs this account as it is. You can only rename or move it.',
+  accountHasChildren: 'This account has sub-accounts. Move or remove them first.',
+  accountHasBalance:
+    'This account still has a balance of {{balanceCents}}. Bring it to zero first.',
+  accountHasLines: 'This account has entries, so it can be archived but not deleted.',
+  bankNameTaken: '“{{name}}” is already in your banks.',
+  balanceDateInFuture: 'Choose today or an earlier date.',
   accountArchived: 'This would change the balance of an archived account. Unarchive it first.',
   // Import
   fileUnrecognized: 'File not recognised',

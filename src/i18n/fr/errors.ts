@@ -13,6 +13,19 @@ export const errors: typeof english = {
   dateInvalid: 'Cette date n’existe pas.',
   yearLocked: 'Cela modifierait un exercice verrouillé. Déverrouillez-le d’abord depuis le bilan.',
   // Accounts
+  accountNotFound: 'Ce compte n’existe plus.',
+  accountCodeTaken: 'Un autre compte porte déjà le numéro {{code}}.',
+  accountCashNotAsset: 'Seul un compte d’actif peut compter dans la trésorerie.',
+  accountParentInvalid: 'Choisissez un compte parent du même type, non archivé.',
+  accountParentCycle:
+    'Un compte ne peut être rattaché ni à lui-même ni à l’un de ses sous-comptes.',
+  accountIsSystem:
+    'Foyer a besoin de ce compte tel quel. Vous pouvez seulement le renommer ou le déplacer.',
+  accountHasChildren: 'Ce compte a des sous-comptes. Déplacez-les ou retirez-les d’abord.',
+  accountHasBalance: 'Ce compte présente encore un solde de {{balanceCents}}. Soldez-le d’abord.',
+  accountHasLines: 'Ce compte a des écritures : il peut être archivé, mais pas supprimé.',
+  bankNameTaken: '« {{name}} » figure déjà dans vos banques.',
+  balanceDateInFuture: 'Choisissez aujourd’hui ou une date passée.',
   accountArchived: 'Cela modifierait le solde d’un compte archivé. Désarchivez-le d’abord.',
   // Import
   fileUnrecognized: 'Fichier non reconnu',

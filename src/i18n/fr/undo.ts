@@ -1,3 +1,46 @@
 import type { undo as english } from '../en/undo';
 
-export const undo: typeof english = {};
+export const undo: typeof english = {
+  undo: 'Annuler',
+  redo: 'Rétablir',
+  undone: 'Annulé : {{step}}',
+  redone: 'Rétabli : {{step}}',
+  actions: {
+    // Entries
+    createEntries_one: 'écriture ajoutée',
+    createEntries_other: '{{count, number}} écritures ajoutées',
+    updateEntry: 'écriture modifiée',
+    deleteEntries_one: 'écriture supprimée',
+    deleteEntries_other: '{{count, number}} écritures supprimées',
+    recategorizeEntries_one: 'écriture reclassée',
+    recategorizeEntries_other: '{{count, number}} écritures reclassées',
+    // Accounts
+    createAccount: 'compte ajouté',
+    updateAccount: 'compte modifié',
+    archiveAccount: 'compte archivé',
+    unarchiveAccount: 'compte désarchivé',
+    deleteAccount: 'compte supprimé',
+    saveBank: 'banque enregistrée',
+    deleteBank: 'banque supprimée',
+    setOpeningBalance_one: 'solde d’ouverture enregistré',
+    setOpeningBalance_other: 'soldes d’ouverture enregistrés',
+    checkBalance: 'solde bancaire enregistré',
+    deleteKnownBalance: 'solde retiré',
+    // Import
+    importStatement: 'relevé importé',
+    deleteImport: 'import supprimé',
+    // Classify
+    classifyEntries_one: 'écriture classée',
+    classifyEntries_other: '{{count, number}} écritures classées',
+    saveRule: 'règle enregistrée',
+    deleteRule: 'règle supprimée',
+    // Loans
+    saveLoan: 'emprunt enregistré',
+    deleteLoan: 'emprunt supprimé',
+    // Fixed assets
+    saveFixedAsset: 'bien enregistré',
+    deleteFixedAsset: 'bien supprimé',
+    // Budgets
+    saveBudget: 'budget enregistré',
+  },
+};
