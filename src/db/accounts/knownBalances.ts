@@ -1,0 +1,72 @@
+import type { AccountType } from '../../domain/accounts';
+import type { IsoDate } from '../../domain/dates';
+import type { Db } from '../Db';
+import { insertRow } from '../queries';
+
+export interface NewKnownBalance {
+  accountId: number;
+  date: IsoDate;
+  balanceCents: number;
+  /** For a balance of the current moment: entries typed after this one on `date` come after it. */
+  lastEntryId: number | null;
+  isOpening: boolean;
+}
+
+export interface KnownBalanceRow extends Omit<NewKnownBalance, 'lastEntryId'> {
+  id: number;
+  accountType: AccountType;
+  /** Debit minus credit of the account's lines up to that moment, without its opening entry. */
+  linesNetCents: number;
+}
+
+const SUM_NET = 'SELECT coalesce(sum(debit_cents - credit_cents), 0)';
+
+export function listOpeningBalanceRows(db: Db): Promise<KnownBalanceRow[]> {
+  return selectKnownBalances(db, 'k.is_opening');
+}
+
+/** Newest first. */
+export function listKnownBalanceRows(db: Db): Promise<KnownBalanceRow[]> {
+  return selectKnownBalances(db, 'true');
+}
+
+async function selectKnownBalances(db: Db, condition: string): Promise<KnownBalanceRow[]> {
+  const rows = await db.getAll<KnownBalanceRow>(
+    `SELECT k.id, k.account_id AS accountId, a.type AS accountType, k.date,
+       k.balance_cents AS balanceCents, k.is_opening AS isOpening,
+       (${SUM_NET} FROM account_month_total
+        WHERE account_id = k.account_id AND month < substr(k.date, 1, 7))
+       + (${SUM_NET} FROM entry_line
+          WHERE account_id = k.account_id AND date BETWEEN substr(k.date, 1, 7) AND k.date)
+       - (${SUM_NET} FROM entry_line AS l CROSS JOIN entry AS e ON e.id = l.entry_id
+          WHERE l.account_id = k.account_id AND l.date = k.date AND l.entry_id > k.last_entry_id
+            AND e.kind <> 'opening' AND e.import_batch_id IS NULL)
+       - (${SUM_NET} FROM entry AS e CROSS JOIN entry_line AS l ON l.entry_id = e.id
+          WHERE e.kind = 'opening' AND e.date <= k.date
+            AND l.account_id = k.account_id AND l.date = e.date)
+       AS linesNetCents
+     FROM known_balance AS k CROSS JOIN account AS a ON a.id = k.account_id
+     WHERE ${condition} ORDER BY k.date DESC, k.id DESC`,
+  );
+  return rows.map((row) => ({ ...row, isOpening: Boolean(row.isOpening) }));
+}
+
+/** Replaces the account's opening balance, or its assertion of the same date. */
+export async function saveKnownBalance(db: Db, knownBalance: NewKnownBalance): Promise<void> {
+  const { accountId, date, isOpening } = knownBalance;
+  await db.run(
+    'DELETE FROM known_balance WHERE account_id = ? AND is_opening = ? AND (is_opening OR date = ?)',
+    [accountId, Number(isOpening), date],
+  );
+  await insertRow(db, 'known_balance', {
+    account_id: accountId,
+    date,
+    balance_cents: knownBalance.balanceCents,
+    last_entry_id: knownBalance.lastEntryId,
+    is_opening: Number(isOpening),
+  });
+}
+
+export async function deleteKnownBalanceById(db: Db, id: number): Promise<void> {
+  await db.run('DELETE FROM known_balance WHERE id = ?', [id]);
+}

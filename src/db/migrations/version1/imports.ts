@@ -1,0 +1,26 @@
+export const IMPORTS_SCHEMA = `
+CREATE TABLE import_batch (
+  id INTEGER PRIMARY KEY,
+  file_name TEXT NOT NULL,
+  format TEXT NOT NULL CHECK (format IN ('ofx', 'csv')),
+  account_id INTEGER NOT NULL REFERENCES account,
+  imported_at TEXT NOT NULL,
+  row_count INTEGER NOT NULL,
+  skipped_duplicate_count INTEGER NOT NULL
+) STRICT;
+
+-- A statement row as the bank wrote it. It never changes, so an edited entry still matches it.
+CREATE TABLE bank_row (
+  -- The id of the bank line that holds this identity.
+  id INTEGER PRIMARY KEY REFERENCES entry_line,
+  import_batch_id INTEGER NOT NULL REFERENCES import_batch,
+  account_id INTEGER NOT NULL REFERENCES account,
+  date TEXT NOT NULL,
+  amount_cents INTEGER NOT NULL,
+  description TEXT NOT NULL,
+  fit_id TEXT,
+  hash TEXT NOT NULL
+) STRICT;
+CREATE INDEX bank_row_by_account ON bank_row (account_id, date);
+CREATE INDEX bank_row_by_import_batch ON bank_row (import_batch_id);
+`;
