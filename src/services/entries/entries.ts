@@ -1,0 +1,46 @@
+import type { Db } from '../../db/Db';
+import {
+  deleteEntriesById,
+  insertEntries,
+  listEntriesById,
+  rewriteEntry,
+} from '../../db/entries/entries';
+import { assertValidEntry, type Entry, type EntryDraft } from '../../domain/entries';
+import { AppError } from '../../domain/errors';
+import type { Ledger } from '../ledger/Ledger';
+import { runLedgerCommand } from '../ledger/runLedgerCommand';
+
+export async function findEntry(ledger: Ledger, id: number): Promise<Entry | null> {
+  const [entry] = await listEntriesById(ledger.db, [id]);
+  return entry ?? null;
+}
+
+export function createEntries(ledger: Ledger, drafts: readonly EntryDraft[]): Promise<Entry[]> {
+  return runLedgerCommand(ledger, { action: 'createEntries', count: drafts.length }, (db) => {
+    drafts.forEach(assertValidEntry);
+    return insertEntries(db, drafts, { createdAt: ledger.clock.getNow() });
+  });
+}
+
+export function updateEntry(ledger: Ledger, id: number, draft: EntryDraft): Promise<void> {
+  return runLedgerCommand(ledger, { action: 'updateEntry' }, async (db) => {
+    assertValidEntry(draft);
+    for (const entry of await getEditableEntries(db, [id])) await rewriteEntry(db, entry, draft);
+  });
+}
+
+export function deleteEntries(ledger: Ledger, ids: readonly number[]): Promise<void> {
+  return runLedgerCommand(ledger, { action: 'deleteEntries', count: ids.length }, async (db) => {
+    await getEditableEntries(db, ids);
+    await deleteEntriesById(db, ids);
+  });
+}
+
+/** Rejects when one of `ids` does not exist or is an entry that Foyer calculates. */
+export async function getEditableEntries(db: Db, ids: readonly number[]): Promise<Entry[]> {
+  const entries = await listEntriesById(db, ids);
+  if (entries.length < ids.length) throw new AppError('entryNotFound');
+  const managedEntry = entries.find((entry) => entry.kind !== 'standard');
+  if (managedEntry) throw new AppError('entryManaged', { entryId: managedEntry.id });
+  return entries;
+}

@@ -1,0 +1,24 @@
+import { findArchivedAccountWithBalance } from '../../db/accounts/accounts';
+import type { Db } from '../../db/Db';
+import { findInconsistentEntry, updateEntryCashFlows } from '../../db/ledger/changedEntries';
+import { AppError } from '../../domain/errors';
+import { synchronizeFiscalYears } from './fiscalYears';
+import type { Ledger } from './Ledger';
+import { synchronizeOpeningEntries } from './synchronizeOpeningEntries';
+
+/**
+ * Ends every command, inside its transaction: recomputes what follows from the entries, then checks
+ * the invariants. No feature has to remember either, and undo covers the result.
+ */
+export async function finalizeLedgerCommand(db: Db, ledger: Ledger): Promise<void> {
+  await synchronizeOpeningEntries(db, ledger);
+  await synchronizeFiscalYears(db, ledger);
+  await updateEntryCashFlows(db);
+
+  const inconsistentEntry = await findInconsistentEntry(db);
+  if (inconsistentEntry) {
+    throw new Error(`Entry lines are unbalanced or misdated: entryId=${inconsistentEntry.id}`);
+  }
+  const archivedAccount = await findArchivedAccountWithBalance(db);
+  if (archivedAccount) throw new AppError('accountArchived', { accountId: archivedAccount.id });
+}

@@ -1,0 +1,48 @@
+import type { Db } from '../../db/Db';
+import { getLedgerDates, replaceFiscalYears, type LedgerDates } from '../../db/ledger/fiscalYears';
+import { getEarlierDate, type IsoDate } from '../../domain/dates';
+import { buildFiscalYears, getFiscalYearId, type FiscalYear } from '../../domain/fiscalYears';
+import { getToday, type Ledger } from './Ledger';
+
+export interface FiscalCalendar {
+  /** Oldest first. The running year is always there, even before its first entry. */
+  fiscalYears: FiscalYear[];
+  /** The year to show first: that of the latest entry, or the running year if that is earlier. */
+  defaultFiscalYearId: number;
+  /** The last day of the last locked year. */
+  lockedThroughDate: IsoDate | null;
+}
+
+export async function getFiscalCalendar(ledger: Ledger): Promise<FiscalCalendar> {
+  const dates = await getLedgerDates(ledger.db);
+  const today = getToday(ledger);
+  const latestDate = getEarlierDate(dates.lastEntryDate ?? today, today);
+  return {
+    fiscalYears: buildCoveringYears(ledger, dates, [today]),
+    defaultFiscalYearId: getFiscalYearId(latestDate, ledger.fiscalYearStartMonth),
+    lockedThroughDate: dates.lockedThroughDate,
+  };
+}
+
+/** Stores the contiguous years that the entries, the locks and `extraDates` need, and no other. */
+export async function synchronizeFiscalYears(
+  db: Db,
+  ledger: Ledger,
+  extraDates: readonly IsoDate[] = [],
+): Promise<void> {
+  await replaceFiscalYears(db, buildCoveringYears(ledger, await getLedgerDates(db), extraDates));
+}
+
+function buildCoveringYears(
+  ledger: Ledger,
+  dates: LedgerDates,
+  extraDates: readonly IsoDate[],
+): FiscalYear[] {
+  const { firstEntryDate, lastEntryDate, firstLockedDate, lockedThroughDate } = dates;
+  const ledgerDates = [firstEntryDate, lastEntryDate, firstLockedDate, lockedThroughDate];
+  return buildFiscalYears(
+    [...ledgerDates.filter((date) => date !== null), ...extraDates],
+    ledger.fiscalYearStartMonth,
+    lockedThroughDate,
+  );
+}
