@@ -31,6 +31,24 @@ export type AppErrorCode =
   | 'budgetAmountInvalid'
   // Profiles and backups
   | 'wrongPassword'
+  | 'passwordLockedOut'
+  | 'passwordTooShort'
+  | 'passwordDue'
+  | 'passwordUnchanged'
+  | 'passwordChangeInterrupted'
+  | 'biometricsChanged'
+  | 'encryptionUnavailable'
+  | 'profileNotFound'
+  | 'profileNameInvalid'
+  | 'profileNameTaken'
+  | 'profileNameMismatch'
+  | 'profileFilesMissing'
+  | 'backupUnrecognized'
+  | 'backupTooLarge'
+  | 'backupTooNew'
+  | 'backupDamaged'
+  | 'backupWrongPassword'
+  | 'backupVerificationFailed'
   | 'databaseTooNew';
 
 /** Parameters named `...Cents` or `...Date` are formatted before they reach the message. */

@@ -37,5 +37,27 @@ export const errors: Record<AppErrorCode | 'diskFull' | 'unexpected', string> = 
   budgetAmountInvalid: 'A budget cannot be negative.',
   // Profiles and backups
   wrongPassword: 'Wrong password',
+  passwordLockedOut: 'Too many wrong passwords. Try again in {{seconds}} s.',
+  passwordTooShort: 'A password needs at least {{minimum}} characters.',
+  passwordDue: 'Enter your password every 30 days, so that you do not forget it.',
+  passwordUnchanged: 'The password could not be changed. The current one still works.',
+  passwordChangeInterrupted:
+    'The change was interrupted, and your books are intact. Unlock with the new password, or else the old one.',
+  biometricsChanged:
+    'The fingerprints or face on this device have changed. Enter your password, then turn biometric unlock on again.',
+  encryptionUnavailable: 'This build of Foyer has no encryption, so it cannot open a profile.',
+  profileNotFound: 'This profile no longer exists.',
+  profileNameInvalid: 'A profile needs a name of 1 to {{maximum}} characters.',
+  profileNameTaken: 'Another profile already has this name.',
+  profileNameMismatch: 'This is not the name of the profile.',
+  profileFilesMissing: 'The data of this profile is missing from this device. Restore a backup.',
+  backupUnrecognized: 'This file is not a Foyer backup.',
+  backupTooLarge: 'Foyer cannot handle a backup of more than {{maximumMegabytes}} MB.',
+  backupTooNew: 'This backup comes from a newer version of Foyer. Update the app to restore it.',
+  backupDamaged: 'This backup is damaged or incomplete. Try another copy.',
+  backupWrongPassword:
+    'Wrong password. Use the one that the profile had when this backup was made.',
+  backupVerificationFailed:
+    'The backup failed its check and was not saved. Keep your earlier backups.',
   databaseTooNew: 'This profile comes from a newer version of Foyer. Update the app to open it.',
 };

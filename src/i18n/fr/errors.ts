@@ -39,6 +39,32 @@ export const errors: typeof english = {
   budgetAmountInvalid: 'Un budget ne peut pas être négatif.',
   // Profiles and backups
   wrongPassword: 'Mot de passe incorrect',
+  passwordLockedOut: 'Trop de mots de passe incorrects. Réessayez dans {{seconds}} s.',
+  passwordTooShort: 'Un mot de passe demande au moins {{minimum}} caractères.',
+  passwordDue: 'Saisissez votre mot de passe tous les 30 jours, pour ne pas l’oublier.',
+  passwordUnchanged: 'Le mot de passe n’a pas pu être modifié. L’actuel reste valable.',
+  passwordChangeInterrupted:
+    'La modification a été interrompue et vos comptes sont intacts. Déverrouillez avec le nouveau mot de passe, ou à défaut l’ancien.',
+  biometricsChanged:
+    'Les empreintes ou le visage enregistrés sur cet appareil ont changé. Saisissez votre mot de passe, puis réactivez le déverrouillage biométrique.',
+  encryptionUnavailable:
+    'Cette version de Foyer est dépourvue de chiffrement et ne peut pas ouvrir de profil.',
+  profileNotFound: 'Ce profil n’existe plus.',
+  profileNameInvalid: 'Un profil demande un nom de 1 à {{maximum}} caractères.',
+  profileNameTaken: 'Un autre profil porte déjà ce nom.',
+  profileNameMismatch: 'Ce n’est pas le nom du profil.',
+  profileFilesMissing:
+    'Les données de ce profil sont introuvables sur cet appareil. Restaurez une sauvegarde.',
+  backupUnrecognized: 'Ce fichier n’est pas une sauvegarde Foyer.',
+  backupTooLarge:
+    'Foyer ne prend pas en charge les sauvegardes de plus de {{maximumMegabytes}} Mo.',
+  backupTooNew:
+    'Cette sauvegarde provient d’une version plus récente de Foyer. Mettez l’application à jour pour la restaurer.',
+  backupDamaged: 'Cette sauvegarde est endommagée ou incomplète. Essayez une autre copie.',
+  backupWrongPassword:
+    'Mot de passe incorrect. Utilisez celui qu’avait le profil lors de cette sauvegarde.',
+  backupVerificationFailed:
+    'La sauvegarde a échoué à la vérification et n’a pas été enregistrée. Conservez vos sauvegardes précédentes.',
   databaseTooNew:
     'Ce profil provient d’une version plus récente de Foyer. Mettez l’application à jour pour l’ouvrir.',
 };
