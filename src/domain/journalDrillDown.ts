@@ -1,0 +1,13 @@
+import type { DateRange } from './dates';
+
+/** The entries behind a figure. Every condition that is present must hold. */
+export interface JournalDrillDown {
+  /** Entries with a line on one of these accounts or on a descendant. */
+  accountIds?: number[];
+  /** A missing bound is open. */
+  range: Partial<DateRange>;
+  /** Entries that the monthly cash flow counts in this direction. */
+  cashFlow?: 'inflow' | 'outflow' | 'both';
+  /** Names a selection of several accounts, such as the donut's "Other". */
+  title?: string;
+}

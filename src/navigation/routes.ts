@@ -1,0 +1,55 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { JournalDrillDown } from '../domain/journalDrillDown';
+
+export type TabParams = {
+  Dashboard: undefined;
+  Journal: { drillDown: JournalDrillDown } | undefined;
+  BalanceSheet: undefined;
+  ProfitAndLoss: undefined;
+  TrialBalance: undefined;
+  FixedAssets: undefined;
+  Loans: undefined;
+  Accounts: undefined;
+};
+
+export type StackParams = {
+  // No open profile
+  Welcome: undefined;
+  CreateProfile: undefined;
+  ProfilePicker: undefined;
+  Unlock: { profileId: string };
+  // Journal
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  EntryEditor: { entryId?: number; duplicatedEntryId?: number; mode?: 'lines' } | undefined;
+  // Accounts
+  AccountDetail: { accountId: number };
+  Banks: undefined;
+  OpeningBalances: undefined;
+  // Import
+  Import: undefined;
+  ImportHistory: undefined;
+  // Classify
+  Classify: undefined;
+  Rules: undefined;
+  // Reports
+  YearSummary: undefined;
+  Export: undefined;
+  // Loans
+  LoanEditor: { loanId: number } | undefined;
+  LoanSchedule: { loanId: number };
+  // Fixed assets
+  FixedAssetEditor: { fixedAssetId: number } | undefined;
+  FixedAssetDetail: { fixedAssetId: number };
+  // Planning
+  Budget: undefined;
+  Forecast: undefined;
+  // Settings
+  Settings: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation
+    interface RootParamList extends StackParams {}
+  }
+}
