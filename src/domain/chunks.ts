@@ -1,0 +1,20 @@
+/** Small enough that a chunk of parsed rows takes tens of milliseconds on a slow phone. */
+export const CHUNK_SIZE = 2000;
+
+/** Lets the screen paint and handle touches between two parts of a long computation. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** `items.map(mapItem)` that yields after each full chunk. A short list never yields. */
+export async function mapInChunks<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Result,
+): Promise<Result[]> {
+  const chunks: Result[][] = [];
+  for (let start = 0; start < items.length; start += CHUNK_SIZE) {
+    chunks.push(items.slice(start, start + CHUNK_SIZE).map((item) => mapItem(item)));
+    if (start + CHUNK_SIZE <= items.length) await yieldToEventLoop();
+  }
+  return chunks.flat();
+}

@@ -1,0 +1,58 @@
+import type { IsoDate } from '../dates';
+
+export const MAX_FILE_MEGABYTES = 10;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_ROW_COUNT = 50_000;
+
+export type StatementFormat = 'ofx' | 'csv';
+
+export interface StatementRow {
+  /** From 1: the spreadsheet row of a CSV file, or the ordinal of an OFX transaction. */
+  rowNumber: number;
+  date: IsoDate;
+  /** Positive for money into the account. */
+  amountCents: number;
+  description: string;
+  fitId: string | null;
+}
+
+export type SkipReason =
+  | 'invalidDate'
+  | 'invalidAmount'
+  | 'zeroAmount'
+  | 'notPosted'
+  | 'otherCurrency'
+  | 'yearLocked';
+
+export interface SkippedRow {
+  rowNumber: number;
+  reason: SkipReason;
+  /** The text that caused the skip, as the file spells it. */
+  value: string;
+  description: string;
+}
+
+export interface ClosingBalance {
+  /** Positive when the household holds the money, negative when it owes it. */
+  amountCents: number;
+  date: IsoDate | null;
+}
+
+/** The transactions of one bank account, in file order. */
+export interface Statement {
+  accountNumber: string | null;
+  isCreditCard: boolean;
+  currencyCode: string | null;
+  closingBalance: ClosingBalance | null;
+  rows: StatementRow[];
+  skippedRows: SkippedRow[];
+}
+
+export function splitSkippedRows(
+  results: readonly (StatementRow | SkippedRow)[],
+): Pick<Statement, 'rows' | 'skippedRows'> {
+  return {
+    rows: results.filter((result): result is StatementRow => !('reason' in result)),
+    skippedRows: results.filter((result) => 'reason' in result),
+  };
+}
