@@ -21,6 +21,12 @@ export type AppErrorCode =
   | 'accountArchived'
   // Import
   | 'fileUnrecognized'
+  | 'fileTypeUnsupported'
+  | 'statementTooLarge'
+  | 'statementTooManyRows'
+  | 'statementCurrencyMismatch'
+  | 'statementAccountInvalid'
+  | 'importNotFound'
   // Classify
   | 'rulePatternTooShort'
   // Loans

@@ -74,7 +74,8 @@ function splitSign(text: string): SignedNumber | null {
   const affixes = `${prefix} ${suffix}`;
   const words = affixes.toUpperCase().split(SIGNS_AND_SYMBOLS).filter(Boolean);
   if (!words.every(isAmountWord)) return null;
-  const isNegative = NEGATIVE_SIGN.test(affixes) || words.some((word) => DEBIT_WORDS.includes(word));
+  const isNegative =
+    NEGATIVE_SIGN.test(affixes) || words.some((word) => DEBIT_WORDS.includes(word));
   return { isNegative, number };
 }
 

@@ -17,12 +17,7 @@ export interface StatementRow {
 }
 
 export type SkipReason =
-  | 'invalidDate'
-  | 'invalidAmount'
-  | 'zeroAmount'
-  | 'notPosted'
-  | 'otherCurrency'
-  | 'yearLocked';
+  'invalidDate' | 'invalidAmount' | 'zeroAmount' | 'notPosted' | 'otherCurrency' | 'yearLocked';
 
 export interface SkippedRow {
   rowNumber: number;

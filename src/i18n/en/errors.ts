@@ -27,6 +27,15 @@ export const errors: Record<AppErrorCode | 'diskFull' | 'unexpected', string> = 
   accountArchived: 'This would change the balance of an archived account. Unarchive it first.',
   // Import
   fileUnrecognized: 'File not recognised',
+  fileTypeUnsupported:
+    'Foyer cannot read {{fileType}} files. Download the statement as OFX or CSV instead.',
+  statementTooLarge: 'The limit is {{maxMegabytes, number}} MB a file. Download a shorter period.',
+  statementTooManyRows:
+    'The limit is {{maxRowCount, number}} rows a file. Download a shorter period.',
+  statementCurrencyMismatch:
+    'This statement is in {{statementCurrency}}, and this profile is in {{profileCurrency}}. Create a profile in {{statementCurrency}} to import it.',
+  statementAccountInvalid: 'Choose a bank account or a card for this statement.',
+  importNotFound: 'This import no longer exists.',
   // Classify
   rulePatternTooShort: 'A rule needs at least {{minimum}} characters.',
   // Loans

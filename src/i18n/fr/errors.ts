@@ -29,6 +29,16 @@ export const errors: typeof english = {
   accountArchived: 'Cela modifierait le solde d’un compte archivé. Désarchivez-le d’abord.',
   // Import
   fileUnrecognized: 'Fichier non reconnu',
+  fileTypeUnsupported:
+    'Foyer ne lit pas les fichiers {{fileType}}. Téléchargez plutôt le relevé en OFX ou en CSV.',
+  statementTooLarge:
+    'La limite est de {{maxMegabytes, number}} Mo par fichier. Téléchargez une période plus courte.',
+  statementTooManyRows:
+    'La limite est de {{maxRowCount, number}} lignes par fichier. Téléchargez une période plus courte.',
+  statementCurrencyMismatch:
+    'Ce relevé est en {{statementCurrency}}, et ce profil en {{profileCurrency}}. Créez un profil en {{statementCurrency}} pour l’importer.',
+  statementAccountInvalid: 'Choisissez un compte bancaire ou une carte pour ce relevé.',
+  importNotFound: 'Cet import n’existe plus.',
   // Classify
   rulePatternTooShort: 'Une règle demande au moins {{minimum}} caractères.',
   // Loans

@@ -30,15 +30,22 @@ export async function applyCsvMapping(
   mapping: CsvMapping,
   defaultCurrency: Currency,
 ): Promise<Statement> {
-  const candidates = await mapInChunks(selectBodyRecords(records, mapping.headerIndex), (record) => {
-    const describedRecord = { ...record, description: readDescription(record, mapping) };
-    return isTransaction(describedRecord, mapping) ? describedRecord : null;
-  });
+  const candidates = await mapInChunks(
+    selectBodyRecords(records, mapping.headerIndex),
+    (record) => {
+      const describedRecord = { ...record, description: readDescription(record, mapping) };
+      return isTransaction(describedRecord, mapping) ? describedRecord : null;
+    },
+  );
   const transactions = candidates.filter((record) => record !== null);
   assertRowCount(transactions.length);
 
   const currency = findStatementCurrency(transactions, mapping.currencyColumn, defaultCurrency);
-  const readAmount = createAmountReader(transactions, mapping, (currency ?? defaultCurrency).exponent);
+  const readAmount = createAmountReader(
+    transactions,
+    mapping,
+    (currency ?? defaultCurrency).exponent,
+  );
   const results = await mapInChunks(transactions, (record) =>
     readRow(record, readAmount(record), mapping, currency),
   );

@@ -32,7 +32,8 @@ const OTHER_DATE_WORDS = matchWords(`val|value|valeur|valuta|due|echeance|statem
   interest|effective|settlement|reglement|export|pointage`);
 const DEBIT_WORDS = matchWords(`debits?|debite|debited|dr|out|outflows?|outgoings?|withdrawals?|
   withdrawn|retraits?|sorties?|depenses?|expenses?|spent|decaissements?`);
-const CREDIT_WORDS = matchWords(`credits?|credite|credited|cr|^in|(?:paid|money|funds|amount) in$|(?:paid|money|funds) in|
+const CREDIT_WORDS =
+  matchWords(`credits?|credite|credited|cr|^in|(?:paid|money|funds|amount) in$|(?:paid|money|funds) in|
   inflows?|incomings?|income|deposits?|depots?|entrees?|recettes?|revenus?|received|receipts|
   lodgements?|encaissements?|versements?`);
 const IDENTIFIER_WORDS = matchWords(`id|iban|bic|code|no|n|num|number|numero|limit|plafond|rate|
@@ -41,8 +42,11 @@ const IDENTIFIER_WORDS = matchWords(`id|iban|bic|code|no|n|num|number|numero|lim
 
 /** The first pattern that matches gives the role. */
 const ROLE_PATTERNS: [HeaderRole, RegExp][] = [
-  ['foreign', matchWords(`orig|origin\\w*|local|locale|foreign|etrangere?s?|exchange|fx|
-    (?:montant|debit|credit) (?:en )?devises?(?! du compte)`)],
+  [
+    'foreign',
+    matchWords(`orig|origin\\w*|local|locale|foreign|etrangere?s?|exchange|fx|
+    (?:montant|debit|credit) (?:en )?devises?(?! du compte)`),
+  ],
   ['balance', matchWords('balance|bal|solde|saldo|accountbalance|running|cumul')],
   ['fee', matchWords('fees?|frais|commissions?')],
   ['ignored', IDENTIFIER_WORDS],
@@ -53,10 +57,13 @@ const ROLE_PATTERNS: [HeaderRole, RegExp][] = [
   ['type', matchWords('type|mode|method|moyen|sens|direction')],
   ['description', matchWords('counter ?party|contrepartie|payee|beneficiaire|beneficiary')],
   ['ignored', matchWords('account|compte|card|carte|product|produit|bank|banque|receipt')],
-  ['description', matchWords(`descriptions?|desc|libelles?|labels?|name|nom|merchant|commercant|
+  [
+    'description',
+    matchWords(`descriptions?|desc|libelles?|labels?|name|nom|merchant|commercant|
     marchand|memo|narrative|narration|details?|messages?|communications?|references?|ref|motif|
     objet|notes?|comments?|commentaires?|texte?|intitule|designation|particulars|tiers|partner|
-    purpose|notifications?|informations?|recipient|payer|destinataire|remarks?|nature`)],
+    purpose|notifications?|informations?|recipient|payer|destinataire|remarks?|nature`),
+  ],
 ];
 
 export function classifyHeader(header: string): HeaderRole {

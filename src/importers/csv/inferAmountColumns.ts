@@ -162,7 +162,9 @@ function isCounter(column: NumericColumn): boolean {
   const isSequence = numbers.slice(1).every((number, index) => {
     return Math.abs(number - (numbers[index] ?? 0)) === 1;
   });
-  return (numbers.length > 1 && isSequence) || column.values.some((value) => /^0\d|\d{9}/.test(value));
+  return (
+    (numbers.length > 1 && isSequence) || column.values.some((value) => /^0\d|\d{9}/.test(value))
+  );
 }
 
 function hasMoneyNotation({ values }: ColumnProfile): boolean {

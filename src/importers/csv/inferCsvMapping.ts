@@ -91,7 +91,8 @@ export async function inferCsvMapping(
 
 /** Balance, total and footer lines would distort what the columns appear to hold. */
 async function selectDataRecords(records: readonly CsvRecord[]): Promise<CsvRecord[]> {
-  const isSummary = ({ cells }: CsvRecord) => cells.some((cell) => classifyLabel(cell) === 'summary');
+  const isSummary = ({ cells }: CsvRecord) =>
+    cells.some((cell) => classifyLabel(cell) === 'summary');
   const dataRecords = await mapInChunks(records, (record) =>
     isDataRecord(record) && !isSummary(record) ? record : null,
   );

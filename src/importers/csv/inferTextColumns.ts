@@ -9,7 +9,8 @@ const MIN_LABEL_LENGTH = 10;
 
 /** The posting date, else the operation date. The value date only when there is no other. */
 export function inferDateColumn(columns: readonly ColumnProfile[]): number | null {
-  const getRank = ({ header }: ColumnProfile) => DATE_PREFERENCE.indexOf(classifyDateHeader(header));
+  const getRank = ({ header }: ColumnProfile) =>
+    DATE_PREFERENCE.indexOf(classifyDateHeader(header));
   const dateColumns = columns.filter(({ kind }) => kind === 'date');
   const maxFilledCount = Math.max(...dateColumns.map(({ filledCount }) => filledCount));
   const [dateColumn] = dateColumns
@@ -26,8 +27,7 @@ export function inferStatusColumn(columns: readonly ColumnProfile[]): number | n
     columns.find((column) => column.role === 'status' && countStatuses(column) > 0) ??
     columns.find(({ role }) => role === 'status') ??
     columns.find(
-      (column) =>
-        column.role !== 'description' && countStatuses(column) * 2 > column.values.length,
+      (column) => column.role !== 'description' && countStatuses(column) * 2 > column.values.length,
     );
   return column?.index ?? null;
 }
@@ -70,7 +70,9 @@ function isFreeText({ values }: ColumnProfile): boolean {
   const distinctCount = new Set(values).size;
   if (distinctCount >= FREE_TEXT_VALUE_COUNT) return true;
   const isLong = values.some((value) => value.length >= MIN_LABEL_LENGTH);
-  return isLong ? distinctCount * 2 > values.length : distinctCount === values.length && distinctCount > 2;
+  return isLong
+    ? distinctCount * 2 > values.length
+    : distinctCount === values.length && distinctCount > 2;
 }
 
 function countDistinctCharacters({ values }: ColumnProfile): number {

@@ -25,7 +25,9 @@ export function classifyLabel(label: string): 'summary' | 'ambiguous' | 'transac
   const words = splitWords(label).match(/[a-z]+/g) ?? [];
   const phrase = words.join(' ');
   if (!SUMMARY_KEYWORD.test(phrase) || !words.every(isSummaryWord)) return 'transaction';
-  return /^(?:(?:carte |debit )?total(?: carte)?|new balance)$/.test(phrase) ? 'ambiguous' : 'summary';
+  return /^(?:(?:carte |debit )?total(?: carte)?|new balance)$/.test(phrase)
+    ? 'ambiguous'
+    : 'summary';
 }
 
 /** For a line with no date, where a keyword is enough. */
