@@ -1,0 +1,31 @@
+import type { ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing, useLayout } from '../theme';
+
+/** What covers or follows the bottom of a screen's content. */
+export type BottomEdge = 'tabBar' | 'footer' | 'safeArea';
+
+/** The tab bar, its raised button and a gap above them. */
+const TAB_BAR_CLEARANCE = sizes.tabBarHeight + 32;
+
+/** The bottom padding, in points, that keeps content clear of the floating tab bar. */
+export function useTabBarInset(): number {
+  const { hasRail } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  return hasRail ? bottom + spacing.lg : Math.max(bottom, 22) + TAB_BAR_CLEARANCE;
+}
+
+/** The `contentContainerStyle` of a list inside a screen layout. */
+export function useSheetPadding(bottomEdge: BottomEdge): ViewStyle {
+  const { bottom } = useSafeAreaInsets();
+  const paddingsBottom = {
+    tabBar: useTabBarInset(),
+    footer: spacing.lg,
+    safeArea: bottom + spacing.lg,
+  };
+  return {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: paddingsBottom[bottomEdge],
+  };
+}
