@@ -58,7 +58,9 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  // bench/actual has its own package.json, which `npm ci` does not install.
+  { files: ['bench/actual/*.mjs'], rules: { 'import/no-unresolved': 'off' } },
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: testFiles,
