@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { Database, type Statement } from '@signalapp/sqlcipher';
+import { Database } from '@signalapp/sqlcipher';
 import type { SqlValue } from '../src/db/Db';
 import type { SqliteDatabase, SqliteModule } from '../src/platform/expo/createSqlCipherStorage';
 
@@ -23,9 +23,10 @@ function openConnection(path: string, onClose: () => void): SqliteDatabase {
   database.exec('PRAGMA foreign_keys = OFF');
 
   function readRows<Row>(sql: string, params: SqlValue[]): Row[] {
-    const statement: Statement = database.prepare(sql);
+    const query = toAnonymousParams(sql, params);
+    const statement = database.prepare(query.sql);
     try {
-      return statement.all(params) as Row[];
+      return statement.all(query.params) as Row[];
     } finally {
       statement.close();
     }
@@ -40,4 +41,21 @@ function openConnection(path: string, onClose: () => void): SqliteDatabase {
       database.close();
     },
   };
+}
+
+/** The driver binds an array to `?` only, so each `?N` becomes a `?` with its own value. */
+function toAnonymousParams(sql: string, params: SqlValue[]): { sql: string; params: SqlValue[] } {
+  const anonymousParams: SqlValue[] = [];
+  let highestNumber = 0;
+  const anonymousSql = sql.replace(/'[^']*'|--.*|\?(\d*)/g, (token, digits?: string) => {
+    if (digits === undefined) return token;
+    const number = digits === '' ? highestNumber + 1 : Number(digits);
+    highestNumber = Math.max(highestNumber, number);
+    anonymousParams.push(params[number - 1] ?? null);
+    return '?';
+  });
+  if (params.length > highestNumber) {
+    throw new RangeError(`Too many parameters: paramCount=${params.length}, sql=${sql}`);
+  }
+  return { sql: anonymousSql, params: anonymousParams };
 }

@@ -1,7 +1,9 @@
-import type { Language } from './text';
+import { normalizeSearchText, type Language } from './text';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PROFILE_NAME_LENGTH = 60;
+export const MAX_PASSWORD_ATTEMPTS = 5;
+export const LOCKOUT_SECONDS = 30;
 export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
 export const AUTO_LOCK_SECONDS_OPTIONS = [0, 60, 300, 900, 3600] as const;
 
@@ -45,6 +47,10 @@ export const DEFAULT_PREFERENCES: Omit<ProfilePreferences, 'language'> = {
   hideAmounts: false,
   blockScreenCapture: true,
 };
+
+export function isSameProfileName(first: string, second: string): boolean {
+  return normalizeSearchText(first) === normalizeSearchText(second);
+}
 
 /** Biometric unlock lapses 30 days after the password was last typed, so that it is not forgotten. */
 export function isPasswordDue(profile: Profile, now: Date): boolean {

@@ -3,7 +3,6 @@ import type { DbDriver, SqlValue } from '../../db/Db';
 import { AppError } from '../../domain/errors';
 import type { AppStorage, DatabaseFile, FileStore } from '../AppStorage';
 
-const PAGE_CACHE_KIBIBYTES = 32_768;
 const BUSY_TIMEOUT_MILLISECONDS = 2000;
 
 /** The part of expo-sqlite's `SQLiteDatabase` that the adapter uses. */
@@ -68,13 +67,11 @@ async function configureConnection(
     await database.execAsync(`PRAGMA key = ${quoteText(passphrase)}`);
   }
   try {
-    // SQLCipher does not encrypt temporary files, so temporary tables stay in memory.
+    // The key is checked by the first read.
     await database.execAsync(`
       PRAGMA busy_timeout = ${BUSY_TIMEOUT_MILLISECONDS};
       SELECT count(*) FROM sqlite_schema;
       PRAGMA foreign_keys = ON;
-      PRAGMA temp_store = MEMORY;
-      PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES};
     `);
   } catch (error) {
     const isWrongKey = passphrase !== null && String(error).includes('file is not a database');

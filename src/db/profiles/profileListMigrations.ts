@@ -1,7 +1,4 @@
-import type { DbConnection } from '../Db';
-import { getRow } from '../queries';
-
-const SCHEMA = `
+const VERSION_1 = `
   CREATE TABLE profile (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
@@ -23,11 +20,7 @@ const SCHEMA = `
 
   -- The only files that the app may delete: unfinished, temporary, replaced or deleted databases.
   CREATE TABLE disposable_file (db_file TEXT PRIMARY KEY) STRICT;
-
-  PRAGMA user_version = 1;
 `;
 
-export async function migrateProfileList(connection: DbConnection): Promise<void> {
-  const row = await getRow<{ user_version: number }>(connection, 'PRAGMA user_version');
-  if (row.user_version === 0) await connection.transaction((db) => db.exec(SCHEMA));
-}
+/** A released migration never changes: append a new one. */
+export const PROFILE_LIST_MIGRATIONS: readonly string[] = [VERSION_1];
