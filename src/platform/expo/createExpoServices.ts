@@ -1,0 +1,26 @@
+import { getLocales } from 'expo-localization';
+import * as SQLite from 'expo-sqlite';
+import { version } from '../../../package.json';
+import type { PlatformServices } from '../PlatformServices';
+import { createExpoDirectory } from './createExpoDirectory';
+import { createExpoUserFiles } from './createExpoUserFiles';
+import { createSqlCipherStorage } from './createSqlCipherStorage';
+import { expoCrypto } from './expoCrypto';
+import { expoKeystore } from './expoKeystore';
+import { expoScreenProtection } from './expoScreenProtection';
+import { NativeDatePicker } from './NativeDatePicker';
+
+export function createExpoServices(): PlatformServices {
+  const [{ languageTag, regionCode }] = getLocales();
+  return {
+    appVersion: version,
+    clock: { getNow: () => new Date() },
+    crypto: expoCrypto,
+    datePicker: NativeDatePicker,
+    keystore: expoKeystore,
+    locale: { languageTag, regionCode },
+    screenProtection: expoScreenProtection,
+    storage: createSqlCipherStorage(SQLite, createExpoDirectory(SQLite.defaultDatabaseDirectory)),
+    userFiles: createExpoUserFiles(),
+  };
+}
