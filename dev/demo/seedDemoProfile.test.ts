@@ -1,0 +1,30 @@
+import { openProfileRegistry } from '../../src/services/profiles/openProfileRegistry';
+import { getTotalsByAccount } from '../../src/services/accounts/accounts';
+import { listProfiles } from '../../src/services/profiles/profileList';
+import { unlockProfile } from '../../src/services/profiles/unlockProfile';
+import { createFakePlatformServices } from '../../test/createFakePlatformServices';
+import { ACCOUNT_IDS } from '../../test/createTestLedger';
+import { DEMO_PASSWORD } from '../demoLogin';
+import { seedDemoProfile } from './seedDemoProfile';
+
+const platformServices = createFakePlatformServices();
+
+beforeAll(() => seedDemoProfile(platformServices));
+
+describe('seedDemoProfile', () => {
+  it('leaves 12 entries to classify', async () => {
+    const registry = await openProfileRegistry(platformServices);
+    const [profile] = await listProfiles(registry);
+    const { ledger } = await unlockProfile(registry, profile.id, DEMO_PASSWORD);
+
+    expect((await getTotalsByAccount(ledger)).get(ACCOUNT_IDS.suspense)?.lineCount).toBe(12);
+  });
+
+  it('creates no second profile on a relaunch', async () => {
+    await seedDemoProfile(platformServices);
+
+    expect(await listProfiles(await openProfileRegistry(platformServices))).toMatchObject([
+      { name: 'Famille Martin', language: 'en', tourDone: true },
+    ]);
+  });
+});

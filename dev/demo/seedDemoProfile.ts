@@ -1,0 +1,43 @@
+import type { Language } from '../../src/domain/text';
+import type { PlatformServices } from '../../src/platform/PlatformServices';
+import { getToday, type Ledger } from '../../src/services/ledger/Ledger';
+import { createProfile } from '../../src/services/profiles/createProfile';
+import { closeProfile } from '../../src/services/profiles/OpenProfile';
+import {
+  closeProfileRegistry,
+  openProfileRegistry,
+} from '../../src/services/profiles/openProfileRegistry';
+import { listProfiles, updatePreferences } from '../../src/services/profiles/profileList';
+import { createHouseholdAccounts } from '../../test/household/writeHousehold';
+import { DEMO_PASSWORD, DEMO_PROFILE_NAME } from '../demoLogin';
+import { generateDemoHousehold } from './generateDemoHousehold';
+import { seedBankHistory } from './seedBankHistory';
+import { seedBanks } from './seedBanks';
+import { seedWallet } from './seedWallet';
+
+/** Creates the synthetic demo household, unless the device already has a profile. */
+export async function seedDemoProfile(platformServices: PlatformServices): Promise<void> {
+  const registry = await openProfileRegistry(platformServices);
+  if ((await listProfiles(registry)).length === 0) {
+    const language = platformServices.locale.languageTag.startsWith('fr') ? 'fr' : 'en';
+    const openProfile = await createProfile(registry, {
+      name: DEMO_PROFILE_NAME,
+      password: DEMO_PASSWORD,
+      language,
+      currencyCode: 'EUR',
+      fiscalYearStartMonth: 1,
+    });
+    await updatePreferences(registry, openProfile.profile.id, { tourDone: true });
+    await seedLedger(openProfile.ledger, language);
+    await closeProfile(openProfile);
+  }
+  await closeProfileRegistry(registry);
+}
+
+async function seedLedger(ledger: Ledger, language: Language): Promise<void> {
+  const household = generateDemoHousehold(getToday(ledger));
+  const accountIds = await createHouseholdAccounts(ledger, household);
+  await seedBanks(ledger, accountIds, language);
+  await seedWallet(ledger, accountIds, language);
+  await seedBankHistory(ledger, accountIds, household.transactions);
+}
