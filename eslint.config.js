@@ -60,7 +60,10 @@ module.exports = defineConfig([
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   // bench/actual has its own package.json, which `npm ci` does not install.
-  { files: ['bench/actual/*.mjs'], rules: { 'import/no-unresolved': 'off' } },
+  {
+    files: ['bench/actual/*.mjs'],
+    rules: { 'import/namespace': 'off', 'import/no-unresolved': 'off' },
+  },
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: testFiles,
