@@ -6,7 +6,13 @@ import { findRow, getRow, insertRow, insertRows, updateRow } from '../queries';
 export type AccountFields = Omit<Account, 'id' | 'seedKey' | 'role'>;
 
 /** Tables whose rows mean nothing without their account, and are deleted with it. */
-const ACCOUNT_DETAIL_TABLES = ['known_balance', 'classify_rule', 'bank_row', 'import_batch'];
+const ACCOUNT_DETAIL_TABLES = [
+  'known_balance',
+  'classify_rule',
+  'bank_row',
+  'import_batch',
+  'csv_mapping',
+];
 
 /** Ordered by code. */
 export async function listAccounts(db: Db): Promise<Account[]> {

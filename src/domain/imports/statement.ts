@@ -1,4 +1,5 @@
-import type { IsoDate } from '../dates';
+import { getLaterDate, type IsoDate } from '../dates';
+import { AppError } from '../errors';
 
 export const MAX_FILE_MEGABYTES = 10;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
@@ -50,4 +51,32 @@ export function splitSkippedRows(
     rows: results.filter((result): result is StatementRow => !('reason' in result)),
     skippedRows: results.filter((result) => 'reason' in result),
   };
+}
+
+export function findLastDate(rows: readonly { date: IsoDate }[]): IsoDate | null {
+  return rows.reduce<IsoDate | null>((last, { date }) => getLaterDate(last ?? date, date), null);
+}
+
+/** A statement that names no currency is taken to be in the profile's. */
+export function hasProfileCurrency({ currencyCode }: Statement, profileCurrency: string): boolean {
+  return currencyCode === null || currencyCode === profileCurrency;
+}
+
+export function assertStatementCurrency(statement: Statement, profileCurrency: string): void {
+  if (hasProfileCurrency(statement, profileCurrency)) return;
+  const statementCurrency = statement.currencyCode ?? '';
+  throw new AppError('statementCurrencyMismatch', { statementCurrency, profileCurrency });
+}
+
+/** Joins the statements of one account. The latest closing balance stands. */
+export function mergeStatements(statements: readonly Statement[]): Statement {
+  return statements.reduce((merged, statement) => {
+    const isLater = (statement.closingBalance?.date ?? '') >= (merged.closingBalance?.date ?? '');
+    return {
+      ...merged,
+      closingBalance: (isLater ? statement.closingBalance : null) ?? merged.closingBalance,
+      rows: merged.rows.concat(statement.rows),
+      skippedRows: merged.skippedRows.concat(statement.skippedRows),
+    };
+  });
 }

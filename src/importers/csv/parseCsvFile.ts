@@ -1,3 +1,4 @@
+import type { Currency } from '../../domain/currencies';
 import { AppError } from '../../domain/errors';
 import type {
   CsvAmbiguity,
@@ -48,9 +49,9 @@ export async function parseCsvFile(
 export async function remapCsvFile(
   file: CsvFile,
   mapping: CsvMapping,
-  options: ParseOptions,
+  currency: Currency,
 ): Promise<CsvFile> {
-  const statement = await applyCsvMapping(file.records, mapping, options.currency);
+  const statement = await applyCsvMapping(file.records, mapping, currency);
   return { ...file, mapping, statements: [statement] };
 }
 
@@ -61,7 +62,7 @@ export async function remapCsvFile(
 export async function applySavedMapping(
   file: CsvFile,
   saved: SavedCsvMapping,
-  options: ParseOptions,
+  currency: Currency,
 ): Promise<CsvFile | null> {
   if (saved.layoutKey !== buildLayoutKey(file)) return null;
   const inferred = file.mapping;
@@ -74,7 +75,7 @@ export async function applySavedMapping(
     decimalSeparator: (file.ambiguities.includes('decimalSeparator') ? saved.mapping : inferred)
       .decimalSeparator,
   };
-  const remappedFile = await remapCsvFile(file, mapping, options);
+  const remappedFile = await remapCsvFile(file, mapping, currency);
   const countRows = ({ statements }: CsvFile) => statements[0].rows.length;
   return countRows(remappedFile) < countRows(file) ? null : { ...remappedFile, ambiguities: [] };
 }

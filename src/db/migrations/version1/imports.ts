@@ -6,7 +6,20 @@ CREATE TABLE import_batch (
   account_id INTEGER NOT NULL REFERENCES account,
   imported_at TEXT NOT NULL,
   row_count INTEGER NOT NULL,
-  skipped_duplicate_count INTEGER NOT NULL
+  skipped_duplicate_count INTEGER NOT NULL,
+  -- The bank's own number, by which a later statement finds its account.
+  account_number TEXT,
+  -- The date of the known balance that this import recorded.
+  balance_date TEXT,
+  is_opening_balance INTEGER NOT NULL DEFAULT 0 CHECK (is_opening_balance IN (0, 1))
+) STRICT;
+
+CREATE TABLE csv_mapping (
+  id INTEGER PRIMARY KEY,
+  account_id INTEGER NOT NULL UNIQUE REFERENCES account,
+  layout_key TEXT NOT NULL,
+  -- A CsvMapping, which is only ever read whole.
+  mapping_json TEXT NOT NULL CHECK (json_valid(mapping_json))
 ) STRICT;
 
 -- A statement row as the bank wrote it. It never changes, so an edited entry still matches it.

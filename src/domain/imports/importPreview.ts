@@ -1,0 +1,159 @@
+import { type IsoDate, isImplausibleDate } from '../dates';
+import { isDateLocked } from '../fiscalYears';
+import { sumCents } from '../money';
+import type { SavedCsvMapping } from './csvMapping';
+import type { RowMatch } from './matchRows';
+import type { SkippedRow, Statement, StatementFormat, StatementRow } from './statement';
+
+export type RowAction = 'create' | 'link' | 'skip';
+
+/** The user's overrides, by row number. */
+export type RowDecisions = ReadonlyMap<number, RowAction>;
+
+export interface ImportSource {
+  fileName: string;
+  format: StatementFormat;
+  /** Several statements may go to one account. */
+  targets: readonly { accountId: number; statement: Statement }[];
+  /** Saved for the target account of a CSV file. */
+  csvMapping?: SavedCsvMapping;
+}
+
+export interface ImportRequest extends ImportSource {
+  decisions?: RowDecisions;
+  /** The accounts whose opening balance follows from the statement's closing balance. */
+  openingAccountIds?: readonly number[];
+}
+
+export interface PreviewRow extends StatementRow {
+  flag: RowMatch | { kind: 'new' | 'implausibleDate' };
+}
+
+/** Amounts have the bank's sign: positive when the household holds the money. */
+export interface BalancePreview {
+  date: IsoDate;
+  statementCents: number;
+  /** The account's balance on `date`, before the import. */
+  booksCents: number;
+  /** The date of the known balance that the account's unlocked opening entry follows. */
+  openingBalanceDate: IsoDate | null;
+  canSetOpeningBalance: boolean;
+  isFirstImport: boolean;
+}
+
+export interface AccountPreview {
+  accountId: number;
+  accountNumber: string | null;
+  rows: PreviewRow[];
+  skippedRows: SkippedRow[];
+  balance: BalancePreview | null;
+}
+
+export interface ImportCounts {
+  createdCount: number;
+  linkedCount: number;
+  duplicateCount: number;
+}
+
+export interface ImportResult extends ImportCounts {
+  /** Created entries that no rule classified. */
+  unclassifiedCount: number;
+  /** The date of the newest created or linked row. */
+  lastDate: IsoDate | null;
+}
+
+const DEFAULT_ACTIONS: Record<PreviewRow['flag']['kind'], RowAction> = {
+  new: 'create',
+  implausibleDate: 'skip',
+  duplicate: 'skip',
+  similarEntry: 'link',
+  similarImport: 'create',
+};
+
+export function flagRows(
+  rows: readonly StatementRow[],
+  matches: ReadonlyMap<number, RowMatch>,
+  { today, lockedThroughDate }: { today: IsoDate; lockedThroughDate: IsoDate | null },
+): Pick<AccountPreview, 'rows' | 'skippedRows'> {
+  const isLocked = ({ date }: StatementRow) => isDateLocked(date, lockedThroughDate);
+  const dates = [...new Set(rows.map(({ date }) => date))];
+  const implausibleDates = new Set(dates.filter((date) => isImplausibleDate(date, today)));
+  return {
+    rows: rows
+      .filter((row) => !isLocked(row))
+      .map((row) => ({
+        ...row,
+        flag: matches.get(row.rowNumber) ?? {
+          kind: implausibleDates.has(row.date) ? 'implausibleDate' : 'new',
+        },
+      })),
+    skippedRows: rows.filter(isLocked).map(({ rowNumber, description, date }) => ({
+      rowNumber,
+      description,
+      reason: 'yearLocked',
+      value: date,
+    })),
+  };
+}
+
+export function getRowAction(row: PreviewRow, decisions?: RowDecisions): RowAction {
+  const action = decisions?.get(row.rowNumber) ?? DEFAULT_ACTIONS[row.flag.kind];
+  return action === 'link' && row.flag.kind !== 'similarEntry' ? 'create' : action;
+}
+
+/** The review does not let the user confirm while such a row remains. */
+export function isRowUndecided(row: PreviewRow, decisions: RowDecisions): boolean {
+  return row.flag.kind === 'similarImport' && !decisions.has(row.rowNumber);
+}
+
+export function countRowActions(
+  rows: readonly PreviewRow[],
+  decisions?: RowDecisions,
+): ImportCounts {
+  const counts = { createdCount: 0, linkedCount: 0, duplicateCount: 0 };
+  for (const row of rows) {
+    const action = getRowAction(row, decisions);
+    if (action === 'create') counts.createdCount++;
+    else if (action === 'link') counts.linkedCount++;
+    else if ('line' in row.flag) counts.duplicateCount++;
+  }
+  return counts;
+}
+
+export interface BalanceProjection {
+  /** The imported rows up to the balance's date. */
+  movementCents: number;
+  /** How far the opening entry moves so that the known balance still holds. */
+  openingChangeCents: number;
+  /** Linked rows that the bank dates on one side of the balance's date, and the books on the other. */
+  timingCents: number;
+  afterCents: number;
+}
+
+/** The account's balance on the statement's closing date, once the rows are imported. */
+export function projectBalance(
+  rows: readonly PreviewRow[],
+  balance: BalancePreview,
+  decisions?: RowDecisions,
+): BalanceProjection {
+  const sumChangesThrough = (endDate: IsoDate) =>
+    sumCents(rows, (row) => {
+      const action = getRowAction(row, decisions);
+      if (action === 'create') return row.date <= endDate ? row.amountCents : 0;
+      if (action === 'skip' || !('line' in row.flag) || row.flag.line.date > endDate) return 0;
+      return row.amountCents - row.flag.line.amountCents;
+    });
+  const timingCents = sumCents(rows, (row) => {
+    if (row.flag.kind !== 'similarEntry' || getRowAction(row, decisions) !== 'link') return 0;
+    const sideDifference =
+      Number(row.date <= balance.date) - Number(row.flag.line.date <= balance.date);
+    return sideDifference * row.amountCents;
+  });
+
+  const movementCents = sumChangesThrough(balance.date) + timingCents;
+  const openingChangeCents = balance.openingBalanceDate
+    ? 0 - sumChangesThrough(balance.openingBalanceDate)
+    : 0;
+  const afterCents = balance.booksCents + movementCents + openingChangeCents;
+  return { movementCents, openingChangeCents, timingCents, afterCents };
+}

@@ -1,0 +1,109 @@
+import { saveKnownBalance } from '../../db/accounts/knownBalances';
+import type { Db } from '../../db/Db';
+import { getLastIds } from '../../db/entries/entries';
+import { saveCsvMapping } from '../../db/imports/csvMappings';
+import { insertImportBatch } from '../../db/imports/importBatches';
+import { applyAccountSign } from '../../domain/accounts';
+import {
+  countRowActions,
+  getRowAction,
+  type ImportRequest,
+  type ImportResult,
+  projectBalance,
+} from '../../domain/imports/importPreview';
+import { findLastDate } from '../../domain/imports/statement';
+import type { CryptoProvider } from '../../platform/CryptoProvider';
+import { getToday, type Ledger } from '../ledger/Ledger';
+import { runLedgerCommand } from '../ledger/runLedgerCommand';
+import { type AccountStatement, groupByAccount, previewAccount } from './previewImport';
+import { createRowEntries, type ImportContext, linkRows } from './writeRows';
+
+/**
+ * Imports every statement of a file as one transaction and one undo step. The rows are matched
+ * again inside the transaction, by the code that built the preview. `onProgress` gets 0 to 1.
+ */
+export function importStatement(
+  ledger: Ledger,
+  crypto: Pick<CryptoProvider, 'computeSha256'>,
+  request: ImportRequest,
+  onProgress?: (ratio: number) => void,
+): Promise<ImportResult> {
+  const totalRowCount = request.targets.flatMap(({ statement }) => statement.rows).length;
+  let writtenRowCount = 0;
+  const onRowsWritten = (rowCount: number) => {
+    writtenRowCount += rowCount;
+    onProgress?.(writtenRowCount / totalRowCount);
+  };
+
+  return runLedgerCommand(ledger, { action: 'importStatement' }, async (db) => {
+    const results: ImportResult[] = [];
+    // One account after another, so that a transfer that a rule posts links to its other side.
+    for (const accountStatement of await groupByAccount(db, ledger, request)) {
+      const context = { ledger, crypto, onRowsWritten };
+      results.push(await importAccount(db, context, accountStatement, request));
+    }
+    return addResults(results);
+  });
+}
+
+async function importAccount(
+  db: Db,
+  context: ImportContext,
+  accountStatement: AccountStatement,
+  { fileName, format, decisions, csvMapping, openingAccountIds = [] }: ImportRequest,
+): Promise<ImportResult> {
+  const { ledger } = context;
+  const { accountId, accountNumber, rows, balance } = await previewAccount(
+    db,
+    ledger,
+    accountStatement,
+  );
+  const counts = countRowActions(rows, decisions);
+  const createdRows = rows.filter((row) => getRowAction(row, decisions) === 'create');
+  const linkedRows = rows.filter((row) => getRowAction(row, decisions) === 'link');
+  const writtenRows = createdRows.concat(linkedRows);
+  const isOpening = Boolean(balance?.canSetOpeningBalance) && openingAccountIds.includes(accountId);
+  if (writtenRows.length === 0 && !isOpening) {
+    return { ...counts, unclassifiedCount: 0, lastDate: null };
+  }
+
+  const id = await insertImportBatch(db, {
+    fileName,
+    format,
+    accountId,
+    accountNumber,
+    importedAt: ledger.clock.getNow(),
+    rowCount: writtenRows.length,
+    duplicateCount: counts.duplicateCount,
+    balanceDate: balance?.date ?? null,
+    isOpeningBalance: isOpening,
+  });
+  await linkRows(db, context, { id, accountId }, linkedRows);
+  const unclassifiedCount = await createRowEntries(db, context, { id, accountId }, createdRows);
+
+  if (csvMapping) await saveCsvMapping(db, accountId, csvMapping);
+  if (balance) {
+    const netCents = balance.statementCents - projectBalance(rows, balance, decisions).timingCents;
+    const balanceCents = applyAccountSign(accountStatement.account.type, netCents);
+    await saveKnownBalance(db, {
+      accountId,
+      date: balance.date,
+      balanceCents,
+      lastEntryId: balance.date === getToday(ledger) ? (await getLastIds(db)).lastEntryId : null,
+      isOpening,
+    });
+  }
+  return { ...counts, unclassifiedCount, lastDate: findLastDate(writtenRows) };
+}
+
+function addResults(results: readonly ImportResult[]): ImportResult {
+  const add = (key: Exclude<keyof ImportResult, 'lastDate'>) =>
+    results.reduce((count, result) => count + result[key], 0);
+  return {
+    createdCount: add('createdCount'),
+    linkedCount: add('linkedCount'),
+    duplicateCount: add('duplicateCount'),
+    unclassifiedCount: add('unclassifiedCount'),
+    lastDate: findLastDate(results.flatMap(({ lastDate }) => (lastDate ? { date: lastDate } : []))),
+  };
+}

@@ -1,0 +1,65 @@
+import { findCsvMapping } from '../../db/imports/csvMappings';
+import { getAccountIdsByNumber } from '../../db/imports/importBatches';
+import type { DateOrder } from '../../domain/dates';
+import type { ImportSource } from '../../domain/imports/importPreview';
+import { assertStatementCurrency, hasProfileCurrency } from '../../domain/imports/statement';
+import { applySavedMapping, buildLayoutKey, type CsvFile } from '../../importers/csv/parseCsvFile';
+import { assertFileSize } from '../../importers/importLimits';
+import { parseStatementFile, type StatementFile } from '../../importers/parseStatementFile';
+import type { PickedFile } from '../../platform/UserFiles';
+import type { Ledger } from '../ledger/Ledger';
+
+/** Rejects a file that is too large before reading it, and one with nothing in the profile's currency. */
+export async function readStatementFile(
+  { currency }: Ledger,
+  pickedFile: PickedFile,
+  dateOrder: DateOrder,
+): Promise<StatementFile> {
+  try {
+    assertFileSize(pickedFile.sizeBytes);
+  } catch (error) {
+    await pickedFile.discard();
+    throw error;
+  }
+  const file = await parseStatementFile(await pickedFile.readBytes(), { currency, dateOrder });
+  if (!file.statements.some((statement) => hasProfileCurrency(statement, currency.code))) {
+    for (const statement of file.statements) assertStatementCurrency(statement, currency.code);
+  }
+  return file;
+}
+
+/** For each statement of `file`, the account that last received its bank account number. */
+export async function findRememberedAccounts(
+  ledger: Ledger,
+  file: StatementFile,
+): Promise<(number | null)[]> {
+  const accountIdsByNumber = await getAccountIdsByNumber(ledger.db);
+  return file.statements.map(
+    ({ accountNumber }) => accountIdsByNumber.get(accountNumber ?? '') ?? null,
+  );
+}
+
+/** `file` as the account's saved mapping reads it, or null when none fits. */
+export async function applyAccountMapping(
+  ledger: Ledger,
+  file: CsvFile,
+  accountId: number,
+): Promise<CsvFile | null> {
+  const savedMapping = await findCsvMapping(ledger.db, accountId);
+  return savedMapping && applySavedMapping(file, savedMapping, ledger.currency);
+}
+
+/** `accountIds` holds the account of each statement of `file`, or null to leave it out. */
+export function buildImportSource(
+  fileName: string,
+  file: StatementFile,
+  accountIds: readonly (number | null)[],
+): ImportSource {
+  const targets = file.statements.flatMap((statement, index) => {
+    const accountId = accountIds[index] ?? null;
+    return accountId === null ? [] : { accountId, statement };
+  });
+  const csvMapping =
+    file.format === 'csv' ? { mapping: file.mapping, layoutKey: buildLayoutKey(file) } : undefined;
+  return { fileName, format: file.format, targets, csvMapping };
+}
