@@ -2,7 +2,9 @@ import { ACCOUNTS_SCHEMA } from './version1/accounts';
 import { CLASSIFY_SCHEMA } from './version1/classify';
 import { ENTRIES_SCHEMA } from './version1/entries';
 import { FISCAL_YEARS_SCHEMA } from './version1/fiscalYears';
+import { FIXED_ASSETS_SCHEMA } from './version1/fixedAssets';
 import { IMPORTS_SCHEMA } from './version1/imports';
+import { LOANS_SCHEMA } from './version1/loans';
 import { TOTALS_SCHEMA } from './version1/totals';
 
 /**
@@ -20,5 +22,7 @@ export const LEDGER_MIGRATIONS: readonly string[] = [
     FISCAL_YEARS_SCHEMA,
     IMPORTS_SCHEMA,
     CLASSIFY_SCHEMA,
+    LOANS_SCHEMA,
+    FIXED_ASSETS_SCHEMA,
   ].join(''),
 ];
