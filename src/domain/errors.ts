@@ -31,8 +31,23 @@ export type AppErrorCode =
   | 'rulePatternTooShort'
   // Loans
   | 'loanNotFound'
+  | 'loanTermsInvalid'
+  | 'instalmentNotPayable'
+  | 'instalmentAmountTooLow'
+  | 'revisionDateInvalid'
+  | 'repaymentTooLarge'
+  | 'linkedAccountInvalid'
+  | 'paymentAccountInvalid'
+  | 'accountLinkedToLoan'
+  | 'accountPaysLoan'
+  | 'revisionOutsideTerms'
   // Fixed assets
   | 'fixedAssetNotFound'
+  | 'fixedAssetInvalid'
+  | 'fixedAssetSold'
+  | 'valuationDateInvalid'
+  | 'acquisitionDateInvalid'
+  | 'accountLinkedToFixedAsset'
   // Budgets
   | 'budgetAmountInvalid'
   // Profiles and backups

@@ -28,9 +28,18 @@ export type UndoAction =
   // Loans
   | 'saveLoan'
   | 'deleteLoan'
+  | 'recordInstalments'
+  | 'cancelInstalment'
+  | 'repayLoanEarly'
+  | 'changeLoanRate'
+  | 'deleteLoanRevision'
   // Fixed assets
   | 'saveFixedAsset'
   | 'deleteFixedAsset'
+  | 'revalueFixedAsset'
+  | 'deleteValuation'
+  | 'sellFixedAsset'
+  | 'cancelFixedAssetSale'
   // Budgets
   | 'saveBudget';
 

@@ -40,8 +40,29 @@ export const errors: Record<AppErrorCode | 'diskFull' | 'unexpected', string> = 
   rulePatternTooShort: 'A rule needs at least {{minimum}} characters.',
   // Loans
   loanNotFound: 'This loan no longer exists.',
+  loanTermsInvalid: 'Check the amount, the rate (0 to 100%) and the term (1 to 600 months).',
+  instalmentNotPayable: 'This payment is already recorded, or no longer in the schedule.',
+  instalmentAmountTooLow:
+    'This payment includes {{minimumCents}} of principal and insurance, so it cannot be less.',
+  revisionDateInvalid: 'Choose a date between the start of the loan and its last payment.',
+  repaymentTooLarge:
+    'An early repayment on {{repaymentDate}} cannot exceed the {{remainingCents}} left to repay.',
+  linkedAccountInvalid: 'This account cannot be linked. Choose another, or let Foyer create one.',
+  paymentAccountInvalid: 'Choose a bank account or a card.',
+  accountLinkedToLoan:
+    'This account belongs to the loan “{{name}}”. Change or delete it from Loans.',
+  accountPaysLoan:
+    'This account pays the loan “{{name}}”. Give the loan another paying account first.',
+  revisionOutsideTerms:
+    'An early repayment or a rate change is dated {{revisionDate}}, outside these terms. Remove it first.',
   // Fixed assets
   fixedAssetNotFound: 'This asset no longer exists.',
+  fixedAssetInvalid: 'An asset needs a name, and amounts of zero or more.',
+  fixedAssetSold: 'This asset is sold. Cancel the sale to change its value.',
+  valuationDateInvalid: 'Choose a date between {{earliestDate}} and today.',
+  acquisitionDateInvalid: 'The purchase cannot be after {{latestDate}}.',
+  accountLinkedToFixedAsset:
+    'This account belongs to the asset “{{name}}”. Change, sell or delete it from Fixed assets.',
   // Budgets
   budgetAmountInvalid: 'A budget cannot be negative.',
   // Profiles and backups

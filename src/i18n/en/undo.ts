@@ -35,9 +35,19 @@ export const undo = {
     // Loans
     saveLoan: 'loan saved',
     deleteLoan: 'loan deleted',
+    recordInstalments_one: 'loan payment recorded',
+    recordInstalments_other: '{{count, number}} loan payments recorded',
+    cancelInstalment: 'loan payment removed',
+    repayLoanEarly: 'early repayment recorded',
+    changeLoanRate: 'rate changed',
+    deleteLoanRevision: 'loan change removed',
     // Fixed assets
     saveFixedAsset: 'asset saved',
     deleteFixedAsset: 'asset deleted',
+    revalueFixedAsset: 'asset revalued',
+    deleteValuation: 'valuation removed',
+    sellFixedAsset: 'sale recorded',
+    cancelFixedAssetSale: 'sale cancelled',
     // Budgets
     saveBudget: 'budget saved',
   },

@@ -43,8 +43,30 @@ export const errors: typeof english = {
   rulePatternTooShort: 'Une règle demande au moins {{minimum}} caractères.',
   // Loans
   loanNotFound: 'Cet emprunt n’existe plus.',
+  loanTermsInvalid: 'Vérifiez le montant, le taux (0 à 100 %) et la durée (1 à 600 mois).',
+  instalmentNotPayable: 'Cette échéance est déjà enregistrée, ou ne figure plus dans l’échéancier.',
+  instalmentAmountTooLow:
+    'Cette échéance comprend {{minimumCents}} de capital et d’assurance : elle ne peut pas être inférieure.',
+  revisionDateInvalid: 'Choisissez une date entre le début de l’emprunt et sa dernière échéance.',
+  repaymentTooLarge:
+    'Un remboursement anticipé le {{repaymentDate}} ne peut pas dépasser les {{remainingCents}} restant dus.',
+  linkedAccountInvalid:
+    'Ce compte ne peut pas être lié. Choisissez-en un autre, ou laissez Foyer en créer un.',
+  paymentAccountInvalid: 'Choisissez un compte bancaire ou une carte.',
+  accountLinkedToLoan:
+    'Ce compte appartient à l’emprunt « {{name}} ». Modifiez-le ou supprimez-le depuis Emprunts.',
+  accountPaysLoan:
+    'Ce compte rembourse l’emprunt « {{name}} ». Donnez d’abord un autre compte de prélèvement à l’emprunt.',
+  revisionOutsideTerms:
+    'Un remboursement anticipé ou un changement de taux est daté du {{revisionDate}}, hors de ces conditions. Supprimez-le d’abord.',
   // Fixed assets
   fixedAssetNotFound: 'Ce bien n’existe plus.',
+  fixedAssetInvalid: 'Un bien doit avoir un nom et des montants positifs ou nuls.',
+  fixedAssetSold: 'Ce bien est vendu. Annulez la vente pour modifier sa valeur.',
+  valuationDateInvalid: 'Choisissez une date entre le {{earliestDate}} et aujourd’hui.',
+  acquisitionDateInvalid: 'L’achat ne peut pas être postérieur au {{latestDate}}.',
+  accountLinkedToFixedAsset:
+    'Ce compte appartient au bien « {{name}} ». Modifiez-le, vendez-le ou supprimez-le depuis Immobilisations.',
   // Budgets
   budgetAmountInvalid: 'Un budget ne peut pas être négatif.',
   // Profiles and backups

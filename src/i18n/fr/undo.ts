@@ -37,9 +37,19 @@ export const undo: typeof english = {
     // Loans
     saveLoan: 'emprunt enregistré',
     deleteLoan: 'emprunt supprimé',
+    recordInstalments_one: 'échéance enregistrée',
+    recordInstalments_other: '{{count, number}} échéances enregistrées',
+    cancelInstalment: 'paiement d’échéance retiré',
+    repayLoanEarly: 'remboursement anticipé enregistré',
+    changeLoanRate: 'taux modifié',
+    deleteLoanRevision: 'révision d’emprunt supprimée',
     // Fixed assets
     saveFixedAsset: 'bien enregistré',
     deleteFixedAsset: 'bien supprimé',
+    revalueFixedAsset: 'bien réévalué',
+    deleteValuation: 'estimation supprimée',
+    sellFixedAsset: 'vente enregistrée',
+    cancelFixedAssetSale: 'vente annulée',
     // Budgets
     saveBudget: 'budget enregistré',
   },
