@@ -4,6 +4,7 @@ export type AppErrorCode =
   | 'entryLineInvalid'
   | 'entryNotFound'
   | 'entryManaged'
+  | 'entryHasNoSingleCategory'
   | 'dateInvalid'
   | 'yearLocked'
   // Accounts

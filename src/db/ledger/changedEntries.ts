@@ -37,13 +37,22 @@ export function findInconsistentEntry(db: Db): Promise<{ id: number } | null> {
   );
 }
 
-export async function updateEntryCashFlows(db: Db): Promise<void> {
+/** Recomputes the columns of the changed entries that summarise their lines. */
+export async function updateEntryAmounts(db: Db): Promise<void> {
   await db.run(
-    `UPDATE entry SET cash_flow_cents = (
-       SELECT coalesce(sum(l.debit_cents - l.credit_cents), 0)
-       FROM entry_line AS l CROSS JOIN account AS a ON a.id = l.account_id
-       WHERE l.entry_id = entry.id AND a.is_cash
+    `UPDATE entry SET (cash_flow_cents, movement_cents, total_cents, line_count) = (
+       SELECT iif(entry.kind = 'opening', 0, cash_cents),
+         iif(category_cents <> 0 AND cash_cents <> 0, cash_cents, category_cents),
+         debit_cents, line_count
+       FROM (
+         SELECT coalesce(sum(l.debit_cents - l.credit_cents) FILTER (WHERE a.is_cash), 0) AS cash_cents,
+           coalesce(sum(l.credit_cents - l.debit_cents)
+             FILTER (WHERE a.type IN ('income', 'expense') OR a.role = 'suspense'), 0) AS category_cents,
+           coalesce(sum(l.debit_cents), 0) AS debit_cents, count(*) AS line_count
+         FROM entry_line AS l CROSS JOIN account AS a ON a.id = l.account_id
+         WHERE l.entry_id = entry.id
+       )
      )
-     WHERE id IN (SELECT id FROM changed_entry) AND kind <> 'opening'`,
+     WHERE id IN (SELECT id FROM changed_entry)`,
   );
 }

@@ -9,6 +9,7 @@ export const errors: Record<AppErrorCode | 'diskFull' | 'unexpected', string> = 
   entryLineInvalid: 'Each line needs an account and either a debit or a credit.',
   entryNotFound: 'This entry no longer exists.',
   entryManaged: 'Foyer calculates this entry. Change it from its account, loan or asset.',
+  entryHasNoSingleCategory: 'A transfer or a split entry has no single category to change.',
   dateInvalid: 'This date does not exist.',
   yearLocked: 'This would change a locked year. Unlock the year from the balance sheet first.',
   // Accounts

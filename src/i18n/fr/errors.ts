@@ -10,6 +10,8 @@ export const errors: typeof english = {
   entryNotFound: 'Cette écriture n’existe plus.',
   entryManaged:
     'Foyer calcule cette écriture. Modifiez-la depuis son compte, son emprunt ou son bien.',
+  entryHasNoSingleCategory:
+    'Un virement ou une écriture ventilée n’a pas de catégorie unique à modifier.',
   dateInvalid: 'Cette date n’existe pas.',
   yearLocked: 'Cela modifierait un exercice verrouillé. Déverrouillez-le d’abord depuis le bilan.',
   // Accounts

@@ -1,6 +1,6 @@
 import { findArchivedAccountWithBalance } from '../../db/accounts/accounts';
 import type { Db } from '../../db/Db';
-import { findInconsistentEntry, updateEntryCashFlows } from '../../db/ledger/changedEntries';
+import { findInconsistentEntry, updateEntryAmounts } from '../../db/ledger/changedEntries';
 import { AppError } from '../../domain/errors';
 import { synchronizeFiscalYears } from './fiscalYears';
 import type { Ledger } from './Ledger';
@@ -13,7 +13,7 @@ import { synchronizeOpeningEntries } from './synchronizeOpeningEntries';
 export async function finalizeLedgerCommand(db: Db, ledger: Ledger): Promise<void> {
   await synchronizeOpeningEntries(db, ledger);
   await synchronizeFiscalYears(db, ledger);
-  await updateEntryCashFlows(db);
+  await updateEntryAmounts(db);
 
   const inconsistentEntry = await findInconsistentEntry(db);
   if (inconsistentEntry) {

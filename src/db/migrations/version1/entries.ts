@@ -8,9 +8,16 @@ CREATE TABLE entry (
   import_batch_id INTEGER REFERENCES import_batch,
   -- Debit minus credit of the lines on cash accounts; zero for an opening entry.
   cash_flow_cents INTEGER NOT NULL DEFAULT 0,
+  -- What the household received (positive) or paid; zero without an income, expense or suspense line.
+  movement_cents INTEGER NOT NULL DEFAULT 0,
+  -- The sum of the debits.
+  total_cents INTEGER NOT NULL DEFAULT 0,
+  line_count INTEGER NOT NULL DEFAULT 0,
   created_at TEXT NOT NULL
 ) STRICT;
-CREATE INDEX entry_by_date ON entry (date, id, search_text);
+-- Covers the Journal's search and its totals.
+CREATE INDEX entry_by_date ON entry (date, id, search_text, movement_cents, total_cents, line_count);
+CREATE INDEX entry_typed ON entry (id) WHERE import_batch_id IS NULL AND kind = 'standard';
 CREATE INDEX entry_opening ON entry (date) WHERE kind = 'opening';
 CREATE INDEX entry_by_import_batch ON entry (import_batch_id) WHERE import_batch_id IS NOT NULL;
 
