@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { JournalDrillDown } from '../domain/journalDrillDown';
 
 export type TabParams = {
@@ -46,6 +47,8 @@ export type StackParams = {
   // Settings
   Settings: undefined;
 };
+
+export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 declare global {
   namespace ReactNavigation {

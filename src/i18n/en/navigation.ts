@@ -1,1 +1,22 @@
-export const navigation = {};
+export const navigation = {
+tabs: {
+Dashboard: 'Dashboard',
+Journal: 'Journal',
+Reports: 'Reports',
+Wealth: 'Wealth',
+BalanceSheet: 'Balance sheet',
+ProfitAndLoss: 'P&L',
+TrialBalance: 'Trial balance',
+FixedAssets: 'Fixed assets',
+Loans: 'Loans',
+Accounts: 'Accounts',
+},
+newEntry: 'New entry',
+yearLocked: 'Year locked',
+settings: 'Settings',
+onlyOnDevice: 'Only on this device',
+chooseYear: 'Fiscal year',
+yearLabel: 'Fiscal year {{year}}',
+lockedYearLabel: 'Fiscal year {{year}}, locked',
+locked: 'Locked',
+};

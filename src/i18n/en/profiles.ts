@@ -1,1 +1,59 @@
-export const profiles = {};
+export const profiles = {
+create: 'Create a profile',
+submit: 'Create profile',
+name: 'Profile name',
+namePlaceholder: 'Our household',
+currency: 'Currency',
+yearStart: 'Year starts in',
+language: 'Language',
+password: 'Password',
+newPassword: 'Password, {{minimum}} characters or more',
+confirmPassword: 'Confirm password',
+passwordTooShort: 'At least {{minimum}} characters',
+passwordMismatch: 'The two passwords are different',
+passwordWarning: {
+title: 'Your password cannot be recovered',
+message: 'Without it, nobody can open this profile or its backups. Write it down somewhere safe.',
+},
+biometricUnlock: 'Biometric unlock',
+biometricPrompt: 'Unlock Foyer',
+biometricsUnavailable: 'Not set up on this device',
+welcome: {
+headline: 'Your household’s books,',
+headlineAccent: 'kept at home.',
+exampleSurplus: 'Surplus this year',
+exampleEntry: 'Market',
+encrypted: {
+title: 'Encrypted on this device',
+subtitle: 'No account, no cloud, no ads',
+},
+anyBank: {
+title: 'Works with any bank',
+subtitle: 'Import OFX and CSV statements',
+},
+fullPicture: {
+title: 'The full picture',
+subtitle: 'Cash flow, loans and net worth',
+},
+},
+picker: {
+title: 'Choose a profile',
+subtitle: 'Each one has its own books and password.',
+openedToday: 'Opened today at {{time}}',
+openedOn: 'Opened {{date}}',
+note: 'Stored only on this device',
+},
+unlock: {
+subtitle: 'Enter your password to open this profile',
+submit: 'Unlock',
+switchProfile: 'Switch profile',
+face: 'Unlock with your face',
+fingerprint: 'Unlock with your fingerprint',
+},
+lockout: {
+title: '{{attemptCount}} wrong passwords',
+message: 'Unlocking is paused for {{seconds}} seconds. Your data is untouched.',
+retry: 'Try again in {{seconds}} s',
+biometrics: 'Biometric unlock is paused too',
+},
+};

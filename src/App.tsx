@@ -1,0 +1,43 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { PresentationProvider } from './contexts/PresentationProvider';
+import { createQueryClient } from './hooks/createQueryClient';
+import { useLaunch } from './hooks/session/useLaunch';
+import { SessionRoot } from './navigation/SessionRoot';
+import type { PlatformServices } from './platform/PlatformServices';
+import { CrashScreen } from './screens/shared/ErrorBoundary';
+import { FONT_SOURCES } from './theme/fonts';
+
+interface AppProps {
+  platformServices: PlatformServices;
+}
+
+export function App({ platformServices }: AppProps): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {/* The header is dark in both themes. */}
+      <StatusBar style="light" />
+      <QueryClientProvider client={queryClient}>
+        <LaunchGate platformServices={platformServices} />
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}
+
+/** Renders nothing, which keeps the splash screen up, until the fonts and the profiles are ready. */
+function LaunchGate({ platformServices }: AppProps): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const launch = useLaunch(platformServices);
+
+  if (launch.isPending || (!areFontsLoaded && !fontError)) return null;
+  if (launch.data) return <SessionRoot session={launch.data} />;
+  return (
+    <PresentationProvider locale={platformServices.locale}>
+      <CrashScreen onRetry={() => void launch.refetch()} />
+    </PresentationProvider>
+  );
+}

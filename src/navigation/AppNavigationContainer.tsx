@@ -1,0 +1,34 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTheme } from '../contexts/ThemeContext';
+import type { StackParams } from './routes';
+
+export const Stack = createNativeStackNavigator<StackParams>();
+
+interface AppNavigationContainerProps {
+  initialState?: InitialState;
+  /** `Stack.Screen` elements. */
+  children: ReactNode;
+}
+
+/** A stack of screens that draw their own header. */
+export function AppNavigationContainer({
+  initialState,
+  children,
+}: AppNavigationContainerProps): ReactElement {
+  const { colors } = useTheme();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } }),
+    [colors],
+  );
+  return (
+    <NavigationContainer theme={theme} initialState={initialState}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,100 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppPressable } from '../components/AppPressable';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { Icon } from '../components/Icon';
+import { useTheme } from '../contexts/ThemeContext';
+import { BrandMark } from '../screens/shared/BrandMark';
+import { radii, sizes, spacing } from '../theme';
+import { TAB_GROUPS, TAB_ICONS, type TabName } from './tabs';
+import { useNewEntryAction } from './useNewEntryAction';
+
+export function NavigationRail({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const newEntry = useNewEntryAction();
+
+  function renderTab(tab: TabName): ReactElement {
+    const isSelected = state.routes[state.index]?.name === tab;
+    const color = isSelected ? 'tabBar' : 'onHeaderMuted';
+    const label = t(`navigation.tabs.${tab}`);
+    return (
+      <AppPressable
+        key={tab}
+        role="tab"
+        accessibilityLabel={label}
+        aria-selected={isSelected}
+        onPress={() => navigation.navigate(tab)}
+        style={[styles.tab, isSelected && { backgroundColor: colors.onHeader }]}
+      >
+        <Icon name={TAB_ICONS[tab][isSelected ? 'selectedIcon' : 'icon']} color={color} />
+        <AppText color={color} weight={isSelected ? 'semibold' : 'medium'} style={styles.label}>
+          {label}
+        </AppText>
+      </AppPressable>
+    );
+  }
+
+  return (
+    <View style={{ width: sizes.railWidth + insets.left, backgroundColor: colors.tabBar }}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          {
+            paddingTop: insets.top + spacing.xxl,
+            paddingBottom: insets.bottom + spacing.xl,
+            paddingLeft: insets.left + spacing.md,
+          },
+        ]}
+      >
+        <View style={styles.brand}>
+          <BrandMark />
+        </View>
+        <Button
+          label={newEntry.label}
+          icon={newEntry.icon}
+          variant={newEntry.isLocked ? 'header' : 'primary'}
+          onPress={newEntry.onPress}
+        />
+        <View role="tablist" style={styles.tabs}>
+          {TAB_GROUPS.map((group) => (
+            <Fragment key={group.name}>
+              {group.tabs.length > 1 && (
+                <AppText variant="caption" weight="semibold" color="onHeaderMuted" style={styles.group}>
+                  {t(`navigation.tabs.${group.name}`)}
+                </AppText>
+              )}
+              {group.tabs.map(renderTab)}
+            </Fragment>
+          ))}
+        </View>
+        <View style={styles.note}>
+          <Icon name="shield-checkmark" size={15} color="onHeaderMuted" />
+          <AppText variant="caption" color="onHeaderMuted" style={styles.label}>
+            {t('navigation.onlyOnDevice')}
+          </AppText>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.lg, paddingRight: spacing.md },
+  brand: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  tabs: { flexGrow: 1, gap: 2 },
+  group: { paddingHorizontal: spacing.md, paddingTop: spacing.xl, paddingBottom: spacing.xs },
+  tab: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+  },
+  label: { flexShrink: 1 },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.md },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useUndoSnackbar } from '../hooks/ledger/useUndoSnackbar';
+import { AppNavigationContainer, Stack } from './AppNavigationContainer';
+import { TabNavigator } from './TabNavigator';
+
+/** The screens of an open profile. */
+export function ProfileNavigator(): ReactElement {
+  return (
+    <>
+      <AppNavigationContainer>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {/* Journal */}
+        {/* Accounts */}
+        {/* Import */}
+        {/* Classify */}
+        {/* Reports */}
+        {/* Loans */}
+        {/* Fixed assets */}
+        {/* Planning */}
+        {/* Settings */}
+      </AppNavigationContainer>
+      <UndoSnackbar />
+    </>
+  );
+}
+
+/** A component of its own, so that a change of the undo history renders no navigator. */
+function UndoSnackbar(): null {
+  useUndoSnackbar();
+  return null;
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { ListSkeleton } from '../../components/Skeleton';
+import { TabScreenHeader } from '../../navigation/TabScreenHeader';
+
+export function AccountsScreen(): ReactElement {
+  return (
+    <ScreenLayout isTab topBar={<TabScreenHeader />}>
+      <ListSkeleton />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,7 @@
+import type { IconName } from '../../components/Icon';
+import type { BiometricKind } from '../../platform/Keystore';
+
+export const BIOMETRIC_ICONS: Record<BiometricKind, IconName> = {
+  face: 'scan',
+  fingerprint: 'finger-print',
+};
