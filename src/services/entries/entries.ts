@@ -1,12 +1,16 @@
+import { listAccounts } from '../../db/accounts/accounts';
 import type { Db } from '../../db/Db';
 import {
   deleteEntriesById,
   insertEntries,
   listEntriesById,
+  replaceEntryLines,
   rewriteEntry,
 } from '../../db/entries/entries';
+import { indexById } from '../../domain/collections';
 import { assertValidEntry, type Entry, type EntryDraft } from '../../domain/entries';
 import { AppError } from '../../domain/errors';
+import { listCategoryLines } from '../../domain/journal/categories';
 import type { Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
 
@@ -33,6 +37,30 @@ export function deleteEntries(ledger: Ledger, ids: readonly number[]): Promise<v
   return runLedgerCommand(ledger, { action: 'deleteEntries', count: ids.length }, async (db) => {
     await getEditableEntries(db, ids);
     await deleteEntriesById(db, ids);
+  });
+}
+
+/** Moves the category line of each entry to `accountId`. Each entry must have exactly one. */
+export function recategorizeEntries(
+  ledger: Ledger,
+  ids: readonly number[],
+  accountId: number,
+): Promise<void> {
+  const label = { action: 'recategorizeEntries', count: ids.length } as const;
+  return runLedgerCommand(ledger, label, async (db) => {
+    const accountsById = indexById(await listAccounts(db));
+    if (!accountsById.has(accountId)) throw new AppError('accountNotFound', { accountId });
+    const changes = (await getEditableEntries(db, ids)).map((entry) => {
+      const categoryLines = listCategoryLines(entry.lines, accountsById);
+      if (categoryLines.length !== 1) {
+        throw new AppError('entryHasNoSingleCategory', { entryId: entry.id });
+      }
+      const lines = entry.lines.map((line) =>
+        line === categoryLines[0] ? { ...line, accountId } : line,
+      );
+      return { entry, lines };
+    });
+    await replaceEntryLines(db, changes);
   });
 }
 
