@@ -1,0 +1,195 @@
+import type { Account, DebitCredit } from '../accounts';
+import type { IsoDate } from '../dates';
+import { getNetCents, sumLines, type EntryDraft, type LineDraft } from '../entries';
+import { parseAmountCents } from '../money';
+import { isCategoryAccount, isPaymentAccount, type AccountsById } from './categories';
+
+export const SIMPLE_KINDS = ['expense', 'income', 'transfer'] as const;
+export type SimpleKind = (typeof SIMPLE_KINDS)[number];
+
+/** Amounts are the text that the user typed. */
+export interface LineValues {
+  accountId: number | null;
+  debit: string;
+  credit: string;
+}
+
+/** A two-line entry, described without debits and credits. */
+export interface SimpleValues {
+  kind: SimpleKind;
+  amount: string;
+  /** The bank account, card or wallet. */
+  accountId: number | null;
+  /** The category, or the other account of a transfer. */
+  counterAccountId: number | null;
+  /** The money enters `accountId`. On an expense, that makes a refund. */
+  isInflow: boolean;
+}
+
+/** `mode` says whether `simple` or `lines` holds the entry. */
+export interface EntryFormValues {
+  mode: 'simple' | 'lines';
+  date: IsoDate;
+  description: string;
+  simple: SimpleValues;
+  lines: LineValues[];
+}
+
+export const EMPTY_LINE: LineValues = { accountId: null, debit: '', credit: '' };
+
+export const EMPTY_SIMPLE_VALUES: SimpleValues = {
+  kind: 'expense',
+  amount: '',
+  accountId: null,
+  counterAccountId: null,
+  isInflow: false,
+};
+
+/** The debit line, then the credit line. */
+export function convertSimpleToLines(simple: SimpleValues): [LineValues, LineValues] {
+  const { amount, accountId, counterAccountId, isInflow } = simple;
+  return [
+    { accountId: isInflow ? accountId : counterAccountId, debit: amount, credit: '' },
+    { accountId: isInflow ? counterAccountId : accountId, debit: '', credit: amount },
+  ];
+}
+
+/**
+ * Returns null when the simple mode would lose part of `lines`. `previous` settles what the lines
+ * leave open, such as the kind of an entry that has no category yet.
+ */
+export function convertLinesToSimple(
+  lines: readonly LineValues[],
+  previous: SimpleValues,
+  accountsById: AccountsById,
+  exponent: number,
+): SimpleValues | null {
+  const [first = EMPTY_LINE, second = EMPTY_LINE, ...otherLines] = lines;
+  if (!otherLines.every(isBlankLine)) return null;
+  const [debitLine, creditLine] = first.credit || second.debit ? [second, first] : [first, second];
+  if (debitLine.credit || creditLine.debit) return null;
+  const { debit } = debitLine;
+  const { credit } = creditLine;
+  if (debit && credit && parseAmountCents(debit, exponent) !== parseAmountCents(credit, exponent)) {
+    return null;
+  }
+
+  for (const isInflow of [previous.isInflow, !previous.isInflow]) {
+    const [{ accountId }, { accountId: counterAccountId }] = isInflow
+      ? [debitLine, creditLine]
+      : [creditLine, debitLine];
+    const account = findAccount(accountsById, accountId);
+    const counterAccount = findAccount(accountsById, counterAccountId);
+    const kind = counterAccount ? getSimpleKind(counterAccount, isInflow) : previous.kind;
+    if (kind && (!account || isPaymentAccount(account))) {
+      return { kind, amount: debit || credit, accountId, counterAccountId, isInflow };
+    }
+  }
+  return null;
+}
+
+/** Opens `entry` in the simple mode when it fits there. */
+export function buildFormValues(
+  { date, description, lines }: EntryDraft,
+  accountsById: AccountsById,
+  notation: { exponent: number; formatAmountInput(cents: number): string },
+): EntryFormValues {
+  const formatSide = (cents: number): string => (cents ? notation.formatAmountInput(cents) : '');
+  const lineValues = lines.map(({ accountId, debitCents, creditCents }) => ({
+    accountId,
+    debit: formatSide(debitCents),
+    credit: formatSide(creditCents),
+  }));
+  const simple = convertLinesToSimple(
+    lineValues,
+    EMPTY_SIMPLE_VALUES,
+    accountsById,
+    notation.exponent,
+  );
+  return {
+    mode: simple ? 'simple' : 'lines',
+    date,
+    description,
+    simple: simple ?? EMPTY_SIMPLE_VALUES,
+    lines: lineValues,
+  };
+}
+
+/** An unclassified entry keeps its direction, which is the bank's; any other drops its category. */
+export function changeSimpleKind(
+  simple: SimpleValues,
+  kind: SimpleKind,
+  accountsById: AccountsById,
+): SimpleValues {
+  if (kind === simple.kind) return simple;
+  if (findAccount(accountsById, simple.counterAccountId)?.role === 'suspense') {
+    return { ...simple, kind };
+  }
+  const isInflow = kind === 'transfer' ? simple.isInflow : kind === 'income';
+  return { ...simple, kind, isInflow, counterAccountId: null };
+}
+
+/** Keeps the direction, so an expense category on money received makes a refund. */
+export function changeCounterAccount(simple: SimpleValues, account: Account): SimpleValues {
+  const kind = getSimpleKind(account, simple.isInflow) ?? simple.kind;
+  return { ...simple, kind, counterAccountId: account.id };
+}
+
+/** The lines that have an account and an amount. Text that is not an amount counts as zero. */
+export function parseLines(lines: readonly LineValues[], exponent: number): LineDraft[] {
+  return lines.flatMap((line) => {
+    const amounts = parseLineAmounts(line, exponent);
+    const hasAmount = amounts.debitCents > 0 || amounts.creditCents > 0;
+    return line.accountId !== null && hasAmount ? [{ accountId: line.accountId, ...amounts }] : [];
+  });
+}
+
+export function sumLineValues(lines: readonly LineValues[], exponent: number): DebitCredit {
+  return sumLines(lines.map((line) => parseLineAmounts(line, exponent)));
+}
+
+export interface BalancingChange {
+  lineIndex: number;
+  side: 'debit' | 'credit';
+  /** The amount of that side once the difference is added. */
+  amountCents: number;
+}
+
+/** Adds the difference to a line without an amount, or else to the last line of the lower side. */
+export function findBalancingChange(
+  lines: readonly LineValues[],
+  exponent: number,
+): BalancingChange | null {
+  const differenceCents = getNetCents(sumLineValues(lines, exponent));
+  if (differenceCents === 0) return null;
+  const side = differenceCents < 0 ? 'debit' : 'credit';
+  const openIndex = lines.findIndex(({ debit, credit }) => debit === '' && credit === '');
+  const lineIndex = openIndex >= 0 ? openIndex : lines.findLastIndex((line) => line[side] !== '');
+  const line = lines[lineIndex];
+  if (!line) return null;
+  const amountCents = parseLineAmounts(line, exponent)[`${side}Cents`] + Math.abs(differenceCents);
+  return { lineIndex, side, amountCents };
+}
+
+export function isBlankLine({ accountId, debit, credit }: LineValues): boolean {
+  return accountId === null && debit === '' && credit === '';
+}
+
+export function findAccount<Item extends Account>(
+  accountsById: AccountsById<Item>,
+  accountId: number | null,
+): Item | undefined {
+  return accountId === null ? undefined : accountsById.get(accountId);
+}
+
+function parseLineAmounts({ debit, credit }: LineValues, exponent: number): DebitCredit {
+  const parseSide = (text: string): number => Math.max(parseAmountCents(text, exponent) ?? 0, 0);
+  return { debitCents: parseSide(debit), creditCents: parseSide(credit) };
+}
+
+function getSimpleKind(counterAccount: Account, isInflow: boolean): SimpleKind | null {
+  const { type } = counterAccount;
+  if (type === 'income' || type === 'expense') return type;
+  if (isCategoryAccount(counterAccount)) return isInflow ? 'income' : 'expense';
+  return isPaymentAccount(counterAccount) ? 'transfer' : null;
+}

@@ -1,0 +1,37 @@
+import { listAccounts } from '../../db/accounts/accounts';
+import type { Db } from '../../db/Db';
+import type { JournalQuery } from '../../db/journal/journalConditions';
+import type { AccountType } from '../../domain/accounts';
+import { listSubtreeIds } from '../../domain/accountTree';
+import { isPaymentAccount } from '../../domain/journal/categories';
+import type { JournalFilter } from '../../domain/journal/journal';
+import { negateCents } from '../../domain/money';
+
+export interface ResolvedJournalFilter {
+  query: JournalQuery;
+  /** The type that the accounts of `filter.accountIds` share. */
+  accountType: AccountType | null;
+  /** Converts an amount of `query` to money received (positive) or paid, and the reverse. */
+  applyRowSign(cents: number): number;
+}
+
+export async function resolveJournalFilter(
+  db: Db,
+  { accountIds, bankId, range, cashFlow, searchTerms = [] }: JournalFilter,
+): Promise<ResolvedJournalFilter> {
+  const accounts = accountIds || bankId !== undefined ? await listAccounts(db) : [];
+  const bankAccountIds = accounts.filter((item) => item.bankId === bankId).map(({ id }) => id);
+  const accountGroups = [accountIds, bankId === undefined ? undefined : bankAccountIds]
+    .filter((rootIds) => rootIds !== undefined)
+    .map((rootIds) => [...new Set(rootIds.flatMap((id) => listSubtreeIds(accounts, id)))]);
+
+  const selectedAccounts = accounts.filter(({ id }) => accountIds?.includes(id));
+  const [firstType = null, ...otherTypes] = new Set(selectedAccounts.map(({ type }) => type));
+  // A debit is money received on a bank account or a card, and money paid on a category.
+  const isDebitReceived = selectedAccounts.every(isPaymentAccount);
+  return {
+    query: { range, cashFlow, searchTerms, accountGroups },
+    accountType: otherTypes.length === 0 ? firstType : null,
+    applyRowSign: (cents) => (isDebitReceived ? cents : negateCents(cents)),
+  };
+}
