@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import type {
-  View,
+import {
+  type View,
   Pressable,
   StyleSheet,
   type PressableProps,

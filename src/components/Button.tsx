@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
-import type {
-  View,
+import {
+  type View,
   ActivityIndicator,
   StyleSheet,
   type StyleProp,

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import type { View, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { type View, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
 import { DISABLED_OPACITY, radii, sizes, TONES, type ColorToken } from '../theme';
 import { AppPressable } from './AppPressable';

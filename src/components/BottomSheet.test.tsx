@@ -1,0 +1,117 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { renderComponent } from '../../test/renderComponent';
+import { ActionSheet } from './ActionSheet';
+import { BottomSheet } from './BottomSheet';
+import { OptionSheet } from './OptionSheet';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const finishDismissal = () => act(() => jest.advanceTimersByTime(1000));
+const getModalTitles = () =>
+  screen.UNSAFE_queryAllByType(Modal).map(({ props }) => props['aria-label']);
+
+function SiblingSheets({ visibleTitles }: { visibleTitles: string[] }) {
+  return ['First', 'Second'].map((title) => (
+    <BottomSheet
+      key={title}
+      title={title}
+      isVisible={visibleTitles.includes(title)}
+      onClose={jest.fn()}
+    />
+  ));
+}
+
+describe('BottomSheet', () => {
+  it('closes on the system back action', () => {
+    const onClose = jest.fn();
+    renderComponent(<BottomSheet title="Account" isVisible onClose={onClose} />);
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('presents a sibling only after the closing sheet is dismissed', () => {
+    renderComponent(<SiblingSheets visibleTitles={['First']} />);
+
+    screen.rerender(<SiblingSheets visibleTitles={['Second']} />);
+    expect(getModalTitles()).toEqual(['First']);
+
+    finishDismissal();
+    expect(getModalTitles()).toEqual(['Second']);
+  });
+
+  it('presents only the newest of two visible siblings', () => {
+    renderComponent(<SiblingSheets visibleTitles={['First']} />);
+
+    screen.rerender(<SiblingSheets visibleTitles={['First', 'Second']} />);
+    finishDismissal();
+
+    expect(getModalTitles()).toEqual(['Second']);
+  });
+
+  it('presents a sheet that is reopened during its dismissal', () => {
+    renderComponent(<SiblingSheets visibleTitles={['First']} />);
+
+    screen.rerender(<SiblingSheets visibleTitles={[]} />);
+    screen.rerender(<SiblingSheets visibleTitles={['First']} />);
+    finishDismissal();
+
+    expect(getModalTitles()).toEqual(['First']);
+  });
+
+  it('presents a nested sheet over its parent', () => {
+    renderComponent(
+      <BottomSheet title="Parent" isVisible onClose={jest.fn()}>
+        <BottomSheet title="Child" isVisible onClose={jest.fn()} />
+      </BottomSheet>,
+    );
+    expect(getModalTitles()).toEqual(['Parent', 'Child']);
+  });
+});
+
+describe('ActionSheet', () => {
+  it('runs an action once, after the dismissal', () => {
+    const onPress = jest.fn();
+    renderComponent(
+      <ActionSheet
+        title="Backup"
+        isVisible
+        onClose={jest.fn()}
+        actions={[{ label: 'Share', icon: 'share', onPress }]}
+      />,
+    );
+
+    fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+    expect(onPress).not.toHaveBeenCalled();
+
+    finishDismissal();
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('OptionSheet', () => {
+  it('searches without regard to case or accents', () => {
+    const options = [
+      { value: 1, label: 'Épargne' },
+      { value: 2, label: 'Loisirs' },
+    ];
+    renderComponent(
+      <OptionSheet
+        title="Account"
+        isVisible
+        isSearchable
+        options={options}
+        value={2}
+        onSelect={jest.fn()}
+        onClose={jest.fn()}
+      />,
+    );
+
+    fireEvent.changeText(screen.getByLabelText('Search'), 'epar');
+
+    expect(screen.getByRole('radio')).toHaveAccessibleName('Épargne');
+  });
+});
