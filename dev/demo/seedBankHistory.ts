@@ -1,21 +1,48 @@
+import { addMonths } from '../../src/domain/dates';
+import type { Statement } from '../../src/domain/imports/statement';
+import type { CryptoProvider } from '../../src/platform/CryptoProvider';
 import { createEntries } from '../../src/services/entries/entries';
+import { importStatement } from '../../src/services/imports/importStatement';
 import type { Ledger } from '../../src/services/ledger/Ledger';
-import type { HouseholdTransaction } from '../../test/household/types';
+import type { Household, HouseholdTransaction, OwnAccountKey } from '../../test/household/types';
 import { toEntryDraft, type HouseholdAccountIds } from '../../test/household/writeHousehold';
 
 const UNCLASSIFIED_PURCHASE_COUNT = 10;
+const IMPORTED_MONTH_COUNT = 2;
 
+const STATEMENT_FILES: { fileName: string; accountKey: OwnAccountKey; accountNumber: string }[] = [
+  { fileName: 'credit-mutuel.ofx', accountKey: 'checking', accountNumber: '00020418701' },
+  { fileName: 'boursobank.ofx', accountKey: 'secondChecking', accountNumber: '00040753962' },
+];
+
+/**
+ * Posts the classified history, then imports the last months of both current accounts. The import
+ * links the rows that have an entry, and creates the others against the suspense account.
+ */
 export async function seedBankHistory(
   ledger: Ledger,
+  crypto: CryptoProvider,
   accountIds: HouseholdAccountIds,
-  transactions: HouseholdTransaction[],
+  { transactions, endDate }: Household,
 ): Promise<void> {
   const unclassified = selectUnclassified(transactions);
-  const drafts = transactions.map((transaction) => {
-    const categoryKey = unclassified.has(transaction) ? 'suspense' : transaction.categoryKey;
-    return toEntryDraft({ ...transaction, categoryKey }, accountIds);
-  });
-  await createEntries(ledger, drafts);
+  await createEntries(
+    ledger,
+    transactions
+      .filter((row) => !unclassified.has(row))
+      .map((row) => toEntryDraft(row, accountIds)),
+  );
+
+  const importStartDate = addMonths(endDate, -IMPORTED_MONTH_COUNT);
+  const recentRows = transactions.filter((row) => row.date >= importStartDate);
+  for (const { fileName, accountKey, accountNumber } of STATEMENT_FILES) {
+    const rows = recentRows.filter((row) => row.accountKey === accountKey);
+    const target = {
+      accountId: accountIds[accountKey],
+      statement: toStatement(accountNumber, rows),
+    };
+    await importStatement(ledger, crypto, { fileName, format: 'ofx', targets: [target] });
+  }
 }
 
 /** Every other one of the latest purchases, and both sides of the latest transfer between banks. */
@@ -28,4 +55,21 @@ function selectUnclassified(transactions: HouseholdTransaction[]): Set<Household
     .filter((row) => row.transferId?.startsWith('secondChecking'))
     .slice(-2);
   return new Set([...purchases, ...transferSides]);
+}
+
+function toStatement(accountNumber: string, transactions: HouseholdTransaction[]): Statement {
+  return {
+    accountNumber,
+    isCreditCard: false,
+    currencyCode: 'EUR',
+    closingBalance: null,
+    rows: transactions.map(({ date, amountCents, description }, index) => ({
+      rowNumber: index + 1,
+      date,
+      amountCents,
+      description,
+      fitId: `${accountNumber}-${index + 1}`,
+    })),
+    skippedRows: [],
+  };
 }

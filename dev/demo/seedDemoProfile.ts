@@ -1,4 +1,5 @@
 import type { Language } from '../../src/domain/text';
+import type { CryptoProvider } from '../../src/platform/CryptoProvider';
 import type { PlatformServices } from '../../src/platform/PlatformServices';
 import { getToday, type Ledger } from '../../src/services/ledger/Ledger';
 import { createProfile } from '../../src/services/profiles/createProfile';
@@ -28,16 +29,20 @@ export async function seedDemoProfile(platformServices: PlatformServices): Promi
       fiscalYearStartMonth: 1,
     });
     await updatePreferences(registry, openProfile.profile.id, { tourDone: true });
-    await seedLedger(openProfile.ledger, language);
+    await seedLedger(openProfile.ledger, platformServices.crypto, language);
     await closeProfile(openProfile);
   }
   await closeProfileRegistry(registry);
 }
 
-async function seedLedger(ledger: Ledger, language: Language): Promise<void> {
+async function seedLedger(
+  ledger: Ledger,
+  crypto: CryptoProvider,
+  language: Language,
+): Promise<void> {
   const household = generateDemoHousehold(getToday(ledger));
   const accountIds = await createHouseholdAccounts(ledger, household);
   await seedBanks(ledger, accountIds, language);
   await seedWallet(ledger, accountIds, language);
-  await seedBankHistory(ledger, accountIds, household.transactions);
+  await seedBankHistory(ledger, crypto, accountIds, household);
 }
