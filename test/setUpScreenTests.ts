@@ -1,4 +1,5 @@
 import { TextDecoder } from 'node:util';
+import { Animated } from 'react-native';
 import { usePresentationStore } from '../src/components/sheetPresentation';
 
 // jest-expo installs Expo's UTF-8-only TextDecoder, but @exodus/bytes loads its Node build here.
@@ -20,14 +21,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// React Native's own test double for Animated ends every animation at once.
-jest.mock('react-native/Libraries/Animated/AnimatedExports', () => ({
-  __esModule: true,
-  default: {
-    ...jest.requireActual('react-native/Libraries/Animated/AnimatedExports').default,
-    timing: jest.requireActual('react-native/Libraries/Animated/AnimatedMock').default.timing,
-  },
-}));
+// Animations end at once: their frames would update components outside act().
+beforeEach(() => {
+  jest.spyOn(Animated, 'timing').mockImplementation((value, { toValue }) => ({
+    start: () => (value as Animated.Value).setValue(toValue as number),
+    stop: jest.fn(),
+    reset: jest.fn(),
+  }));
+});
 
 // A sheet that the previous test left open would delay the first sheet of this one.
 beforeEach(() => usePresentationStore.setState(usePresentationStore.getInitialState()));
