@@ -34,12 +34,14 @@ export async function listJournalRows(
   );
   return rows.map(({ linesJson, ...row }) => ({
     ...row,
-    lines: (JSON.parse(linesJson) as LineTuple[]).map(([id, accountId, debitCents, creditCents]) => ({
-      id,
-      accountId,
-      debitCents,
-      creditCents,
-    })),
+    lines: (JSON.parse(linesJson) as LineTuple[]).map(
+      ([id, accountId, debitCents, creditCents]) => ({
+        id,
+        accountId,
+        debitCents,
+        creditCents,
+      }),
+    ),
   }));
 }
 
@@ -56,10 +58,10 @@ function buildPageSelect(
       WHERE ${buildEntryCondition(query, cursor, bind)} ${newestFirst}`;
   }
   // Takes one page from the index of each account, then the newest entries among those.
-  return `SELECT DISTINCT e.id, e.date FROM json_each(${bind(JSON.stringify(accountIds))}) AS account_id
+  return `SELECT DISTINCT e.id, e.date FROM json_each(${bind(JSON.stringify(accountIds))}) AS account_ids
     CROSS JOIN entry AS e ON e.id IN (
       SELECT l.entry_id FROM entry_line AS l
-      WHERE l.account_id = account_id.value
+      WHERE l.account_id = account_ids.value
         AND ${buildRangeCondition(['l.date', 'l.entry_id'], query.range, cursor, bind)}
       GROUP BY l.date, l.entry_id ORDER BY l.date DESC, l.entry_id DESC LIMIT ${limit}
     ) ${newestFirst}`;
@@ -85,19 +87,20 @@ export function sumJournalRows(
 
 /**
  * For each position, debit minus credit on `accountIds` from the start of `startMonth` through
- * that entry, by entry id. Earlier months come from the stored totals.
+ * that entry, by `index`. Earlier months come from the stored totals.
  */
 export async function getNetCentsThrough(
   db: Db,
   accountIds: readonly number[],
-  positions: readonly (JournalCursor & { startMonth: IsoMonth })[],
+  positions: readonly (JournalCursor & { index: number; startMonth: IsoMonth })[],
 ): Promise<Map<number, number>> {
-  const rows = await db.getAll<{ id: number; netCents: number }>(
-    `WITH position (id, date, month, start_month) AS MATERIALIZED (
-       SELECT value ->> 'id', value ->> 'date', substr(value ->> 'date', 1, 7), value ->> 'startMonth'
+  const rows = await db.getAll<{ rowIndex: number; netCents: number }>(
+    `WITH position (row_index, id, date, month, start_month) AS MATERIALIZED (
+       SELECT value ->> 'index', value ->> 'id', value ->> 'date', substr(value ->> 'date', 1, 7),
+         value ->> 'startMonth'
        FROM json_each(?2)
      )
-     SELECT p.id, (
+     SELECT p.row_index AS rowIndex, (
        SELECT coalesce(sum(debit_cents - credit_cents), 0) FROM account_month_total AS t
        WHERE account_id IN (SELECT value FROM json_each(?1))
          AND t.month >= p.start_month AND t.month < p.month
@@ -109,5 +112,5 @@ export async function getNetCentsThrough(
      FROM position AS p`,
     [JSON.stringify(accountIds), JSON.stringify(positions)],
   );
-  return new Map(rows.map(({ id, netCents }) => [id, netCents]));
+  return new Map(rows.map(({ rowIndex, netCents }) => [rowIndex, netCents]));
 }

@@ -1,16 +1,13 @@
-import { findSoleAccountGroup, type JournalQuery } from '../../db/journal/journalConditions';
-import { getNetCentsThrough, listJournalRows, sumJournalRows } from '../../db/journal/journalRows';
-import { applyAccountSign, isBalanceSheetType, type AccountType } from '../../domain/accounts';
-import { toIsoMonth, type IsoDate, type IsoMonth } from '../../domain/dates';
-import { getFiscalYearId, getFiscalYearRange } from '../../domain/fiscalYears';
+import { listJournalRows, sumJournalRows } from '../../db/journal/journalRows';
+import { applyAccountSign } from '../../domain/accounts';
 import type {
   JournalCursor,
   JournalFilter,
   JournalPage,
-  JournalRow,
   JournalSummary,
 } from '../../domain/journal/journal';
 import type { Ledger } from '../ledger/Ledger';
+import { addRunningBalances } from './addRunningBalances';
 import { resolveJournalFilter } from './resolveJournalFilter';
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -27,10 +24,10 @@ export async function getJournalPage(
   const [nextRow] = rows.splice(pageSize);
   const lastRow = rows.at(-1);
 
-  const balances =
+  const displayedRows =
     accountType && filter.accountIds?.length === 1
-      ? await calculateRunningBalances(ledger, query, accountType, rows)
-      : [];
+      ? await addRunningBalances(ledger, query, accountType, rows)
+      : rows;
   const splitDay =
     nextRow && nextRow.date === lastRow?.date
       ? await sumJournalRows(ledger.db, {
@@ -40,11 +37,7 @@ export async function getJournalPage(
       : null;
 
   return {
-    rows: rows.map((row, index) => ({
-      ...row,
-      amountCents: applyRowSign(row.amountCents),
-      balanceCents: balances[index],
-    })),
+    rows: displayedRows.map((row) => ({ ...row, amountCents: applyRowSign(row.amountCents) })),
     nextCursor: nextRow && lastRow ? { date: lastRow.date, id: lastRow.id } : null,
     splitDayTotalCents: splitDay && applyRowSign(splitDay.amountCents),
   };
@@ -61,34 +54,4 @@ export async function getJournalSummary(
     ? applyAccountSign(accountType, amountCents)
     : applyRowSign(amountCents);
   return { entryCount, totalCents, accountType };
-}
-
-/** The balance after each of `rows`. Income and expense accounts restart with each fiscal year. */
-async function calculateRunningBalances(
-  { db, fiscalYearStartMonth }: Ledger,
-  query: JournalQuery,
-  accountType: AccountType,
-  rows: readonly JournalRow[],
-): Promise<number[]> {
-  const getStartMonth = (date: IsoDate): IsoMonth => {
-    if (isBalanceSheetType(accountType)) return '0000-01';
-    const fiscalYearId = getFiscalYearId(date, fiscalYearStartMonth);
-    return toIsoMonth(getFiscalYearRange(fiscalYearId, fiscalYearStartMonth).startDate);
-  };
-  // When no entry of the account is filtered out, each balance follows from the row above.
-  const areRowsConsecutive = findSoleAccountGroup(query) !== undefined;
-  const positions = rows
-    .map(({ id, date }) => ({ id, date, startMonth: getStartMonth(date) }))
-    .filter(
-      ({ startMonth }, index, all) =>
-        !areRowsConsecutive || startMonth !== all[index - 1]?.startMonth,
-    );
-  const netCentsById = await getNetCentsThrough(db, query.accountGroups[0] ?? [], positions);
-
-  let earlierNetCents = 0;
-  return rows.map(({ id, amountCents }) => {
-    const netCents = netCentsById.get(id) ?? earlierNetCents;
-    earlierNetCents = netCents - amountCents;
-    return applyAccountSign(accountType, netCents);
-  });
 }
