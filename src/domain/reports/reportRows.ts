@@ -5,7 +5,7 @@ import {
   type DebitCredit,
 } from '../accounts';
 import { buildAccountTree, type AccountNode } from '../accountTree';
-import { sumCents } from '../money';
+import { calculateChangeRatio, sumCents } from '../money';
 
 /** Has an item only for the accounts that a report shows. */
 export type TotalsByAccountId = ReadonlyMap<number, DebitCredit>;
@@ -64,7 +64,7 @@ export function buildReportSection(
   return { ...sumRows(rows), rows };
 }
 
-export function sumBalances(
+function sumBalances(
   accounts: readonly Account[],
   type: AccountType,
   totals: TotalsByAccountId,
@@ -78,4 +78,15 @@ export function sumBalances(
 /** Income minus expenses. */
 export function calculateSurplus(accounts: readonly Account[], totals: TotalsByAccountId): number {
   return sumBalances(accounts, 'income', totals) - sumBalances(accounts, 'expense', totals);
+}
+
+/** Both are null without a prior year; the ratio is also null when the prior amount is zero. */
+export function calculateChange({ amountCents, priorCents }: ComparedAmount): {
+  changeCents: number | null;
+  changeRatio: number | null;
+} {
+  return {
+    changeCents: priorCents === null ? null : amountCents - priorCents,
+    changeRatio: calculateChangeRatio(amountCents, priorCents),
+  };
 }

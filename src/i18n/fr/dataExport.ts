@@ -1,3 +1,64 @@
 import type { dataExport as english } from '../en/dataExport';
 
-export const dataExport: typeof english = {};
+export const dataExport: typeof english = {
+  title: 'Exporter vos données',
+  content: 'Contenu à exporter',
+  kinds: {
+    journal: 'Journal',
+    balanceSheet: 'Bilan',
+    profitAndLoss: 'Compte de résultat',
+    trialBalance: 'Balance',
+    hledger: 'Journal hledger',
+  },
+  kindDescriptions: {
+    journal: 'CSV, une ligne par débit ou crédit',
+    balanceSheet: 'CSV, à la fin de l’exercice',
+    profitAndLoss: 'CSV, avec l’exercice précédent',
+    trialBalance: 'CSV, avec l’exercice précédent',
+    hledger: 'Texte, tous les comptes et exercices',
+  },
+  options: 'Options',
+  fiscalYear: 'Exercice',
+  allYears: 'Tous les exercices',
+  dialect: 'Format du tableur',
+  dialects: { en: 'Anglais', fr: 'Français' },
+  dialectDescriptions: {
+    en: '1234.56, virgules entre les colonnes',
+    fr: '1234,56, points-virgules entre les colonnes',
+  },
+  save: 'Enregistrer le fichier',
+  share: 'Partager',
+  confirmation: {
+    title: 'Ce fichier n’est pas chiffré',
+    message:
+      'Toute personne qui l’obtient peut lire vos comptes sans votre mot de passe. Gardez-le en lieu sûr et supprimez-le après usage. Pour une copie protégée, exportez une sauvegarde depuis les réglages.',
+    save: 'Enregistrer sans chiffrement',
+    share: 'Partager sans chiffrement',
+  },
+  saved: 'Enregistré sous {{fileName}}',
+  fileNames: {
+    journal: 'journal',
+    balanceSheet: 'bilan',
+    profitAndLoss: 'resultat',
+    trialBalance: 'balance',
+    hledger: 'comptes',
+  },
+  labels: {
+    entryNumber: 'Écriture',
+    description: 'Libellé',
+    section: 'Rubrique',
+    code: 'Code',
+    account: 'Compte',
+    balance: 'Solde',
+    change: 'Écart',
+    changePercent: 'Écart (%)',
+    retainedEarnings: 'Report à nouveau',
+    surplus: 'Excédent',
+    liabilitiesAndEquity: 'Passif',
+    netWorth: 'Patrimoine net',
+    unclassified: 'À classer',
+    entryCount: 'Nombre d’écritures',
+    moneyIn: 'Entrées',
+    moneyOut: 'Sorties',
+  },
+};
