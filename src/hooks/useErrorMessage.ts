@@ -20,7 +20,11 @@ export function useErrorMessage(): (error: unknown) => string {
   };
 }
 
-function formatParam(name: string, value: string | number, formatters: Formatters): string | number {
+function formatParam(
+  name: string,
+  value: string | number,
+  formatters: Formatters,
+): string | number {
   if (name.endsWith('Cents')) return formatters.formatAmount(Number(value));
   if (name.endsWith('Date')) return formatters.formatDate(String(value), 'long');
   return value;

@@ -63,7 +63,12 @@ export function NavigationRail({ state, navigation, insets }: BottomTabBarProps)
           {TAB_GROUPS.map((group) => (
             <Fragment key={group.name}>
               {group.tabs.length > 1 && (
-                <AppText variant="caption" weight="semibold" color="onHeaderMuted" style={styles.group}>
+                <AppText
+                  variant="caption"
+                  weight="semibold"
+                  color="onHeaderMuted"
+                  style={styles.group}
+                >
                   {t(`navigation.tabs.${group.name}`)}
                 </AppText>
               )}

@@ -116,7 +116,14 @@ const styles = StyleSheet.create({
     boxShadow: '0 10px 18px #00000033',
   },
   half: { flex: 1, flexDirection: 'row' },
-  tab: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
   label: { letterSpacing: -0.1 },
   centerGap: { width: CENTER_BUTTON_SIZE },
   centerRing: {

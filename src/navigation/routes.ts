@@ -48,7 +48,10 @@ export type StackParams = {
   Settings: undefined;
 };
 
-export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;
 
 declare global {
   namespace ReactNavigation {

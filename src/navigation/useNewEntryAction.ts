@@ -19,7 +19,8 @@ export function useNewEntryAction(): NewEntryAction {
   const { isLocked, label: year } = useFiscalYears().selectedYear;
 
   if (isLocked) {
-    const onPress = (): void => showSnackbar({ message: t('common.lockedYear', { year }), tone: 'error' });
+    const onPress = (): void =>
+      showSnackbar({ message: t('common.lockedYear', { year }), tone: 'error' });
     return { label: t('navigation.yearLocked'), icon: 'lock-closed', isLocked, onPress };
   }
   const onPress = (): void => navigation.navigate('EntryEditor');

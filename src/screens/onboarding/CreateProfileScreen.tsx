@@ -36,7 +36,9 @@ const DEFAULT_VALUES = {
   hasBiometrics: false,
 };
 
-export function CreateProfileScreen({ navigation }: StackScreenProps<'CreateProfile'>): ReactElement {
+export function CreateProfileScreen({
+  navigation,
+}: StackScreenProps<'CreateProfile'>): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const biometricKind = useBiometricKind();
@@ -98,7 +100,10 @@ export function CreateProfileScreen({ navigation }: StackScreenProps<'CreateProf
                 title={t('profiles.biometricUnlock')}
                 subtitle={biometricKind ? undefined : t('profiles.biometricsUnavailable')}
                 leading={
-                  <CategoryIcon icon={BIOMETRIC_ICONS[biometricKind ?? 'fingerprint']} color="blue" />
+                  <CategoryIcon
+                    icon={BIOMETRIC_ICONS[biometricKind ?? 'fingerprint']}
+                    color="blue"
+                  />
                 }
                 value={field.value}
                 onValueChange={field.onChange}

@@ -19,14 +19,19 @@ const COMMON_CURRENCY_CODES = ['EUR', 'GBP', 'USD', 'CHF', 'CAD'];
 const CURRENCY_OPTIONS = [
   ...COMMON_CURRENCY_CODES.flatMap((code) => CURRENCIES.filter((item) => item.code === code)),
   ...CURRENCIES.filter(({ code }) => !COMMON_CURRENCY_CODES.includes(code)),
-].map(({ code, symbol }) => ({ value: code, label: symbol === code ? code : `${code} (${symbol})` }));
+].map(({ code, symbol }) => ({
+  value: code,
+  label: symbol === code ? code : `${code} (${symbol})`,
+}));
 
 /** The currency and the start of the fiscal year. Render it inside the form's `FormProvider`. */
 export function LedgerOptionFields(): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const { isNarrow } = useLayout();
-  const { field: currency } = useController<LedgerOptions, 'currencyCode'>({ name: 'currencyCode' });
+  const { field: currency } = useController<LedgerOptions, 'currencyCode'>({
+    name: 'currencyCode',
+  });
   const { field: startMonth } = useController<LedgerOptions, 'fiscalYearStartMonth'>({
     name: 'fiscalYearStartMonth',
   });

@@ -13,7 +13,9 @@ import { spacing } from '../../theme';
 import { BrandMark } from '../shared/BrandMark';
 import { ProfileCard } from './ProfileCard';
 
-export function ProfilePickerScreen({ navigation }: StackScreenProps<'ProfilePicker'>): ReactElement {
+export function ProfilePickerScreen({
+  navigation,
+}: StackScreenProps<'ProfilePicker'>): ReactElement {
   const { t } = useTranslation();
   const profiles = useProfiles();
   return (

@@ -25,7 +25,10 @@ import { PasswordPrompt } from '../shared/PasswordPrompt';
 import { ProfileAvatar } from '../shared/ProfileAvatar';
 import { BIOMETRIC_ICONS } from './biometricIcons';
 
-export function UnlockScreen({ navigation, route }: StackScreenProps<'Unlock'>): ReactElement | null {
+export function UnlockScreen({
+  navigation,
+  route,
+}: StackScreenProps<'Unlock'>): ReactElement | null {
   const { t } = useTranslation();
   const { profileId } = route.params;
   const profile = useProfiles().find(({ id }) => id === profileId);
@@ -62,7 +65,10 @@ function UnlockHero({ profile }: { profile: Profile }): ReactElement {
       <View style={styles.avatar}>
         <ProfileAvatar profile={profile} size={88} />
         <View
-          style={[styles.lock, { backgroundColor: colors.headerControl, borderColor: colors.header }]}
+          style={[
+            styles.lock,
+            { backgroundColor: colors.headerControl, borderColor: colors.header },
+          ]}
         >
           <Icon name="lock-closed" size={15} color="onHeader" />
         </View>
@@ -125,7 +131,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 3,
   },
-  biometricButton: { alignSelf: 'center', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  biometricButton: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
   faded: { opacity: DISABLED_OPACITY },
   switchButton: { alignSelf: 'center', marginTop: 'auto' },
 });
