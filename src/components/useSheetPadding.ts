@@ -8,11 +8,17 @@ export type BottomEdge = 'tabBar' | 'footer' | 'safeArea';
 /** The tab bar, its raised button and a gap above them. */
 const TAB_BAR_CLEARANCE = sizes.tabBarHeight + 32;
 
+/** The gap, in points, between the floating tab bar and the bottom of the screen. */
+export function useTabBarBottom(): number {
+  return Math.max(useSafeAreaInsets().bottom, 22);
+}
+
 /** The bottom padding, in points, that keeps content clear of the floating tab bar. */
 export function useTabBarInset(): number {
   const { hasRail } = useLayout();
   const { bottom } = useSafeAreaInsets();
-  return hasRail ? bottom + spacing.lg : Math.max(bottom, 22) + TAB_BAR_CLEARANCE;
+  const tabBarBottom = useTabBarBottom();
+  return hasRail ? bottom + spacing.lg : tabBarBottom + TAB_BAR_CLEARANCE;
 }
 
 /** The `contentContainerStyle` of a list inside a screen layout. */

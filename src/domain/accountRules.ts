@@ -47,15 +47,28 @@ export function assertValidAccount(account: CandidateAccount, accounts: readonly
     throw new AppError('accountCodeTaken', { code: account.code });
   }
   if (account.isCash && account.type !== 'asset') throw new AppError('accountCashNotAsset');
-  if (account.parentId === null) return;
-
-  const parent = accounts.find((other) => other.id === account.parentId);
-  const subtreeIds = account.id === undefined ? [] : listSubtreeIds(accounts, account.id);
-  const isArchivedParent = parent?.isArchived === true && !account.isArchived;
-  if (parent?.type !== account.type || parent.role || isArchivedParent) {
+  const parents = listPossibleParents(accounts, account);
+  if (account.parentId !== null && !parents.some(({ id }) => id === account.parentId)) {
     throw new AppError('accountParentInvalid', { parentId: account.parentId });
   }
-  if (subtreeIds.includes(parent.id)) throw new AppError('accountParentCycle');
+}
+
+/**
+ * Accounts of the same type, outside the account's own subtree. An archived parent suits only an
+ * archived account.
+ */
+export function listPossibleParents<Item extends Account>(
+  accounts: readonly Item[],
+  account: { id?: number; type: AccountType; isArchived?: boolean },
+): Item[] {
+  const subtreeIds = account.id === undefined ? [] : listSubtreeIds(accounts, account.id);
+  return accounts.filter(
+    ({ id, type, role, isArchived }) =>
+      type === account.type &&
+      !role &&
+      (!isArchived || account.isArchived) &&
+      !subtreeIds.includes(id),
+  );
 }
 
 export function assertArchivable(

@@ -12,7 +12,6 @@ export type AppErrorCode =
   | 'accountCodeTaken'
   | 'accountCashNotAsset'
   | 'accountParentInvalid'
-  | 'accountParentCycle'
   | 'accountIsSystem'
   | 'accountHasChildren'
   | 'accountHasBalance'

@@ -33,6 +33,14 @@ export async function getSystemAccountId(db: Db, role: AccountRole): Promise<num
   return id;
 }
 
+/** The accounts of the most recently written lines, newest first, with repeats. */
+export async function listRecentAccountIds(db: Db): Promise<number[]> {
+  const rows = await db.getAll<{ id: number }>(
+    'SELECT account_id AS id FROM entry_line ORDER BY entry_line.id DESC LIMIT 200',
+  );
+  return rows.map(({ id }) => id);
+}
+
 export async function insertSeedAccounts(db: Db): Promise<void> {
   const seeds: [string, SeedAccount][] = Object.entries(SEED_ACCOUNTS);
   const idsByKey = new Map(seeds.map(([key], index) => [key, index + 1]));

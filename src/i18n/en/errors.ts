@@ -16,8 +16,8 @@ export const errors: Record<AppErrorCode | 'diskFull' | 'unexpected', string> = 
   accountNotFound: 'This account no longer exists.',
   accountCodeTaken: 'Another account already has the code {{code}}.',
   accountCashNotAsset: 'Only an asset account can count as cash.',
-  accountParentInvalid: 'Choose a parent account of the same type that is not archived.',
-  accountParentCycle: 'An account cannot go inside itself or one of its sub-accounts.',
+  accountParentInvalid:
+    'Choose a parent of the same type that is neither archived nor one of this account’s sub-accounts.',
   accountIsSystem: 'Foyer needs this account as it is. You can only rename or move it.',
   accountHasChildren: 'This account has sub-accounts. Move or remove them first.',
   accountHasBalance:

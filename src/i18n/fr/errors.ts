@@ -18,9 +18,8 @@ export const errors: typeof english = {
   accountNotFound: 'Ce compte n’existe plus.',
   accountCodeTaken: 'Un autre compte porte déjà le numéro {{code}}.',
   accountCashNotAsset: 'Seul un compte d’actif peut compter dans la trésorerie.',
-  accountParentInvalid: 'Choisissez un compte parent du même type, non archivé.',
-  accountParentCycle:
-    'Un compte ne peut être rattaché ni à lui-même ni à l’un de ses sous-comptes.',
+  accountParentInvalid:
+    'Choisissez un parent du même type, qui ne soit ni archivé ni l’un des sous-comptes de ce compte.',
   accountIsSystem:
     'Foyer a besoin de ce compte tel quel. Vous pouvez seulement le renommer ou le déplacer.',
   accountHasChildren: 'Ce compte a des sous-comptes. Déplacez-les ou retirez-les d’abord.',

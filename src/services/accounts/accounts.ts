@@ -2,6 +2,7 @@ import {
   deleteAccountById,
   insertAccount,
   listAccounts,
+  listRecentAccountIds,
   rewriteAccount,
   type AccountFields,
 } from '../../db/accounts/accounts';
@@ -21,6 +22,11 @@ export type AccountChanges = Partial<Omit<NewAccount, 'type'>>;
 
 export function getAccounts(ledger: Ledger): Promise<Account[]> {
   return listAccounts(ledger.db);
+}
+
+/** Most recently used first. */
+export async function getRecentAccountIds(ledger: Ledger): Promise<number[]> {
+  return [...new Set(await listRecentAccountIds(ledger.db))];
 }
 
 export function getTotalsByAccount(
