@@ -62,7 +62,7 @@ export function HeaderFigure({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingLeft: spacing.xs },
+  container: { gap: spacing.xs, paddingLeft: spacing.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -97,8 +97,8 @@ export function OptionSheet<Value extends string | number | boolean | null>({
 }
 
 const styles = StyleSheet.create({
-  options: { marginHorizontal: -spacing.md },
+  options: { marginHorizontal: -spacing.sm },
   option: { borderRadius: radii.banner },
-  list: { paddingHorizontal: spacing.xs, paddingBottom: spacing.lg },
+  list: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
   noResults: { padding: spacing.xxl },
 });

@@ -59,22 +59,16 @@ export function ScreenLayout({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={footer ? spacing.md - footerPadding : 0}
-      style={[styles.fill, sheetFill]}
+      style={[styles.fill, headerFill]}
     >
-      <View
-        style={[
-          headerFill,
-          sideInsets,
-          { paddingTop: Math.max(insets.top, spacing.sm) + spacing.xs },
-        ]}
-      >
+      <View style={[sideInsets, { paddingTop: Math.max(insets.top, spacing.sm) + spacing.xs }]}>
         <View style={[styles.topBar, isHeroBesideTopBar && styles.wideTopBar]}>
           <View style={isHeroBesideTopBar && styles.wideControls}>{topBar}</View>
           {isHeroBesideTopBar && <View style={styles.wideHero}>{hero}</View>}
         </View>
       </View>
 
-      <View style={[styles.fill, headerFill]}>
+      <View style={styles.fill}>
         {isList ? (
           <>
             {heroBlock}

@@ -9,7 +9,8 @@ import { create } from 'zustand';
 export const SHEET_EXIT_MS = 140;
 /** Time for the native modal, which has no animation of its own, to leave the screen. */
 const NATIVE_DISMISSAL_MS = 60;
-const SHEET_DISMISSAL_MS = SHEET_EXIT_MS + 2 * NATIVE_DISMISSAL_MS;
+/** The exit transition, the dismissals of a nested sheet and its parent, and one more as a margin. */
+const SHEET_DISMISSAL_MS = SHEET_EXIT_MS + 3 * NATIVE_DISMISSAL_MS;
 
 interface SheetRequest {
   id: string;
@@ -90,5 +91,5 @@ function dismissSheet({ id, parentId }: SheetRequest): void {
 
 /** Call it right after closing a sheet, to open a system picker, a share sheet or a modal screen. */
 export function runAfterSheetDismissal(callback: () => void): void {
-  setTimeout(callback, SHEET_DISMISSAL_MS + NATIVE_DISMISSAL_MS);
+  setTimeout(callback, SHEET_DISMISSAL_MS);
 }

@@ -34,6 +34,8 @@ const SIZE = 124;
 const THICKNESS = 15;
 /** Below this width, at a font scale of 1, the legend goes under the ring. */
 const MIN_ROW_WIDTH = 310;
+/** Below this legend width, a percentage goes under its amount. */
+const MIN_INLINE_LEGEND_WIDTH = 240;
 
 /** A ring with its legend of rounded amounts and percentages. */
 export function DonutChart({
@@ -47,6 +49,8 @@ export function DonutChart({
   const { fontScale } = useLayout();
   const [width, handleLayout] = useMeasuredWidth();
   const isStacked = width > 0 && width < MIN_ROW_WIDTH * fontScale;
+  const legendWidth = isStacked ? width : width - SIZE - spacing.lg;
+  const isInline = legendWidth >= MIN_INLINE_LEGEND_WIDTH * fontScale;
   const values = slices.map(({ cents }) => cents);
   const paths = createDonutPaths(values, SIZE / 2, THICKNESS);
   const percentages = calculatePercentages(values);
@@ -104,14 +108,25 @@ export function DonutChart({
       </ChartCanvas>
       <View style={isStacked ? styles.stackedLegend : styles.legend}>
         {slices.map((slice, index) => (
-          <LegendRow key={index} slice={slice} percentage={percentages[index] ?? 0} />
+          <LegendRow
+            key={index}
+            slice={slice}
+            percentage={percentages[index] ?? 0}
+            isInline={isInline}
+          />
         ))}
       </View>
     </View>
   );
 }
 
-function LegendRow({ slice, percentage }: { slice: DonutSlice; percentage: number }): ReactElement {
+interface LegendRowProps {
+  slice: DonutSlice;
+  percentage: number;
+  isInline: boolean;
+}
+
+function LegendRow({ slice, percentage, isInline }: LegendRowProps): ReactElement {
   const { formatAmount, formatPercent } = useFormatters();
   const { label, cents, color, onPress } = slice;
   const percentText = formatPercent(percentage / 100, { decimalCount: 0 });
@@ -122,9 +137,9 @@ function LegendRow({ slice, percentage }: { slice: DonutSlice; percentage: numbe
       <AppText variant="footnote" style={styles.name}>
         {label}
       </AppText>
-      <View style={styles.figures}>
+      <View style={isInline ? styles.inlineFigures : styles.figures}>
         <AmountText cents={cents} isRounded variant="footnote" />
-        <AppText variant="caption" color="textMuted" align="right">
+        <AppText variant="caption" color="textMuted" align="right" style={styles.percentage}>
           {percentText}
         </AppText>
       </View>
@@ -170,5 +185,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   name: { flex: 1 },
+  inlineFigures: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  percentage: { minWidth: 34 },
   figures: { alignItems: 'flex-end' },
 });

@@ -49,11 +49,15 @@ export function doLabelsOverlap(first: LabelBox, second: LabelBox): boolean {
   );
 }
 
-/** Places each label above its point, or in the nearest free row when that position is taken. */
+/**
+ * Places each label above its point, or in the nearest free row when that position is taken.
+ * A label is centred on its point, or starts at it with `isAfterPoint`.
+ */
 export function placePointLabels(
   labels: readonly { point: Coordinates; width: number; isAfterPoint?: boolean }[],
   plot: Plot,
 ): LabelBox[] {
+  const minTop = plot.top - LABEL_OFFSET - LABEL_HEIGHT;
   const boxes: LabelBox[] = [];
   for (const {
     point: [x, y],
@@ -70,7 +74,7 @@ export function placePointLabels(
       below + LABEL_HEIGHT,
       above - 2 * LABEL_HEIGHT,
     ]
-      .filter((top) => top >= plot.top - LABEL_HEIGHT && top + LABEL_HEIGHT <= plot.bottom)
+      .filter((top) => top >= minTop && top + LABEL_HEIGHT <= plot.bottom)
       .map((top) => ({ left, top, width }));
     const freeBox = candidates.find(
       (candidate) => !boxes.some((box) => doLabelsOverlap(box, candidate)),

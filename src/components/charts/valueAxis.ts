@@ -23,7 +23,7 @@ export interface ChartFrame {
 export const AXIS_FONT_SIZE = 11;
 export const AXIS_LABEL_GAP = 6;
 const X_AXIS_HEIGHT = 24;
-const TOP_PADDING = 10;
+const TOP_PADDING = 12;
 const STEP_MULTIPLIERS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 
 /**
