@@ -5,7 +5,6 @@ import {
   Keyboard,
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -92,11 +91,9 @@ function SheetPanel({
       aria-hidden={!isVisible}
       style={[styles.fill, { opacity, backgroundColor: colors.scrim }, !isVisible && styles.inert]}
     >
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onClose()}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
         style={StyleSheet.absoluteFill}
       />
       <KeyboardAvoidingView

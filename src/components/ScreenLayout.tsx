@@ -50,7 +50,7 @@ export function ScreenLayout({
   const isHeroBesideTopBar = isTab && isWide && Boolean(hero);
   const heroBlock =
     hero && !isHeroBesideTopBar ? (
-      <View style={sideInsets}>
+      <View style={[styles.heroBackdrop, headerFill, sideInsets]}>
         <View style={[column, styles.hero]}>{hero}</View>
       </View>
     ) : null;
@@ -83,7 +83,7 @@ export function ScreenLayout({
             <ScrollView
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.grow, headerFill]}
+              contentContainerStyle={styles.grow}
             >
               {heroBlock}
               <View style={[styles.grow, styles.roundedTop, sheetFill, sideInsets]}>
@@ -127,6 +127,8 @@ const styles = StyleSheet.create({
   },
   wideControls: { width: 360 },
   wideHero: { flex: 1, gap: spacing.md },
+  // It extends behind the sheet's rounded corners.
+  heroBackdrop: { paddingBottom: radii.sheet, marginBottom: -radii.sheet },
   hero: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
