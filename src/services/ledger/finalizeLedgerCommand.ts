@@ -2,6 +2,8 @@ import { findArchivedAccountWithBalance } from '../../db/accounts/accounts';
 import type { Db } from '../../db/Db';
 import { findInconsistentEntry, updateEntryAmounts } from '../../db/ledger/changedEntries';
 import { AppError } from '../../domain/errors';
+import { synchronizeFixedAssets } from '../fixedAssets/synchronizeFixedAssets';
+import { repairLoanLinks } from '../loans/synchronizeLoan';
 import { synchronizeFiscalYears } from './fiscalYears';
 import type { Ledger } from './Ledger';
 import { synchronizeOpeningEntries } from './synchronizeOpeningEntries';
@@ -11,6 +13,8 @@ import { synchronizeOpeningEntries } from './synchronizeOpeningEntries';
  * the invariants. No feature has to remember either, and undo covers the result.
  */
 export async function finalizeLedgerCommand(db: Db, ledger: Ledger): Promise<void> {
+  await repairLoanLinks(db, ledger);
+  await synchronizeFixedAssets(db, ledger);
   await synchronizeOpeningEntries(db, ledger);
   await synchronizeFiscalYears(db, ledger);
   await updateEntryAmounts(db);

@@ -4,15 +4,21 @@ import type { Db } from '../../db/Db';
 import { deleteEntriesById, insertEntries } from '../../db/entries/entries';
 import { findFirstOtherEntryDate, listOpeningEntries } from '../../db/entries/openingEntries';
 import { getLedgerDates } from '../../db/ledger/fiscalYears';
+import { listLoanOpeningTargets } from '../../db/loans/loanLedger';
 import { applyAccountSign } from '../../domain/accounts';
 import { buildLinePair } from '../../domain/entries';
 import { planOpeningEntries, type OpeningTarget } from '../../domain/openingEntries';
+import { listAssetOpeningTargets } from '../fixedAssets/synchronizeFixedAssets';
 import { getToday, type Ledger } from './Ledger';
 
 /** Recomputes the unlocked opening entries, so that every known balance still holds. */
 export async function synchronizeOpeningEntries(db: Db, ledger: Ledger): Promise<void> {
   const { staleEntries, newEntries } = planOpeningEntries({
-    targets: [...(await listKnownBalanceTargets(db))],
+    targets: [
+      ...(await listKnownBalanceTargets(db)),
+      ...(await listLoanOpeningTargets(db)),
+      ...(await listAssetOpeningTargets(db)),
+    ],
     storedEntries: await listOpeningEntries(db),
     firstEntryDate: await findFirstOtherEntryDate(db),
     today: getToday(ledger),

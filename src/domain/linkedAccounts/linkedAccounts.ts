@@ -1,0 +1,39 @@
+import type { Account, AccountType } from '../accounts';
+
+/** How a loan or a fixed asset uses an account. */
+export interface AccountLink {
+  accountId: number;
+  use: 'loan' | 'loanPayment' | 'fixedAsset';
+  /** The name of the loan or asset. */
+  name: string;
+}
+
+export interface LinkContext {
+  accounts: readonly Account[];
+  links: readonly AccountLink[];
+}
+
+/** The balance of a linked account must stand for its loan or asset alone. */
+export function isLinkableAccount(
+  account: Account,
+  type: AccountType,
+  { accounts, links }: LinkContext,
+): boolean {
+  return (
+    account.type === type &&
+    !account.isCash &&
+    !account.isArchived &&
+    !accounts.some(({ parentId }) => parentId === account.id) &&
+    !links.some(({ accountId }) => accountId === account.id)
+  );
+}
+
+/** An account that can pay a loan or receive the proceeds of a sale. */
+export function isPaymentAccount(account: Account, links: readonly AccountLink[]): boolean {
+  return (
+    (account.type === 'asset' || account.type === 'liability') &&
+    !account.role &&
+    !account.isArchived &&
+    !links.some(({ accountId, use }) => accountId === account.id && use !== 'loanPayment')
+  );
+}

@@ -1,0 +1,62 @@
+import { countDaysBetween, type IsoDate } from '../dates';
+
+export const MATCH_DAY_COUNT = 7;
+
+/** A movement that a loan or an asset expects on a bank account. */
+export interface ExpectedPayment {
+  bankAccountId: number;
+  /** The account of the loan or asset. */
+  linkedAccountId: number;
+  date: IsoDate;
+  /** Debit minus credit on the bank account: negative for money going out. */
+  netCents: number;
+  toleranceCents: number;
+}
+
+/** An unlocked entry whose bank line is close to an expected payment in date and amount. */
+export interface PaymentMatch {
+  /** The index of that payment. */
+  paymentIndex: number;
+  entryId: number;
+  date: IsoDate;
+  description: string;
+  netCents: number;
+  isUnclassified: boolean;
+}
+
+/**
+ * Pairs payments and entries one to one: the closest amounts first, then unclassified entries,
+ * then the closest dates. The result is in date order.
+ */
+export function selectBestMatches(
+  payments: readonly ExpectedPayment[],
+  candidates: readonly PaymentMatch[],
+): PaymentMatch[] {
+  const rankedCandidates = candidates
+    .flatMap((match) => {
+      const payment = payments[match.paymentIndex];
+      if (!payment) return [];
+      const amountDistance = Math.abs(match.netCents - payment.netCents);
+      const dateDistance = Math.abs(countDaysBetween(match.date, payment.date));
+      return { match, amountDistance, dateDistance };
+    })
+    .sort(
+      (first, second) =>
+        first.amountDistance - second.amountDistance ||
+        Number(second.match.isUnclassified) - Number(first.match.isUnclassified) ||
+        first.dateDistance - second.dateDistance,
+    );
+
+  const matchesByPaymentIndex = new Map<number, PaymentMatch>();
+  const matchedEntryIds = new Set<number>();
+  for (const { match } of rankedCandidates) {
+    if (matchesByPaymentIndex.has(match.paymentIndex) || matchedEntryIds.has(match.entryId)) {
+      continue;
+    }
+    matchesByPaymentIndex.set(match.paymentIndex, match);
+    matchedEntryIds.add(match.entryId);
+  }
+  return [...matchesByPaymentIndex.values()].sort((first, second) =>
+    countDaysBetween(second.date, first.date),
+  );
+}
