@@ -14,6 +14,7 @@ import type { DateRange } from '../../domain/dates';
 import { AppError } from '../../domain/errors';
 import type { Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
+import { assertAccountUnlinked } from '../linkedAccounts/linkedAccounts';
 
 export type NewAccount = Omit<AccountFields, 'isArchived'>;
 
@@ -62,6 +63,7 @@ export function updateAccount(ledger: Ledger, id: number, changes: AccountChange
 export function archiveAccount(ledger: Ledger, id: number): Promise<void> {
   return runLedgerCommand(ledger, { action: 'archiveAccount' }, async (db) => {
     const { account, accounts } = await loadAccount(db, id);
+    await assertAccountUnlinked(db, id);
     assertArchivable(account, accounts, (await getAccountTotals(db)).get(id));
     await rewriteAccount(db, { ...account, isArchived: true });
   });
@@ -70,6 +72,7 @@ export function archiveAccount(ledger: Ledger, id: number): Promise<void> {
 /** Also unarchives its ancestors, so that it shows in the tree. */
 export function unarchiveAccount(ledger: Ledger, id: number): Promise<void> {
   return runLedgerCommand(ledger, { action: 'unarchiveAccount' }, async (db) => {
+    await assertAccountUnlinked(db, id);
     const accounts = await listAccounts(db);
     const findAccount = (accountId: number | null): Account | undefined =>
       accounts.find((account) => account.id === accountId);
@@ -86,6 +89,7 @@ export function unarchiveAccount(ledger: Ledger, id: number): Promise<void> {
 export function deleteAccount(ledger: Ledger, id: number): Promise<void> {
   return runLedgerCommand(ledger, { action: 'deleteAccount' }, async (db) => {
     const { account, accounts } = await loadAccount(db, id);
+    await assertAccountUnlinked(db, id, ['loanPayment']);
     assertDeletable(account, accounts, (await getAccountTotals(db)).get(id));
     await deleteAccountById(db, id);
   });

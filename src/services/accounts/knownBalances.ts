@@ -13,6 +13,7 @@ import { isDateLocked } from '../../domain/fiscalYears';
 import type { KnownBalance } from '../../domain/openingEntries';
 import { getToday, type Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
+import { assertAccountUnlinked } from '../linkedAccounts/linkedAccounts';
 
 export type BalanceInput = Pick<KnownBalance, 'accountId' | 'date' | 'balanceCents'>;
 
@@ -31,6 +32,7 @@ export function setOpeningBalances(ledger: Ledger, inputs: readonly BalanceInput
   const label = { action: 'setOpeningBalance', count: inputs.length } as const;
   return runLedgerCommand(ledger, label, async (db) => {
     for (const input of inputs) {
+      await assertAccountUnlinked(db, input.accountId);
       await assertOpeningEntryUnlocked(db, input.accountId);
       await saveTypedBalance(db, ledger, input, true);
     }

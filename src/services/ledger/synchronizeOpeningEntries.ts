@@ -14,11 +14,7 @@ import { getToday, type Ledger } from './Ledger';
 /** Recomputes the unlocked opening entries, so that every known balance still holds. */
 export async function synchronizeOpeningEntries(db: Db, ledger: Ledger): Promise<void> {
   const { staleEntries, newEntries } = planOpeningEntries({
-    targets: [
-      ...(await listKnownBalanceTargets(db)),
-      ...(await listLoanOpeningTargets(db)),
-      ...(await listAssetOpeningTargets(db)),
-    ],
+    targets: await listOpeningTargets(db),
     storedEntries: await listOpeningEntries(db),
     firstEntryDate: await findFirstOtherEntryDate(db),
     today: getToday(ledger),
@@ -37,6 +33,16 @@ export async function synchronizeOpeningEntries(db: Db, ledger: Ledger): Promise
     lines: buildLinePair(accountId, equityAccountId, netCents),
   }));
   await insertEntries(db, drafts, { kind: 'opening', createdAt: ledger.clock.getNow() });
+}
+
+/** One target an account: that of its loan or asset replaces that of a statement's balance. */
+async function listOpeningTargets(db: Db): Promise<OpeningTarget[]> {
+  const targets = [
+    ...(await listKnownBalanceTargets(db)),
+    ...(await listLoanOpeningTargets(db)),
+    ...(await listAssetOpeningTargets(db)),
+  ];
+  return [...new Map(targets.map((target) => [target.accountId, target])).values()];
 }
 
 async function listKnownBalanceTargets(db: Db): Promise<OpeningTarget[]> {
