@@ -18,7 +18,7 @@ export interface FaultyDevice {
   closeConnections(): Promise<void>;
 }
 
-/** Real SQLCipher files, with one key-derivation iteration so that a test can try every step. */
+/** Real SQLCipher files, without slow key derivation, so that a test can try every step. */
 export function createFaultyDevice(): FaultyDevice {
   const connections = new Set<SqliteDatabase>();
   let fault: { kind: FaultKind; stepIndex: number } | null = null;

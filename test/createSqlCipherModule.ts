@@ -20,7 +20,8 @@ export function createSqlCipherModule(): SqliteModule {
 
 function openConnection(path: string, onClose: () => void): SqliteDatabase {
   const database = new Database(path);
-  database.exec('PRAGMA foreign_keys = OFF');
+  // SQLCipher would print three lines for every wrong key.
+  database.exec('PRAGMA foreign_keys = OFF; PRAGMA cipher_log_level = NONE');
 
   function readRows<Row>(sql: string, params: SqlValue[]): Row[] {
     const query = toAnonymousParams(sql, params);

@@ -30,7 +30,7 @@ beforeAll(async () => {
     biometricPrompt: '',
   });
   const { ledger } = source.openProfile;
-  await postEntry(ledger, '2025-03-01', 'checking', 'salary', 250_000, 'Salaire');
+  await postEntry(ledger, '2025-03-01', 'checking', 'salaries', 250_000, 'Salaire');
   await postEntry(ledger, '2026-01-05', 'groceries', 'checking', 420, DESCRIPTION);
   await updatePreferences(source.registry, source.id, { language: 'fr', theme: 'dark' });
   backupBytes = (await createBackup(source.registry, source.openProfile, DEMO_PASSWORD)).file.bytes;

@@ -29,6 +29,12 @@ const MARTIN = {
 const DURAND = { ...MARTIN, name: 'Durand', password: OTHER_PASSWORD, descriptions: ['Market'] };
 let durandBackup: Uint8Array;
 
+// Hundreds of runs follow, and none depends on the cost of key derivation.
+jest.mock('./derivePassphrase', () => ({
+  SALT_LENGTH: 16,
+  derivePassphrase: async (_crypto: unknown, password: string, salt: Uint8Array) =>
+    `${password}:${salt}`,
+}));
 jest.setTimeout(300_000);
 
 beforeAll(async () => {
