@@ -28,6 +28,10 @@ export type AppErrorCode =
   | 'statementAccountInvalid'
   | 'importNotFound'
   // Classify
+  | 'classifyAccountInvalid'
+  | 'nothingToClassify'
+  | 'transferSideLocked'
+  | 'rulePatternTaken'
   | 'rulePatternTooShort'
   // Loans
   | 'loanNotFound'

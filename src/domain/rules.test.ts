@@ -14,3 +14,17 @@ it.each([
 ])('matches %j with rule %j', (description, expectedRuleId) => {
   expect(findRule(description)?.id).toBe(expectedRuleId);
 });
+
+describe('a merchant-only rule', () => {
+  it.each([
+    ['EDF', 'PRLV SEPA EDF REF 1A2B3C', true],
+    ['EDF', 'CB REDFERN BOOKS', false],
+    ['UBER', 'CB UBER EATS 12/03', false],
+    ['MARIE', 'CB MARIE BLACHERE', false],
+    ['JEAN MARTIN', 'VIR JEAN MARTINEZ', false],
+    ['CARREFOUR MARKET', 'CB CARREFOUR MARKET LYON', true],
+  ])('for %j on %j gives %j', (pattern, description, expected) => {
+    const findMerchantRule = createRuleMatcher([{ pattern, accountId: 10, isMerchantOnly: true }]);
+    expect(findMerchantRule(description) !== undefined).toBe(expected);
+  });
+});

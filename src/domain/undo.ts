@@ -23,6 +23,8 @@ export type UndoAction =
   | 'deleteImport'
   // Classify
   | 'classifyEntries'
+  | 'declineTransfer'
+  | 'saveAndRunRule'
   | 'saveRule'
   | 'deleteRule'
   // Loans

@@ -38,6 +38,12 @@ export const errors: Record<AppErrorCode | 'diskFull' | 'unexpected', string> = 
   statementAccountInvalid: 'Choose a bank account or a card for this statement.',
   importNotFound: 'This import no longer exists.',
   // Classify
+  classifyAccountInvalid:
+    'Choose a category, or an account other than the one the entry comes from.',
+  nothingToClassify: 'These entries are already classified, or are in a locked year.',
+  transferSideLocked:
+    'The other side of this transfer is in a locked year. Unlock that year first.',
+  rulePatternTaken: 'There is already a rule for “{{pattern}}”. Edit that one instead.',
   rulePatternTooShort: 'A rule needs at least {{minimum}} characters.',
   // Loans
   loanNotFound: 'This loan no longer exists.',

@@ -30,6 +30,9 @@ export const undo = {
     // Classify
     classifyEntries_one: 'entry classified',
     classifyEntries_other: '{{count, number}} entries classified',
+    declineTransfer: 'transfer declined',
+    saveAndRunRule_one: 'rule saved and 1 entry classified',
+    saveAndRunRule_other: 'rule saved and {{count, number}} entries classified',
     saveRule: 'rule saved',
     deleteRule: 'rule deleted',
     // Loans

@@ -41,6 +41,11 @@ export const errors: typeof english = {
   statementAccountInvalid: 'Choisissez un compte bancaire ou une carte pour ce relevé.',
   importNotFound: 'Cet import n’existe plus.',
   // Classify
+  classifyAccountInvalid: 'Choisissez une catégorie, ou un autre compte que celui de l’écriture.',
+  nothingToClassify: 'Ces écritures sont déjà classées, ou dans un exercice verrouillé.',
+  transferSideLocked:
+    'L’autre côté de ce virement est dans un exercice verrouillé. Déverrouillez-le d’abord.',
+  rulePatternTaken: 'Une règle existe déjà pour « {{pattern}} ». Modifiez-la plutôt.',
   rulePatternTooShort: 'Une règle demande au moins {{minimum}} caractères.',
   // Loans
   loanNotFound: 'Cet emprunt n’existe plus.',

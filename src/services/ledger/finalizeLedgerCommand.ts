@@ -4,6 +4,7 @@ import { findInconsistentEntry, updateEntryAmounts } from '../../db/ledger/chang
 import { AppError } from '../../domain/errors';
 import { synchronizeFixedAssets } from '../fixedAssets/synchronizeFixedAssets';
 import { repairLoanLinks } from '../loans/synchronizeLoan';
+import { synchronizeClassification } from '../classify/synchronizeClassification';
 import { synchronizeFiscalYears } from './fiscalYears';
 import type { Ledger } from './Ledger';
 import { synchronizeOpeningEntries } from './synchronizeOpeningEntries';
@@ -15,6 +16,7 @@ import { synchronizeOpeningEntries } from './synchronizeOpeningEntries';
 export async function finalizeLedgerCommand(db: Db, ledger: Ledger): Promise<void> {
   await repairLoanLinks(db, ledger);
   await synchronizeFixedAssets(db, ledger);
+  await synchronizeClassification(db);
   await synchronizeOpeningEntries(db, ledger);
   await synchronizeFiscalYears(db, ledger);
   await updateEntryAmounts(db);
