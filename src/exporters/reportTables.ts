@@ -8,7 +8,7 @@ import {
   type ReportRow,
   type ReportSection,
 } from '../domain/reports/reportRows';
-import type { TrialBalance, TrialBalanceFigures } from '../domain/reports/trialBalance';
+import type { TrialBalance, TrialBalanceYears } from '../domain/reports/trialBalance';
 import { toAmountCell, type CsvCell } from './csv';
 import { getExportedAccount, type ExportContext } from './ExportContext';
 
@@ -79,7 +79,7 @@ export function buildProfitAndLossTable(
 
 export function buildTrialBalanceTable(context: ReportContext, report: TrialBalance): CsvCell[][] {
   const { labels, currency, yearLabel, priorYearLabel } = context;
-  const buildAmountCells = ({ current, prior }: TrialBalanceFigures): CsvCell[] =>
+  const buildAmountCells = ({ current, prior }: TrialBalanceYears): CsvCell[] =>
     [current, prior].flatMap((amounts) =>
       [amounts?.debitCents, amounts?.creditCents, amounts?.balanceCents].map(toAmountCell),
     );

@@ -20,6 +20,8 @@ export interface ReportRow extends ComparedAmount {
   accountId: number;
   /** The lines posted to a parent account itself, listed among its children so that they add up. */
   isOwnLines: boolean;
+  /** False for an account that only the prior year uses. */
+  hasCurrentLines: boolean;
   children: ReportRow[];
 }
 
@@ -43,16 +45,18 @@ export function buildReportSection(
     const ownRow: ReportRow = {
       accountId: account.id,
       isOwnLines: false,
+      hasCurrentLines: totals.has(account.id),
       amountCents: calculateAccountBalance(type, totals.get(account.id)),
       priorCents: priorTotals && calculateAccountBalance(type, priorTotals.get(account.id)),
       children: [],
     };
-    const hasOwnLines = totals.has(account.id) || Boolean(priorTotals?.has(account.id));
+    const hasOwnLines = ownRow.hasCurrentLines || Boolean(priorTotals?.has(account.id));
     const childRows = buildRows(children);
     if (childRows.length === 0) return hasOwnLines ? ownRow : null;
 
     if (hasOwnLines) childRows.push({ ...ownRow, isOwnLines: true });
-    return { ...ownRow, ...sumRows(childRows), children: childRows };
+    const hasCurrentLines = childRows.some((row) => row.hasCurrentLines);
+    return { ...ownRow, ...sumRows(childRows), hasCurrentLines, children: childRows };
   }
 
   function buildRows(nodes: readonly AccountNode<Account>[]): ReportRow[] {

@@ -8,6 +8,7 @@ import {
 import type { DateRange } from '../dates';
 import { getNetCents, sumLines } from '../entries';
 import { negateCents } from '../money';
+import { normalizeSearchText } from '../text';
 import { calculateSurplus, type TotalsByAccountId } from './reportRows';
 
 export interface TrialBalanceAmounts extends DebitCredit {
@@ -15,13 +16,13 @@ export interface TrialBalanceAmounts extends DebitCredit {
   balanceCents: number;
 }
 
-export interface TrialBalanceFigures {
+export interface TrialBalanceYears {
   current: TrialBalanceAmounts;
   /** Null when there is no prior year. */
   prior: TrialBalanceAmounts | null;
 }
 
-export interface TrialBalanceRow extends TrialBalanceFigures {
+export interface TrialBalanceRow extends TrialBalanceYears {
   /** Null for retained earnings. A parent account's row holds its own lines only. */
   accountId: number | null;
 }
@@ -31,7 +32,7 @@ export interface TrialBalance {
   priorRange: DateRange | null;
   /** In the order of the account codes, then retained earnings. */
   rows: TrialBalanceRow[];
-  total: TrialBalanceFigures;
+  total: TrialBalanceYears;
 }
 
 export interface TrialBalanceYear {
@@ -42,9 +43,9 @@ export interface TrialBalanceYear {
 }
 
 export interface TrialBalanceSort {
-  column: 'account' | keyof TrialBalanceAmounts;
+  column: 'code' | 'name' | keyof TrialBalanceAmounts;
   /** The year whose amounts are compared. */
-  year: keyof TrialBalanceFigures;
+  year: keyof TrialBalanceYears;
   isDescending: boolean;
 }
 
@@ -79,15 +80,20 @@ export function buildTrialBalance(
   };
 }
 
-/** `rows` are in code order, which rows with equal amounts keep. */
-export function sortTrialBalanceRows(
-  rows: readonly TrialBalanceRow[],
+/** `rows` are in code order, which rows with equal values keep. */
+export function sortTrialBalanceRows<Row extends TrialBalanceRow & { name: string }>(
+  rows: readonly Row[],
   { column, year, isDescending }: TrialBalanceSort,
-): TrialBalanceRow[] {
-  if (column === 'account') return isDescending ? [...rows].reverse() : [...rows];
-  const getCents = (row: TrialBalanceRow): number => row[year]?.[column] ?? 0;
+): Row[] {
+  if (column === 'code') return isDescending ? [...rows].reverse() : [...rows];
+  const getValue = (row: Row): string | number =>
+    column === 'name' ? normalizeSearchText(row.name) : (row[year]?.[column] ?? 0);
   const direction = isDescending ? -1 : 1;
-  return [...rows].sort((first, second) => direction * (getCents(first) - getCents(second)));
+  return [...rows].sort((first, second) => {
+    const [firstValue, secondValue] = [getValue(first), getValue(second)];
+    if (firstValue === secondValue) return 0;
+    return firstValue < secondValue ? -direction : direction;
+  });
 }
 
 export function hasAmounts(amounts: DebitCredit | null): boolean {

@@ -15,7 +15,6 @@ export const dataExport = {
     trialBalance: 'CSV, against the year before',
     hledger: 'Plain text, every account and every year',
   },
-  options: 'Options',
   fiscalYear: 'Fiscal year',
   allYears: 'All years',
   dialect: 'Spreadsheet format',
@@ -24,7 +23,6 @@ export const dataExport = {
     en: '1234.56, commas between columns',
     fr: '1234,56, semicolons between columns',
   },
-  save: 'Save the file',
   share: 'Share',
   confirmation: {
     title: 'This file is not encrypted',

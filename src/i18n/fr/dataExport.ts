@@ -17,7 +17,6 @@ export const dataExport: typeof english = {
     trialBalance: 'CSV, avec l’exercice précédent',
     hledger: 'Texte, tous les comptes et exercices',
   },
-  options: 'Options',
   fiscalYear: 'Exercice',
   allYears: 'Tous les exercices',
   dialect: 'Format du tableur',
@@ -26,7 +25,6 @@ export const dataExport: typeof english = {
     en: '1234.56, virgules entre les colonnes',
     fr: '1234,56, points-virgules entre les colonnes',
   },
-  save: 'Enregistrer le fichier',
   share: 'Partager',
   confirmation: {
     title: 'Ce fichier n’est pas chiffré',

@@ -1,12 +1,124 @@
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { estimateTextWidth } from '../../components/estimateTextWidth';
+import { ListGroupItem } from '../../components/ListGroupItem';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { ListSkeleton } from '../../components/Skeleton';
+import { useSheetPadding } from '../../components/useSheetPadding';
+import { useFormatters } from '../../contexts/FormattersContext';
+import {
+  sortTrialBalanceRows,
+  type TrialBalance,
+  type TrialBalanceSort,
+} from '../../domain/reports/trialBalance';
+import { useTrialBalance } from '../../hooks/reports/useReports';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
+import { spacing, typography, useLayout } from '../../theme';
+import { LockedYearBanner } from '../shared/LockedYearBanner';
+import { QueryContent } from '../shared/QueryContent';
+import { EmptyReport } from './EmptyReport';
+import { ExportReportButton } from './ExportReportButton';
+import type { TrialBalanceLayout } from './TrialBalanceFigures';
+import { AccountRow, TotalCard, useNamedRows, type NamedRow } from './TrialBalanceRows';
+import { SortHeader, SortKeyChips } from './TrialBalanceSortControls';
+import { UnclassifiedNotice } from './UnclassifiedNotice';
+import { COLUMN_GAP, useTableWidths, type TableWidths } from './useTableWidths';
+import { useYearLabels } from './useYearLabels';
+
+const MAX_COLUMN_WIDTH = 150;
 
 export function TrialBalanceScreen(): ReactElement {
+  const query = useTrialBalance();
+  const report = query.isError ? undefined : query.data;
+  const hasRows = report !== undefined && report.rows.length > 0;
   return (
-    <ScreenLayout isTab topBar={<TabScreenHeader />}>
-      <ListSkeleton />
+    <ScreenLayout isTab isList={hasRows} topBar={<TabScreenHeader />}>
+      {hasRows ? (
+        <TrialBalanceTable report={report} />
+      ) : (
+        <>
+          <LockedYearBanner />
+          <QueryContent query={query}>{() => <EmptyReport kind="trialBalance" />}</QueryContent>
+        </>
+      )}
     </ScreenLayout>
   );
 }
+
+function TrialBalanceTable({ report }: { report: TrialBalance }): ReactElement {
+  const { t } = useTranslation();
+  const { currency } = useFormatters();
+  const { fontScale } = useLayout();
+  const { year } = useYearLabels();
+  const sheetPadding = useSheetPadding('tabBar');
+  const listRef = useRef<FlatList<NamedRow>>(null);
+  const [sort, setSort] = useState<TrialBalanceSort>({
+    column: 'code',
+    year: 'current',
+    isDescending: false,
+  });
+  const { total, priorRange } = report;
+  const sortYear = priorRange ? sort.year : 'current';
+  const rows = sortTrialBalanceRows(useNamedRows(report), { ...sort, year: sortYear });
+  const widths = useTableWidths([total.current.debitCents, total.prior?.debitCents ?? 0]);
+  const yearWidth = estimateTextWidth(year, typography.caption.fontSize) * fontScale;
+  const layout = chooseLayout(widths, yearWidth);
+
+  function handleColumnSort(nextSort: TrialBalanceSort): void {
+    setSort(nextSort);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  const listHeader = (
+    <View style={styles.listHeader} onLayout={widths.handleLayout}>
+      <LockedYearBanner />
+      <TotalCard total={total} layout={layout} />
+      <UnclassifiedNotice range={{ endDate: report.range.endDate }} />
+      <SortKeyChips sort={sort} onChange={setSort} hasPriorYear={priorRange !== null} />
+    </View>
+  );
+  const listFooter = (
+    <View style={styles.listFooter}>
+      <AppText variant="caption" color="textMuted" align="center">
+        {t('reports.trialBalance.note', { currency: currency.code })}
+      </AppText>
+      <ExportReportButton kind="trialBalance" />
+    </View>
+  );
+
+  return (
+    <>
+      <SortHeader sort={sort} onChange={handleColumnSort} layout={layout} />
+      <FlatList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => String(row.accountId)}
+        renderItem={({ item, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === rows.length - 1} dividerInset="text">
+            <AccountRow row={item} layout={layout} />
+          </ListGroupItem>
+        )}
+        ListHeaderComponent={listHeader}
+        ListFooterComponent={listFooter}
+        contentContainerStyle={[sheetPadding, styles.list]}
+      />
+    </>
+  );
+}
+
+function chooseLayout(
+  { contentWidth, columnWidth }: TableWidths,
+  yearWidth: number,
+): TrialBalanceLayout {
+  const availableWidth = Math.floor((contentWidth - yearWidth) / 3 - COLUMN_GAP);
+  if (availableWidth < columnWidth) return { isTransposed: true, columnWidth };
+  const width = Math.max(columnWidth, Math.min(availableWidth, MAX_COLUMN_WIDTH));
+  return { isTransposed: false, columnWidth: width };
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: 0 },
+  listHeader: { gap: spacing.md, paddingBottom: spacing.md },
+  listFooter: { gap: spacing.xs, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../contexts/FormattersContext';
+import type { TrialBalanceAmounts, TrialBalanceYears } from '../../domain/reports/trialBalance';
+import { FigureLine, NO_FIGURE, type Figure } from './FigureLine';
+import { useYearLabels } from './useYearLabels';
+
+export const AMOUNT_COLUMNS = [
+  { column: 'debitCents', titleKey: 'common.debit' },
+  { column: 'creditCents', titleKey: 'common.credit' },
+  { column: 'balanceCents', titleKey: 'reports.trialBalance.balance' },
+] as const;
+
+export interface TrialBalanceLayout {
+  /** Three columns do not fit, so the years are the columns. */
+  isTransposed: boolean;
+  columnWidth: number;
+}
+
+interface TrialBalanceFiguresProps {
+  years: TrialBalanceYears;
+  layout: TrialBalanceLayout;
+}
+
+export function TrialBalanceFigures({ years, layout }: TrialBalanceFiguresProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const { year, priorYear } = useYearLabels();
+
+  function getFigure(yearKey: keyof TrialBalanceYears, column: keyof TrialBalanceAmounts): Figure {
+    const cents = years[yearKey]?.[column];
+    const text = cents === undefined ? NO_FIGURE : formatAmount(cents, { hasSymbol: false });
+    if (yearKey === 'prior') return { text, color: 'textMuted' };
+    return { text, weight: column === 'balanceCents' ? 'semibold' : 'regular' };
+  }
+
+  const yearTitles = [year, priorYear].map(
+    (text): Figure => ({ text, variant: 'caption', color: 'textMuted' }),
+  );
+  const lines: { label?: string; figures: Figure[] }[] = layout.isTransposed
+    ? [
+        { figures: yearTitles },
+        ...AMOUNT_COLUMNS.map(({ column, titleKey }) => ({
+          label: t(titleKey),
+          figures: [getFigure('current', column), getFigure('prior', column)],
+        })),
+      ]
+    : [
+        { label: year, figures: AMOUNT_COLUMNS.map(({ column }) => getFigure('current', column)) },
+        {
+          label: priorYear,
+          figures: AMOUNT_COLUMNS.map(({ column }) => getFigure('prior', column)),
+        },
+      ];
+  return (
+    <>
+      {lines.map((line, index) => (
+        <FigureLine key={index} {...line} columnWidth={layout.columnWidth} />
+      ))}
+    </>
+  );
+}
+
+/** Returns the function that reads a row aloud, since its figures have no titles of their own. */
+export function useTrialBalanceDescription(): (name: string, years: TrialBalanceYears) => string {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const { year, priorYear } = useYearLabels();
+  const describeYear = (label: string, amounts: TrialBalanceAmounts): string =>
+    [
+      label,
+      ...AMOUNT_COLUMNS.map(
+        ({ column, titleKey }) => `${t(titleKey)} ${formatAmount(amounts[column])}`,
+      ),
+    ].join(', ');
+  return (name, { current, prior }) =>
+    [name, describeYear(year, current), prior && describeYear(priorYear, prior)]
+      .filter(Boolean)
+      .join('. ');
+}

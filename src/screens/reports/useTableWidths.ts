@@ -1,0 +1,35 @@
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { estimateTextWidth } from '../../components/estimateTextWidth';
+import { useMeasuredWidth } from '../../components/useMeasuredWidth';
+import { useFormatters } from '../../contexts/FormattersContext';
+import { MAX_FONT_SCALE, spacing, typography } from '../../theme';
+
+export const COLUMN_GAP = spacing.sm;
+
+/** Room for a column's title when its amounts are short. */
+const MIN_COLUMN_WIDTH = 60;
+
+export interface TableWidths {
+  /** Inside a card's padding. */
+  contentWidth: number;
+  /** What the longest amount needs. */
+  columnWidth: number;
+  /** For the view that spans the table's cards. */
+  handleLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** Sizes a table from its amounts, in points, so that it can pick a layout that cuts no digit. */
+export function useTableWidths(amountsCents: readonly number[]): TableWidths {
+  const { formatAmount } = useFormatters();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [measuredWidth, handleLayout] = useMeasuredWidth();
+  const largestCents = amountsCents.reduce((largest, cents) => Math.max(largest, Math.abs(cents)), 0);
+  const longestText = formatAmount(-largestCents, { hasSymbol: false });
+  const textWidth = estimateTextWidth(longestText, typography.footnote.fontSize);
+  const cardWidth = measuredWidth || windowWidth - 2 * spacing.lg;
+  return {
+    contentWidth: cardWidth - 2 * spacing.lg,
+    columnWidth: Math.max(textWidth, MIN_COLUMN_WIDTH) * Math.min(fontScale, MAX_FONT_SCALE),
+    handleLayout,
+  };
+}
