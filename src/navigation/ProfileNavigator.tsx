@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useUndoSnackbar } from '../hooks/ledger/useUndoSnackbar';
+import { ExportScreen } from '../screens/export/ExportScreen';
 import { AppNavigationContainer, Stack } from './AppNavigationContainer';
 import { TabNavigator } from './TabNavigator';
 
@@ -14,6 +15,7 @@ export function ProfileNavigator(): ReactElement {
         {/* Import */}
         {/* Classify */}
         {/* Reports */}
+        <Stack.Screen name="Export" component={ExportScreen} />
         {/* Loans */}
         {/* Fixed assets */}
         {/* Planning */}

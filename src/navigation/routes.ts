@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { JournalDrillDown } from '../domain/journalDrillDown';
+import type { ExportKind } from '../domain/reports/exportKinds';
 
 export type TabParams = {
   Dashboard: undefined;
@@ -34,7 +35,7 @@ export type StackParams = {
   Rules: undefined;
   // Reports
   YearSummary: undefined;
-  Export: undefined;
+  Export: { kind: ExportKind } | undefined;
   // Loans
   LoanEditor: { loanId: number } | undefined;
   LoanSchedule: { loanId: number };

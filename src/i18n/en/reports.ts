@@ -55,10 +55,12 @@ export const reports = {
     title: 'Lock {{year}}?',
     message:
       'Entries dated up to {{date}} become read-only, and the undo history is cleared. You can unlock with your password.',
-    earlierYears_one: '{{first}} will be locked too, because its entries count in this year’s balances.',
+    earlierYears_one:
+      '{{first}} will be locked too, because its entries count in this year’s balances.',
     earlierYears_other:
       '{{first}} to {{last}} will be locked too, because their entries count in this year’s balances.',
-    notEnded: '{{year}} has not ended. You will not be able to add or import its remaining entries.',
+    notEnded:
+      '{{year}} has not ended. You will not be able to add or import its remaining entries.',
     unclassified_one: '{{count, number}} entry is not classified, and will stay so while locked.',
     unclassified_other:
       '{{count, number}} entries are not classified, and will stay so while locked.',

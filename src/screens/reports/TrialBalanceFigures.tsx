@@ -34,9 +34,11 @@ export function TrialBalanceFigures({ years, layout }: TrialBalanceFiguresProps)
     return { text, weight: column === 'balanceCents' ? 'semibold' : 'regular' };
   }
 
-  const yearTitles = [year, priorYear].map(
-    (text): Figure => ({ text, variant: 'caption', color: 'textMuted' }),
-  );
+  const yearTitles = [year, priorYear].map((text): Figure => ({
+    text,
+    variant: 'caption',
+    color: 'textMuted',
+  }));
   const lines: { label?: string; figures: Figure[] }[] = layout.isTransposed
     ? [
         { figures: yearTitles },

@@ -95,7 +95,11 @@ function TrialBalanceTable({ report }: { report: TrialBalance }): ReactElement {
         data={rows}
         keyExtractor={(row) => String(row.accountId)}
         renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === rows.length - 1} dividerInset="text">
+          <ListGroupItem
+            isFirst={index === 0}
+            isLast={index === rows.length - 1}
+            dividerInset="text"
+          >
             <AccountRow row={item} layout={layout} />
           </ListGroupItem>
         )}

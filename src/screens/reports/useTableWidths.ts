@@ -23,7 +23,10 @@ export function useTableWidths(amountsCents: readonly number[]): TableWidths {
   const { formatAmount } = useFormatters();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, handleLayout] = useMeasuredWidth();
-  const largestCents = amountsCents.reduce((largest, cents) => Math.max(largest, Math.abs(cents)), 0);
+  const largestCents = amountsCents.reduce(
+    (largest, cents) => Math.max(largest, Math.abs(cents)),
+    0,
+  );
   const longestText = formatAmount(-largestCents, { hasSymbol: false });
   const textWidth = estimateTextWidth(longestText, typography.footnote.fontSize);
   const cardWidth = measuredWidth || windowWidth - 2 * spacing.lg;
