@@ -55,7 +55,7 @@ export async function applyCsvMapping(
     isCreditCard: false,
     currencyCode: currency?.code ?? null,
     closingBalance: null,
-    rows: removeAmbiguousSummaries(rows),
+    rows: removeAmbiguousSummaries(removeUnlabelledBalances(rows)),
     skippedRows,
   };
 }
@@ -129,6 +129,15 @@ function readRow(
     return skip('otherCurrency', currencyCode);
   }
   return { rowNumber, date, amountCents, description, fitId: null };
+}
+
+/** A first and a last row with no description, where the rows between lead from one to the other. */
+function removeUnlabelledBalances(rows: StatementRow[]): StatementRow[] {
+  const [first, last] = [rows[0], rows.at(-1)];
+  if (rows.length < 3 || first?.description !== '' || last?.description !== '') return rows;
+  const innerRows = rows.slice(1, -1);
+  const movementCents = sumCents(innerRows, ({ amountCents }) => amountCents);
+  return Math.abs(last.amountCents - first.amountCents) === Math.abs(movementCents) && innerRows.every(({ description }) => description !== '') ? innerRows : rows;
 }
 
 /** At either end of the file, "Total" that sums the other rows, or a positive "New balance". */

@@ -45,7 +45,7 @@ export function isBlankCell(cell: string): boolean {
 
 /** True for text with a word, unlike a reference or an account number. */
 export function isWordText(text: string): boolean {
-  return /(?:^|[^\dA-Za-z_])[A-Za-zÀ-\u1fff\u3040-\ud7a3]{2,}(?![\dA-Za-z_])/.test(text);
+  return /(?:^|[^\dA-Za-z_])[&A-Za-zÀ-\u1fff\u3040-\ud7a3]{2,}(?![\dA-Za-z_])/.test(text);
 }
 
 export function countMatches<Item>(items: readonly Item[], test: (item: Item) => boolean): number {
