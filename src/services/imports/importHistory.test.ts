@@ -3,7 +3,7 @@ import { ACCOUNT_IDS, createTestLedger, dumpTables, getBalance, postEntry } from
 import { importRows, parseTestFile, type RowTuple } from '../../../test/statementFiles';
 import { buildLinePair } from '../../domain/entries';
 import { updateEntry } from '../entries/entries';
-import { lockFiscalYear } from '../ledger/fiscalYears';
+import { lockFiscalYear } from '../yearLock/yearLock';
 import { deleteImport, getImportHistory } from './importHistory';
 import { findRememberedAccounts } from './statementFiles';
 

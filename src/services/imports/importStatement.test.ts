@@ -10,7 +10,7 @@ import { buildImportRequest, buildStatement, importRows, type RowTuple } from '.
 import type { Db } from '../../db/Db';
 import { insertRow } from '../../db/queries';
 import { addDays } from '../../domain/dates';
-import { lockFiscalYear } from '../ledger/fiscalYears';
+import { lockFiscalYear } from '../yearLock/yearLock';
 import type { Ledger } from '../ledger/Ledger';
 import { runLedgerCommand, undoLastStep } from '../ledger/runLedgerCommand';
 import { previewImport } from './previewImport';
