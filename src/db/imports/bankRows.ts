@@ -35,7 +35,9 @@ export function listUnlinkedLines(
   return db.getAll(
     `SELECT l.id AS lineId, l.entry_id AS entryId, l.date,
        l.debit_cents - l.credit_cents AS amountCents, e.description,
-       NULL AS interestAccountId
+       (SELECT a.id FROM loan_payment AS p, account AS a
+        WHERE p.entry_id = e.id AND a.seed_key = 'loanInterest' AND l.credit_cents > 0
+       ) AS interestAccountId
      FROM entry_line AS l CROSS JOIN entry AS e ON e.id = l.entry_id
      WHERE l.account_id = ? AND l.date BETWEEN ? AND ? AND e.kind = 'standard'
        AND NOT EXISTS (SELECT 1 FROM bank_row WHERE id = l.id)

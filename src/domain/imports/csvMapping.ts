@@ -37,3 +37,12 @@ export interface SavedCsvMapping {
   /** Identifies the layout of the file that `mapping` was confirmed for. */
   layoutKey: string;
 }
+
+/** Switches between one amount column and a debit and credit pair, from the column in use. */
+export function switchAmountColumns(mapping: CsvMapping, isSingle: boolean): Partial<CsvMapping> {
+  const column = mapping.amountColumn ?? mapping.debitColumn ?? mapping.creditColumn ?? 0;
+  if (isSingle === (mapping.amountColumn !== null)) return {};
+  return isSingle
+    ? { amountColumn: column, debitColumn: null, creditColumn: null }
+    : { amountColumn: null, debitColumn: column, creditColumn: null };
+}

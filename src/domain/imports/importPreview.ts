@@ -128,6 +128,8 @@ export interface BalanceProjection {
   /** Linked rows that the bank dates on one side of the balance's date, and the books on the other. */
   timingCents: number;
   afterCents: number;
+  /** The statement's balance minus `afterCents`. */
+  differenceCents: number;
 }
 
 /** The account's balance on the statement's closing date, once the rows are imported. */
@@ -135,6 +137,7 @@ export function projectBalance(
   rows: readonly PreviewRow[],
   balance: BalancePreview,
   decisions?: RowDecisions,
+  isOpeningSet = false,
 ): BalanceProjection {
   const sumChangesThrough = (endDate: IsoDate) =>
     sumCents(rows, (row) => {
@@ -151,9 +154,10 @@ export function projectBalance(
   });
 
   const movementCents = sumChangesThrough(balance.date) + timingCents;
-  const openingChangeCents = balance.openingBalanceDate
-    ? 0 - sumChangesThrough(balance.openingBalanceDate)
-    : 0;
+  const gapCents = balance.statementCents - balance.booksCents - movementCents;
+  const recomputedCents = balance.openingBalanceDate ? 0 - sumChangesThrough(balance.openingBalanceDate) : 0;
+  const openingChangeCents = isOpeningSet ? gapCents : recomputedCents;
   const afterCents = balance.booksCents + movementCents + openingChangeCents;
-  return { movementCents, openingChangeCents, timingCents, afterCents };
+  const differenceCents = balance.statementCents - afterCents;
+  return { movementCents, openingChangeCents, timingCents, afterCents, differenceCents };
 }

@@ -2,7 +2,6 @@ import type { Currency } from '../../domain/currencies';
 import { AppError } from '../../domain/errors';
 import type {
   CsvAmbiguity,
-  CsvDelimiter,
   CsvMapping,
   SavedCsvMapping,
 } from '../../domain/imports/csvMapping';
@@ -13,6 +12,8 @@ import { detectDelimiter, findHeaderIndex } from './detectCsvLayout';
 import { inferCsvMapping, type ParseOptions } from './inferCsvMapping';
 import { countMatches } from './profileColumns';
 import { type CsvRecord, tokenizeCsv } from './tokenizeCsv';
+
+export type CsvLayout = Partial<Pick<CsvMapping, 'delimiter' | 'headerIndex'>>;
 
 /** A CSV file as one mapping reads it. */
 export interface CsvFile {
@@ -28,7 +29,7 @@ export interface CsvFile {
 export async function parseCsvFile(
   text: string,
   options: ParseOptions,
-  layout: { delimiter?: CsvDelimiter; headerIndex?: number | null } = {},
+  layout: CsvLayout = {},
 ): Promise<CsvFile> {
   if (/^\s*</.test(text)) throw new AppError('fileUnrecognized');
   const delimiter = layout.delimiter ?? (await detectDelimiter(text));

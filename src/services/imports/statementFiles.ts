@@ -35,7 +35,7 @@ export async function findRememberedAccounts(
 ): Promise<(number | null)[]> {
   const accountIdsByNumber = await getAccountIdsByNumber(ledger.db);
   return file.statements.map(
-    ({ accountNumber }) => accountIdsByNumber.get(accountNumber ?? '') ?? null,
+    (statement) => hasProfileCurrency(statement, ledger.currency.code) ? (accountIdsByNumber.get(statement.accountNumber ?? '') ?? null) : null,
   );
 }
 
