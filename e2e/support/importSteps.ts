@@ -20,14 +20,22 @@ export async function pickFile(app: AppDriver, { name, content }: TestFile): Pro
   await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 
-export async function chooseImportAccount(app: AppDriver, accountName: string, statementIndex = 0): Promise<void> {
+export async function chooseImportAccount(
+  app: AppDriver,
+  accountName: string,
+  statementIndex = 0,
+): Promise<void> {
   const name = new RegExp(`^${app.t('imports.accounts.label')}`);
   await app.page.getByRole('button', { name }).nth(statementIndex).click();
   await app.chooseAccount(accountName);
 }
 
 /** From the Import screen to the columns of a CSV file, or to the review of an OFX file. */
-export async function submitFile(app: AppDriver, file: TestFile, accountName: string): Promise<void> {
+export async function submitFile(
+  app: AppDriver,
+  file: TestFile,
+  accountName: string,
+): Promise<void> {
   await pickFile(app, file);
   await chooseImportAccount(app, accountName);
   await app.getButton(app.t('common.continue')).click();
@@ -41,7 +49,11 @@ export async function confirmImport(app: AppDriver): Promise<void> {
  * From any tab, imports a file that raises no question, with the default choices. Ends on Classify,
  * or on the journal when every row was linked to an entry.
  */
-export async function importFile(app: AppDriver, file: TestFile, accountName: string): Promise<void> {
+export async function importFile(
+  app: AppDriver,
+  file: TestFile,
+  accountName: string,
+): Promise<void> {
   await openImport(app);
   await submitFile(app, file, accountName);
   if (file.name.endsWith('.csv')) await app.getButton(app.t('imports.columns.review')).click();

@@ -74,7 +74,13 @@ describe('properties', () => {
     fc.tuple(
       fc.nat(900).map((dayCount) => addDays('2024-01-01', dayCount)),
       fc.integer({ min: -9_999_999, max: 9_999_999 }).filter((cents) => cents !== 0),
-      fc.constantFrom('CAFÉ DU PORT', 'Smith, Jones; Co', 'Le "Bon" Pain', 'TOTAL ACCESS', 'R&J 24'),
+      fc.constantFrom(
+        'CAFÉ DU PORT',
+        'Smith, Jones; Co',
+        'Le "Bon" Pain',
+        'TOTAL ACCESS',
+        'R&J 24',
+      ),
     ),
     { minLength: 1, maxLength: 12 },
   );
@@ -100,9 +106,11 @@ describe('properties', () => {
       if (layout.amountStyle === 'direction') return [magnitude, cents < 0 ? 'D' : 'C'];
       return cents < 0 ? [formatAmount(cents), ''] : ['', magnitude];
     };
-    const amountHeaders = { signed: ['Amount'], pair: ['Débit', 'Crédit'], direction: ['Montant', 'Sens'] }[
-      layout.amountStyle
-    ]!;
+    const amountHeaders = {
+      signed: ['Amount'],
+      pair: ['Débit', 'Crédit'],
+      direction: ['Montant', 'Sens'],
+    }[layout.amountStyle]!;
     const records = rows.map(([date, cents, description]) => [
       date.replace(/20(..)-(..)-(..)/, layout.datePattern),
       description,
@@ -143,8 +151,11 @@ describe('properties', () => {
     await fc.assert(property, { seed: 1, numRuns: 500 });
   });
 
-  it.each(['\x1b$B', '\x1b$)C', '~{'])('reads ASCII text that holds the escape %j', async (escape) => {
-    const { statements } = await parseTestFile(`Date,Name,Amount\n14/03/2025,A${escape}B~},-1`);
-    expect(statements[0]!.rows).toHaveLength(1);
-  });
+  it.each(['\x1b$B', '\x1b$)C', '~{'])(
+    'reads ASCII text that holds the escape %j',
+    async (escape) => {
+      const { statements } = await parseTestFile(`Date,Name,Amount\n14/03/2025,A${escape}B~},-1`);
+      expect(statements[0]!.rows).toHaveLength(1);
+    },
+  );
 });

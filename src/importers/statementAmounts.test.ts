@@ -27,9 +27,12 @@ describe('parseStatementAmount', () => {
   it.each([
     [',', 123],
     ['.', 123400],
-  ] as const)('reads 1,234 with the decimal separator %s as %d cents', (separator, expectedCents) => {
-    expect(parseStatementAmount('1,234', separator, 2)).toBe(expectedCents);
-  });
+  ] as const)(
+    'reads 1,234 with the decimal separator %s as %d cents',
+    (separator, expectedCents) => {
+      expect(parseStatementAmount('1,234', separator, 2)).toBe(expectedCents);
+    },
+  );
 
   it.each([
     ['-1 250', 0, -1250],

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useUndoSnackbar } from '../hooks/ledger/useUndoSnackbar';
 import { ExportScreen } from '../screens/export/ExportScreen';
+import { ImportHistoryScreen } from '../screens/import/ImportHistoryScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { AppNavigationContainer, Stack } from './AppNavigationContainer';
 import { TabNavigator } from './TabNavigator';
 
@@ -13,6 +15,8 @@ export function ProfileNavigator(): ReactElement {
         {/* Journal */}
         {/* Accounts */}
         {/* Import */}
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="ImportHistory" component={ImportHistoryScreen} />
         {/* Classify */}
         {/* Reports */}
         <Stack.Screen name="Export" component={ExportScreen} />

@@ -155,7 +155,9 @@ export function projectBalance(
 
   const movementCents = sumChangesThrough(balance.date) + timingCents;
   const gapCents = balance.statementCents - balance.booksCents - movementCents;
-  const recomputedCents = balance.openingBalanceDate ? 0 - sumChangesThrough(balance.openingBalanceDate) : 0;
+  const recomputedCents = balance.openingBalanceDate
+    ? 0 - sumChangesThrough(balance.openingBalanceDate)
+    : 0;
   const openingChangeCents = isOpeningSet ? gapCents : recomputedCents;
   const afterCents = balance.booksCents + movementCents + openingChangeCents;
   const differenceCents = balance.statementCents - afterCents;

@@ -83,5 +83,8 @@ export function mergeStatements(statements: readonly Statement[]): Statement {
 
 /** Skipped rows included. */
 export function countStatementRows(statements: readonly Statement[]): number {
-  return statements.reduce((count, { rows, skippedRows }) => count + rows.length + skippedRows.length, 0);
+  return statements.reduce(
+    (count, { rows, skippedRows }) => count + rows.length + skippedRows.length,
+    0,
+  );
 }

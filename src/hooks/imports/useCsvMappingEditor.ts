@@ -1,6 +1,11 @@
 import { useFormatters } from '../../contexts/FormattersContext';
 import type { CsvAmbiguity, CsvMapping } from '../../domain/imports/csvMapping';
-import { type CsvFile, type CsvLayout, parseCsvFile, remapCsvFile } from '../../importers/csv/parseCsvFile';
+import {
+  type CsvFile,
+  type CsvLayout,
+  parseCsvFile,
+  remapCsvFile,
+} from '../../importers/csv/parseCsvFile';
 import { useAction } from '../useAction';
 
 export interface CsvMappingEditor {

@@ -75,7 +75,8 @@ export function useImportFlow(): ImportFlow {
     const { fileName, file, accountIds } = selection;
     if (file.format === 'csv' && !columns) {
       const accountId = accountIds[0] ?? null;
-      const savedFile = accountId === null ? null : await applyAccountMapping(ledger, file, accountId);
+      const savedFile =
+        accountId === null ? null : await applyAccountMapping(ledger, file, accountId);
       setColumns({ file: savedFile ?? file, isSavedMapping: savedFile !== null });
       return;
     }

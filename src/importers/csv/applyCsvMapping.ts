@@ -137,7 +137,10 @@ function removeUnlabelledBalances(rows: StatementRow[]): StatementRow[] {
   if (rows.length < 3 || first?.description !== '' || last?.description !== '') return rows;
   const innerRows = rows.slice(1, -1);
   const movementCents = sumCents(innerRows, ({ amountCents }) => amountCents);
-  return Math.abs(last.amountCents - first.amountCents) === Math.abs(movementCents) && innerRows.every(({ description }) => description !== '') ? innerRows : rows;
+  return Math.abs(last.amountCents - first.amountCents) === Math.abs(movementCents) &&
+    innerRows.every(({ description }) => description !== '')
+    ? innerRows
+    : rows;
 }
 
 /** At either end of the file, "Total" that sums the other rows, or a positive "New balance". */

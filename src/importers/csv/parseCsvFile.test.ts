@@ -42,18 +42,23 @@ describe('skipped rows', () => {
     const file = await parseCsv(
       'Date;Libellé;Montant;Devise\n14/02/2025;PAIN;-1,00;EUR\n15/02/2025;TEA;-2,00;GBP',
     );
-    expect(file.statements[0].skippedRows).toMatchObject([{ reason: 'otherCurrency', value: 'GBP' }]);
+    expect(file.statements[0].skippedRows).toMatchObject([
+      { reason: 'otherCurrency', value: 'GBP' },
+    ]);
   });
 
-  it.each(['TOTAL ACCESS NANTES', 'TOTAL', 'SOLDE DE TOUT COMPTE', 'BALANCE TRANSFER', 'NEW BALANCE'])(
-    'keeps a purchase from %s',
-    async (merchant) => {
-      const file = await parseCsv(
-        `${HEADER}14/02/2025;PAIN;-1,00\n15/02/2025;LAIT;-2,00\n16/02/2025;${merchant};-60,00`,
-      );
-      expect(listAmounts(file)).toEqual([-100, -200, -6000]);
-    },
-  );
+  it.each([
+    'TOTAL ACCESS NANTES',
+    'TOTAL',
+    'SOLDE DE TOUT COMPTE',
+    'BALANCE TRANSFER',
+    'NEW BALANCE',
+  ])('keeps a purchase from %s', async (merchant) => {
+    const file = await parseCsv(
+      `${HEADER}14/02/2025;PAIN;-1,00\n15/02/2025;LAIT;-2,00\n16/02/2025;${merchant};-60,00`,
+    );
+    expect(listAmounts(file)).toEqual([-100, -200, -6000]);
+  });
 });
 
 describe('date order', () => {

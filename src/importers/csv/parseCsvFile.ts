@@ -1,10 +1,6 @@
 import type { Currency } from '../../domain/currencies';
 import { AppError } from '../../domain/errors';
-import type {
-  CsvAmbiguity,
-  CsvMapping,
-  SavedCsvMapping,
-} from '../../domain/imports/csvMapping';
+import type { CsvAmbiguity, CsvMapping, SavedCsvMapping } from '../../domain/imports/csvMapping';
 import type { Statement } from '../../domain/imports/statement';
 import { applyCsvMapping } from './applyCsvMapping';
 import { splitWords } from './csvVocabulary';

@@ -7,12 +7,33 @@ describe('tokenizeCsv', () => {
     ['escaped quotes', '"a ""b"",c",d', [['a "b",c', 'd']]],
     ['unescaped quotes', '"for "a", thanks",d', [['for "a", thanks', 'd']]],
     ['unescaped quotes at the end', '"for "a"","d"', [['for "a"', 'd']]],
-    ['an unpaired inner quote', '"12" pizza",-9\n"b",c', [['12" pizza', '-9'], ['b', 'c']]],
-    ['a quote that never closes', '"a,b\nc,d', [['"a', 'b'], ['c', 'd']]],
+    [
+      'an unpaired inner quote',
+      '"12" pizza",-9\n"b",c',
+      [
+        ['12" pizza', '-9'],
+        ['b', 'c'],
+      ],
+    ],
+    [
+      'a quote that never closes',
+      '"a,b\nc,d',
+      [
+        ['"a', 'b'],
+        ['c', 'd'],
+      ],
+    ],
     ['an unquoted field that starts with a quote', '"Le Bar" Paris,"b"', [['"Le Bar" Paris', 'b']]],
     ['a spreadsheet text formula', '="0012",b', [['0012', 'b']]],
     ['spaces around quotes', 'a, "b,c" ,d', [['a', 'b,c', 'd']]],
-    ['CR line endings', 'a,b\rc,d', [['a', 'b'], ['c', 'd']]],
+    [
+      'CR line endings',
+      'a,b\rc,d',
+      [
+        ['a', 'b'],
+        ['c', 'd'],
+      ],
+    ],
     ['a trailing delimiter', 'a,', [['a', '']]],
   ])('reads %s', async (_, text, expectedCells) => {
     const records = await tokenizeCsv(text, ',');

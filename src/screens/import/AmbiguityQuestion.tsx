@@ -19,7 +19,11 @@ interface Question {
 }
 
 /** Asks about one value of the file, which settles its whole column. */
-export function AmbiguityQuestion({ ambiguity, file, editor }: AmbiguityQuestionProps): ReactElement {
+export function AmbiguityQuestion({
+  ambiguity,
+  file,
+  editor,
+}: AmbiguityQuestionProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatDate, currency } = useFormatters();
 

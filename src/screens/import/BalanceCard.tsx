@@ -39,10 +39,15 @@ export function BalanceCard({ preview, confirmation }: BalanceCardProps): ReactE
   return (
     <Card>
       <View style={styles.heading}>
-        <ToneIcon icon={isMatching ? 'checkmark-done' : 'alert'} tone={isMatching ? 'positive' : 'warning'} />
+        <ToneIcon
+          icon={isMatching ? 'checkmark-done' : 'alert'}
+          tone={isMatching ? 'positive' : 'warning'}
+        />
         <View style={styles.grow}>
           <AppText role="heading" weight="semibold" color={isMatching ? 'positive' : 'warning'}>
-            {isMatching ? t('imports.balance.matches') : t('imports.balance.differs', { difference })}
+            {isMatching
+              ? t('imports.balance.matches')
+              : t('imports.balance.differs', { difference })}
           </AppText>
           <AppText variant="footnote" color="textMuted">
             {`${accountsById.get(accountId)?.name ?? ''}, ${formatDate(balance.date, 'long')}`}

@@ -60,7 +60,12 @@ export function ImportHistoryScreen(): ReactElement {
         )}
       />
       {sheet.subject && (
-        <DeleteImportSheet key={sheet.key} isVisible={sheet.isVisible} onClose={sheet.close} batch={sheet.subject} />
+        <DeleteImportSheet
+          key={sheet.key}
+          isVisible={sheet.isVisible}
+          onClose={sheet.close}
+          batch={sheet.subject}
+        />
       )}
     </StackScreenLayout>
   );
@@ -77,14 +82,17 @@ function BatchRow({ batch, onDelete }: { batch: ImportBatch; onDelete: () => voi
     linkedCount > 0 && t('imports.history.linked', { count: linkedCount }),
     duplicateCount > 0 && t('imports.groups.duplicate', { count: duplicateCount }),
   ];
-  const period = startDate && endDate && `${formatDate(startDate, 'short')} – ${formatDate(endDate, 'short')}`;
+  const period =
+    startDate && endDate && `${formatDate(startDate, 'short')} – ${formatDate(endDate, 'short')}`;
 
   return (
     <ListRow
       overline={`${account?.name ?? ''} · ${importDate}`}
       title={fileName}
       subtitle={[counts.filter(Boolean).join(', '), period].filter(Boolean).join('\n')}
-      leading={<CategoryIcon icon={account?.icon ?? 'document-text'} color={account?.color ?? 'teal'} />}
+      leading={
+        <CategoryIcon icon={account?.icon ?? 'document-text'} color={account?.color ?? 'teal'} />
+      }
       trailing={
         batch.isLocked && (
           <View role="img" aria-label={t('imports.history.locked')}>

@@ -5,7 +5,10 @@ import { StepIndicator } from '../../components/StepIndicator';
 
 const STEPS = ['file', 'columns', 'review', 'classify'] as const;
 
-interface ImportLayoutProps extends Omit<ComponentProps<typeof StackScreenLayout>, 'title' | 'hero'> {
+interface ImportLayoutProps extends Omit<
+  ComponentProps<typeof StackScreenLayout>,
+  'title' | 'hero'
+> {
   step: (typeof STEPS)[number];
 }
 

@@ -9,6 +9,7 @@ export function ImportScreen(): ReactElement {
   const { selection, columns, review } = flow;
 
   if (review) return <ReviewStep review={review} onBack={flow.goBack} />;
-  if (selection && columns) return <ColumnsStep flow={flow} selection={selection} columns={columns} />;
+  if (selection && columns)
+    return <ColumnsStep flow={flow} selection={selection} columns={columns} />;
   return <FileStep flow={flow} />;
 }

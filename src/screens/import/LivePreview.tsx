@@ -52,7 +52,12 @@ export function LivePreview({ statement }: { statement: Statement }): ReactEleme
               <AppText variant="footnote" color="textMuted" isTabular>
                 {formatDate(date, 'short')}
               </AppText>
-              <AppText variant="footnote" weight="medium" numberOfLines={1} style={styles.description}>
+              <AppText
+                variant="footnote"
+                weight="medium"
+                numberOfLines={1}
+                style={styles.description}
+              >
                 {description}
               </AppText>
               <AmountText kind="signed" variant="footnote" weight="semibold" cents={amountCents} />

@@ -126,7 +126,9 @@ export function OtherMappingFields({ file, editor }: MappingFieldsProps): ReactE
           label={t('imports.columns.headerRow')}
           options={[{ value: null, label: t('imports.columns.none') }, ...headerOptions]}
           value={mapping.headerIndex}
-          onChange={(headerIndex) => editor.changeLayout({ delimiter: mapping.delimiter, headerIndex })}
+          onChange={(headerIndex) =>
+            editor.changeLayout({ delimiter: mapping.delimiter, headerIndex })
+          }
         />
         <ChoiceRow
           label={t('imports.columns.delimiter')}

@@ -69,14 +69,21 @@ export function ColumnRow({
   return (
     <ChoiceRow
       {...rowProps}
-      options={isOptional ? [{ value: null, label: t('imports.columns.none') }, ...options] : options}
+      options={
+        isOptional ? [{ value: null, label: t('imports.columns.none') }, ...options] : options
+      }
       letters={columns.filter(({ index }) => index === rowProps.value).map(({ letter }) => letter)}
     />
   );
 }
 
 /** Several columns, joined in the file's order. */
-export function ColumnsRow({ label, columns, value, onChange }: ColumnRowProps<number[]>): ReactElement {
+export function ColumnsRow({
+  label,
+  columns,
+  value,
+  onChange,
+}: ColumnRowProps<number[]>): ReactElement {
   const { t } = useTranslation();
   const getName = useColumnName();
   const sheet = useSheet();

@@ -69,7 +69,11 @@ export function ReviewList({ previews, confirmation }: ReviewListProps): ReactEl
         contentContainerStyle={padding}
         ListHeaderComponent={header}
         renderItem={({ item: { row, accountId }, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === shownItems.length - 1} dividerInset="text">
+          <ListGroupItem
+            isFirst={index === 0}
+            isLast={index === shownItems.length - 1}
+            dividerInset="text"
+          >
             <ReviewRow
               row={row}
               decisions={decisions}

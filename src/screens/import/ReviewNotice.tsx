@@ -21,8 +21,14 @@ export function ReviewNotice({ rowCount, confirmation }: ReviewNoticeProps): Rea
         question={t('imports.review.undecided', { count })}
         hint={t('imports.review.undecidedMessage')}
         answers={[
-          { label: t('imports.review.skipAll', { count }), onPress: () => decide(undecidedRows, 'skip') },
-          { label: t('imports.review.createAll', { count }), onPress: () => decide(undecidedRows, 'create') },
+          {
+            label: t('imports.review.skipAll', { count }),
+            onPress: () => decide(undecidedRows, 'skip'),
+          },
+          {
+            label: t('imports.review.createAll', { count }),
+            onPress: () => decide(undecidedRows, 'create'),
+          },
         ]}
       />
     );

@@ -55,7 +55,10 @@ export function ReviewStep({ review, onBack }: ReviewStepProps): ReactElement {
           title={t('imports.progress.title')}
           message={t('imports.progress.message', { fileName: review.source.fileName })}
         >
-          <ProgressBar progress={confirmation.progress} accessibilityLabel={t('imports.progress.title')} />
+          <ProgressBar
+            progress={confirmation.progress}
+            accessibilityLabel={t('imports.progress.title')}
+          />
         </StateCard>
       </ImportLayout>
     );
@@ -69,7 +72,9 @@ export function ReviewStep({ review, onBack }: ReviewStepProps): ReactElement {
       footer={
         <>
           <ErrorBanner
-            message={confirm.errorMessage && `${confirm.errorMessage} ${t('imports.nothingImported')}`}
+            message={
+              confirm.errorMessage && `${confirm.errorMessage} ${t('imports.nothingImported')}`
+            }
           />
           {undecidedRows.length > 0 && (
             <AppText variant="footnote" color="textMuted" align="center">

@@ -26,14 +26,19 @@ interface RowActionSheetProps extends Omit<SheetProps, 'title'> {
 const ACTION_ICONS = { link: 'link', create: 'add', skip: 'remove' } as const;
 
 /** Shows a row beside the entry that it matches, and overrides what happens to it. */
-export function RowActionSheet({ row, confirmation, ...sheetProps }: RowActionSheetProps): ReactElement {
+export function RowActionSheet({
+  row,
+  confirmation,
+  ...sheetProps
+}: RowActionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
   const { decisions, decide } = confirmation;
   const { flag } = row;
   const currentAction = isRowUndecided(row, decisions) ? null : getRowAction(row, decisions);
-  const actions: RowAction[] = flag.kind === 'similarEntry' ? ['link', 'create', 'skip'] : ['create', 'skip'];
+  const actions: RowAction[] =
+    flag.kind === 'similarEntry' ? ['link', 'create', 'skip'] : ['create', 'skip'];
 
   function renderMovement(overline: string, movement: Omit<BookLine, 'lineId' | 'entryId'>) {
     return (

@@ -5,7 +5,11 @@ import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { canReceiveStatement } from '../../domain/imports/importBatch';
-import { countStatementRows, hasProfileCurrency, type Statement } from '../../domain/imports/statement';
+import {
+  countStatementRows,
+  hasProfileCurrency,
+  type Statement,
+} from '../../domain/imports/statement';
 import type { FileSelection } from '../../hooks/imports/useImportFlow';
 import { AccountField } from '../shared/AccountField';
 
@@ -68,7 +72,10 @@ export function StatementAccounts({ selection, onSelect }: StatementAccountsProp
   return (
     <>
       {hasSeveral && (
-        <Banner tone="info" message={t('imports.accounts.several', { count: file.statements.length })} />
+        <Banner
+          tone="info"
+          message={t('imports.accounts.several', { count: file.statements.length })}
+        />
       )}
       {file.statements.map(renderStatement)}
     </>

@@ -16,5 +16,6 @@ export function useSkipReason(): (row: SkippedRow) => string {
     return t(`imports.skipReasons.${reason}`, { value: text.slice(0, MAX_VALUE_LENGTH) });
   }
 
-  return (row) => `${t('imports.rowNumber', { rowNumber: row.rowNumber })} · ${describeReason(row)}`;
+  return (row) =>
+    `${t('imports.rowNumber', { rowNumber: row.rowNumber })} · ${describeReason(row)}`;
 }

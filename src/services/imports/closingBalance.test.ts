@@ -1,4 +1,9 @@
-import { ACCOUNT_IDS, createTestLedger, getBalance, postEntry } from '../../../test/createTestLedger';
+import {
+  ACCOUNT_IDS,
+  createTestLedger,
+  getBalance,
+  postEntry,
+} from '../../../test/createTestLedger';
 import { buildImportRequest, importRows, type RowTuple } from '../../../test/statementFiles';
 import { projectBalance } from '../../domain/imports/importPreview';
 import { getKnownBalances, setOpeningBalances } from '../accounts/knownBalances';
@@ -7,7 +12,11 @@ import { previewImport } from './previewImport';
 const MARCH_ROWS: RowTuple[] = [['2026-03-30', -900, 'CB FOURNIL']];
 
 function closeAt(date: string, amountCents: number, accountId = ACCOUNT_IDS.checking) {
-  return { accountId, fields: { closingBalance: { date, amountCents } }, openingAccountIds: [accountId] };
+  return {
+    accountId,
+    fields: { closingBalance: { date, amountCents } },
+    openingAccountIds: [accountId],
+  };
 }
 
 describe('closing balance', () => {
@@ -19,7 +28,10 @@ describe('closing balance', () => {
 
   it('changes no balance when the offer is declined', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, MARCH_ROWS, { ...closeAt('2026-03-31', 50000), openingAccountIds: [] });
+    await importRows(ledger, MARCH_ROWS, {
+      ...closeAt('2026-03-31', 50000),
+      openingAccountIds: [],
+    });
     expect(await getBalance(ledger, 'checking')).toBe(-900);
   });
 
@@ -51,7 +63,11 @@ describe('closing balance', () => {
 
   it('previews the balance that follows from a later known balance', async () => {
     const ledger = await createTestLedger();
-    const knownBalance = { accountId: ACCOUNT_IDS.checking, date: '2026-06-15', balanceCents: 50000 };
+    const knownBalance = {
+      accountId: ACCOUNT_IDS.checking,
+      date: '2026-06-15',
+      balanceCents: 50000,
+    };
     await setOpeningBalances(ledger, [knownBalance]);
     const options = closeAt('2026-03-31', 50000);
 

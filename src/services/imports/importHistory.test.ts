@@ -1,5 +1,11 @@
 import { buildOfxText } from '../../../test/buildOfxText';
-import { ACCOUNT_IDS, createTestLedger, dumpTables, getBalance, postEntry } from '../../../test/createTestLedger';
+import {
+  ACCOUNT_IDS,
+  createTestLedger,
+  dumpTables,
+  getBalance,
+  postEntry,
+} from '../../../test/createTestLedger';
 import { importRows, parseTestFile, type RowTuple } from '../../../test/statementFiles';
 import { buildLinePair } from '../../domain/entries';
 import { updateEntry } from '../entries/entries';
@@ -19,13 +25,22 @@ describe('import history', () => {
     await importRows(ledger, ROWS);
 
     expect(await getImportHistory(ledger)).toMatchObject([
-      { entryCount: 1, linkedCount: 1, startDate: '2025-03-03', endDate: '2025-03-10', isLocked: false },
+      {
+        entryCount: 1,
+        linkedCount: 1,
+        startDate: '2025-03-03',
+        endDate: '2025-03-10',
+        isLocked: false,
+      },
     ]);
   });
 
   it('remembers the account of a bank account number', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, ROWS, { accountId: ACCOUNT_IDS.savings, fields: { accountNumber: '222' } });
+    await importRows(ledger, ROWS, {
+      accountId: ACCOUNT_IDS.savings,
+      fields: { accountNumber: '222' },
+    });
     const file = await parseTestFile(
       buildOfxText({ accountNumber: '111', rows: [] }, { accountNumber: '222', rows: [] }),
     );
@@ -63,7 +78,9 @@ describe('deleteImport', () => {
     await importRows(ledger, ROWS);
     const lines = buildLinePair(ACCOUNT_IDS.savings, ACCOUNT_IDS.checking, 30000);
     await updateEntry(ledger, 2, { date: '2025-03-10', description: 'VIR LIVRET', lines });
-    await importRows(ledger, [['2025-03-11', 30000, 'VIR RECU']], { accountId: ACCOUNT_IDS.savings });
+    await importRows(ledger, [['2025-03-11', 30000, 'VIR RECU']], {
+      accountId: ACCOUNT_IDS.savings,
+    });
 
     await deleteImport(ledger, 1);
 

@@ -6,7 +6,12 @@ import {
   dumpTables,
   getBalance,
 } from '../../../test/createTestLedger';
-import { buildImportRequest, buildStatement, importRows, type RowTuple } from '../../../test/statementFiles';
+import {
+  buildImportRequest,
+  buildStatement,
+  importRows,
+  type RowTuple,
+} from '../../../test/statementFiles';
 import type { Db } from '../../db/Db';
 import { insertRow } from '../../db/queries';
 import { addDays } from '../../domain/dates';
@@ -60,7 +65,9 @@ describe('importStatement', () => {
     const ledger = await createTestLedger();
     await importRows(ledger, [['2026-03-18', -99, 'FRAIS']]);
 
-    expect(await ledger.db.getAll('SELECT hash FROM bank_row')).toEqual([{ hash: '69af808ab8cb01949656e419114bfa73895b518e3e56758f572142a072621676' }]);
+    expect(await ledger.db.getAll('SELECT hash FROM bank_row')).toEqual([
+      { hash: '69af808ab8cb01949656e419114bfa73895b518e3e56758f572142a072621676' },
+    ]);
   });
 
   it('changes nothing when every row is a duplicate', async () => {
@@ -83,7 +90,9 @@ describe('importStatement', () => {
   it('does not apply a transfer rule when the other side is already imported', async () => {
     const ledger = await createTestLedger();
     await addRule(ledger, 'vers livret', ACCOUNT_IDS.savings);
-    await importRows(ledger, [['2026-03-04', 30000, 'VIR RECU']], { accountId: ACCOUNT_IDS.savings });
+    await importRows(ledger, [['2026-03-04', 30000, 'VIR RECU']], {
+      accountId: ACCOUNT_IDS.savings,
+    });
 
     await importRows(ledger, [['2026-03-03', -30000, 'VIR VERS LIVRET']]);
 
@@ -108,7 +117,10 @@ describe('importStatement', () => {
     const ledger = await createTestLedger();
     await importRows(ledger, [['2025-06-01', -100, 'PAIN']]);
     await lockFiscalYear(ledger, 2025);
-    const rows: RowTuple[] = [['2025-12-31', -200, 'LAIT'], ['2026-01-01', -400, 'THÉ']];
+    const rows: RowTuple[] = [
+      ['2025-12-31', -200, 'LAIT'],
+      ['2026-01-01', -400, 'THÉ'],
+    ];
 
     const [preview] = await previewImport(ledger, buildImportRequest(rows));
     await importRows(ledger, rows);
@@ -119,7 +131,9 @@ describe('importStatement', () => {
 
   it('refuses another currency, naming both', async () => {
     const ledger = await createTestLedger();
-    await expect(importRows(ledger, ROWS, { fields: { currencyCode: 'USD' } })).rejects.toMatchObject({
+    await expect(
+      importRows(ledger, ROWS, { fields: { currencyCode: 'USD' } }),
+    ).rejects.toMatchObject({
       code: 'statementCurrencyMismatch',
       params: { statementCurrency: 'USD', profileCurrency: 'EUR' },
     });
@@ -127,7 +141,9 @@ describe('importStatement', () => {
 
   it('refuses an expense account', async () => {
     const ledger = await createTestLedger();
-    await expect(importRows(ledger, ROWS, { accountId: ACCOUNT_IDS.groceries })).rejects.toMatchObject({
+    await expect(
+      importRows(ledger, ROWS, { accountId: ACCOUNT_IDS.groceries }),
+    ).rejects.toMatchObject({
       code: 'statementAccountInvalid',
     });
   });
@@ -151,7 +167,11 @@ describe('importStatement', () => {
       openingAccountIds: [ACCOUNT_IDS.checking],
     };
     let statementCount = 0;
-    await importRows(observeStatements(await createTestLedger(), () => statementCount++), ROWS, options);
+    await importRows(
+      observeStatements(await createTestLedger(), () => statementCount++),
+      ROWS,
+      options,
+    );
     const ledger = await createTestLedger();
     const tables = await dumpTables(ledger);
 
@@ -180,9 +200,16 @@ describe('importStatement', () => {
 
     const property = fc.asyncProperty(rowsArbitrary, slicesArbitrary, async (rows, slices) => {
       const ledger = await createTestLedger();
-      const toRow = ([day, cents, name]: (typeof rows)[0]): RowTuple => [addDays('2026-03-01', day), cents, name];
+      const toRow = ([day, cents, name]: (typeof rows)[0]): RowTuple => [
+        addDays('2026-03-01', day),
+        cents,
+        name,
+      ];
       for (const [firstDay, lastDay] of slices) {
-        await importRows(ledger, rows.filter(([day]) => day >= firstDay! && day <= lastDay!).map(toRow));
+        await importRows(
+          ledger,
+          rows.filter(([day]) => day >= firstDay! && day <= lastDay!).map(toRow),
+        );
       }
       const lines = await ledger.db.getAll<object>(
         `SELECT e.date, debit_cents - credit_cents, description

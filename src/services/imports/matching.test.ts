@@ -1,4 +1,9 @@
-import { ACCOUNT_IDS, createTestLedger, getBalance, postEntry } from '../../../test/createTestLedger';
+import {
+  ACCOUNT_IDS,
+  createTestLedger,
+  getBalance,
+  postEntry,
+} from '../../../test/createTestLedger';
 import { buildImportRequest, importRows, type RowTuple } from '../../../test/statementFiles';
 import { buildLinePair } from '../../domain/entries';
 import { updateEntry } from '../entries/entries';
@@ -29,7 +34,9 @@ describe('rows that match an imported line', () => {
   it('asks about the same date and amount in another format', async () => {
     const ledger = await createTestLedger();
     await importRows(ledger, [ROW]);
-    const flags = await listFlags(ledger, [['2026-03-10', -900, 'Fournil Alba']], { format: 'csv' });
+    const flags = await listFlags(ledger, [['2026-03-10', -900, 'Fournil Alba']], {
+      format: 'csv',
+    });
     expect(flags).toEqual(['similarImport']);
   });
 
@@ -77,11 +84,14 @@ describe('rows that match a typed entry', () => {
     ['2026-03-17', 900, 'similarEntry'],
     ['2026-03-02', 900, 'new'],
     ['2026-03-10', 901, 'new'],
-  ])('flags the row beside an entry of %s for %d cents as %s', async (date, cents, expectedFlag) => {
-    const ledger = await createTestLedger();
-    await postEntry(ledger, date, 'groceries', 'checking', cents);
-    expect(await listFlags(ledger, [ROW])).toEqual([expectedFlag]);
-  });
+  ])(
+    'flags the row beside an entry of %s for %d cents as %s',
+    async (date, cents, expectedFlag) => {
+      const ledger = await createTestLedger();
+      await postEntry(ledger, date, 'groceries', 'checking', cents);
+      expect(await listFlags(ledger, [ROW])).toEqual([expectedFlag]);
+    },
+  );
 
   it('links the nearest row', async () => {
     const ledger = await createTestLedger();

@@ -34,8 +34,10 @@ export async function findRememberedAccounts(
   file: StatementFile,
 ): Promise<(number | null)[]> {
   const accountIdsByNumber = await getAccountIdsByNumber(ledger.db);
-  return file.statements.map(
-    (statement) => hasProfileCurrency(statement, ledger.currency.code) ? (accountIdsByNumber.get(statement.accountNumber ?? '') ?? null) : null,
+  return file.statements.map((statement) =>
+    hasProfileCurrency(statement, ledger.currency.code)
+      ? (accountIdsByNumber.get(statement.accountNumber ?? '') ?? null)
+      : null,
   );
 }
 
