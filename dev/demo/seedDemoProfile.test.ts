@@ -1,5 +1,5 @@
-import { openProfileRegistry } from '../../src/services/profiles/openProfileRegistry';
 import { getTotalsByAccount } from '../../src/services/accounts/accounts';
+import { openProfileRegistry } from '../../src/services/profiles/openProfileRegistry';
 import { listProfiles } from '../../src/services/profiles/profileList';
 import { unlockProfile } from '../../src/services/profiles/unlockProfile';
 import { createFakePlatformServices } from '../../test/createFakePlatformServices';

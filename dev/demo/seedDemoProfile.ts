@@ -14,6 +14,7 @@ import { DEMO_PASSWORD, DEMO_PROFILE_NAME } from '../demoLogin';
 import { generateDemoHousehold } from './generateDemoHousehold';
 import { seedBankHistory } from './seedBankHistory';
 import { seedBanks } from './seedBanks';
+import { seedRules } from './seedRules';
 import { seedWallet } from './seedWallet';
 
 /** Creates the synthetic demo household, unless the device already has a profile. */
@@ -43,6 +44,7 @@ async function seedLedger(
   const household = generateDemoHousehold(getToday(ledger));
   const accountIds = await createHouseholdAccounts(ledger, household);
   await seedBanks(ledger, accountIds, language);
+  await seedRules(ledger, accountIds, household.series);
   await seedWallet(ledger, accountIds, language);
   await seedBankHistory(ledger, crypto, accountIds, household);
 }
