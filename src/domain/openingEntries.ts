@@ -22,6 +22,11 @@ export interface KnownBalance {
   bookBalanceCents: number;
 }
 
+/** Positive when the books show more than the bank. */
+export function getBalanceGap({ bookBalanceCents, balanceCents }: KnownBalance): number {
+  return bookBalanceCents - balanceCents;
+}
+
 export interface OpeningEntry {
   entryId: number;
   accountId: number;

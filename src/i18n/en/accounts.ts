@@ -99,7 +99,7 @@ export const accounts = {
     checkHint: 'Type the balance that your bank shows. Nothing is adjusted.',
     openingHint: 'Type the balance that your bank shows for this date.',
     onDate: 'On {{date}}',
-    openingOnDate: 'Starting point, {{date}}',
+    start: 'Starting point',
     matches: 'Matches the bank',
     higher: 'Foyer shows {{amount}} more',
     lower: 'Foyer shows {{amount}} less',

@@ -102,7 +102,7 @@ export const accounts: typeof english = {
     checkHint: 'Saisissez le solde affiché par votre banque. Rien n’est ajusté.',
     openingHint: 'Saisissez le solde affiché par votre banque à cette date.',
     onDate: 'Au {{date}}',
-    openingOnDate: 'Point de départ, {{date}}',
+    start: 'Point de départ',
     matches: 'Conforme à la banque',
     higher: 'Foyer affiche {{amount}} de plus',
     lower: 'Foyer affiche {{amount}} de moins',

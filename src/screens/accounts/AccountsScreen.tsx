@@ -1,12 +1,123 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { ListSkeleton } from '../../components/Skeleton';
+import { SearchField } from '../../components/SearchField';
+import { useAccounts, useFiscalYears } from '../../contexts/LedgerContext';
+import type { AccountType } from '../../domain/accounts';
+import { useAccountOutline } from '../../hooks/accounts/useAccountOutline';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
+import { spacing } from '../../theme';
+import { QueryContent } from '../shared/QueryContent';
+import { useSheet } from '../shared/useSheet';
+import { useToggleSet } from '../shared/useToggleSet';
+import { AccountEditorSheet } from './AccountEditorSheet';
+import { AccountSection } from './AccountSection';
+import { OpeningBalancesLink } from './OpeningBalancesLink';
 
 export function AccountsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { selectedYear } = useFiscalYears();
+  const archivedCount = useAccounts().accounts.filter(({ isArchived }) => isArchived).length;
+  const [searchText, setSearchText] = useState('');
+  const [showsArchived, setShowsArchived] = useState(false);
+  const [expandedTypes, toggleType] = useToggleSet<AccountType>(['asset']);
+  const [collapsedIds, toggleAccount] = useToggleSet<number>([]);
+  const outline = useAccountOutline({ searchText, showsArchived, collapsedIds });
+  const editor = useSheet();
+  const isSearching = searchText.trim() !== '';
+
+  const hero = (
+    <View style={styles.tools}>
+      <SearchField
+        variant="header"
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('common.search')}
+        style={styles.search}
+      />
+      <Button
+        variant="header"
+        icon="business"
+        label={t('accounts.banks.title')}
+        onPress={() => navigation.navigate('Banks')}
+      />
+      <Button
+        variant="header"
+        icon="add"
+        label={t('common.add')}
+        accessibilityLabel={t('accounts.newAccount')}
+        onPress={() => editor.open()}
+      />
+    </View>
+  );
+
   return (
-    <ScreenLayout isTab topBar={<TabScreenHeader />}>
-      <ListSkeleton />
+    <ScreenLayout isTab topBar={<TabScreenHeader />} hero={hero}>
+      <QueryContent query={outline}>
+        {(sections) =>
+          sections.length === 0 ? (
+            <EmptyState
+              illustration="list"
+              icon="search"
+              title={t('accounts.noResult.title')}
+              message={t('accounts.noResult.message')}
+              action={{
+                label: t('accounts.newAccount'),
+                icon: 'add',
+                onPress: () => editor.open(),
+              }}
+            />
+          ) : (
+            sections.map((section) => (
+              <AccountSection
+                key={section.type}
+                section={section}
+                isExpanded={isSearching || expandedTypes.has(section.type)}
+                onToggle={() => toggleType(section.type)}
+                collapsedIds={collapsedIds}
+                onToggleAccount={toggleAccount}
+              />
+            ))
+          )
+        }
+      </QueryContent>
+      {!isSearching && (
+        <>
+          <AppText variant="caption" color="textMuted" align="center">
+            {t('accounts.tree.period', { year: selectedYear.label })}
+          </AppText>
+          <OpeningBalancesLink />
+          {archivedCount > 0 && (
+            <Button
+              variant="text"
+              label={
+                showsArchived
+                  ? t('accounts.tree.hideArchived')
+                  : t('accounts.tree.showArchived', { count: archivedCount })
+              }
+              onPress={() => setShowsArchived(!showsArchived)}
+            />
+          )}
+        </>
+      )}
+      <AccountEditorSheet
+        key={editor.key}
+        isVisible={editor.isVisible}
+        onClose={editor.close}
+        subject={{ type: 'asset', name: searchText.trim() }}
+        onSaved={(accountId) => navigation.navigate('AccountDetail', { accountId })}
+      />
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});
