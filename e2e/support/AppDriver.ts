@@ -37,6 +37,13 @@ export class AppDriver {
     return SEED_ACCOUNTS[key][this.language];
   }
 
+  async scrollToTop(locator: Locator): Promise<void> {
+    await locator.evaluate((element) => {
+      element.style.scrollMarginTop = '32px';
+      element.scrollIntoView();
+    });
+  }
+
   async waitForSheetsToClose(): Promise<void> {
     await expect(this.page.locator('[aria-modal="true"]')).toHaveCount(0);
   }

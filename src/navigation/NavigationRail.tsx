@@ -7,6 +7,7 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { useTheme } from '../contexts/ThemeContext';
+import { useClassifiableCount } from '../hooks/dashboard/useDashboard';
 import { BrandMark } from '../screens/shared/BrandMark';
 import { radii, sizes, spacing } from '../theme';
 import { TAB_GROUPS, TAB_ICONS, type TabName } from './tabs';
@@ -16,6 +17,7 @@ export function NavigationRail({ state, navigation, insets }: BottomTabBarProps)
   const { t } = useTranslation();
   const { colors } = useTheme();
   const newEntry = useNewEntryAction();
+  const classifiableCount = useClassifiableCount();
 
   function renderTab(tab: TabName): ReactElement {
     const isSelected = state.routes[state.index]?.name === tab;
@@ -34,6 +36,13 @@ export function NavigationRail({ state, navigation, insets }: BottomTabBarProps)
         <AppText color={color} weight={isSelected ? 'semibold' : 'medium'} style={styles.label}>
           {label}
         </AppText>
+        {tab === 'Journal' && classifiableCount > 0 && (
+          <View style={[styles.count, { backgroundColor: colors.snackbar }]}>
+            <AppText variant="caption" weight="semibold" color="onHeaderWarning">
+              {classifiableCount}
+            </AppText>
+          </View>
+        )}
       </AppPressable>
     );
   }
@@ -98,6 +107,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+  },
+  count: {
+    marginLeft: 'auto',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
     borderRadius: radii.full,
   },
   label: { flexShrink: 1 },

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
 import { useUndoSnackbar } from '../hooks/ledger/useUndoSnackbar';
+import { AccountDetailScreen } from '../screens/accounts/AccountDetailScreen';
+import { BanksScreen } from '../screens/accounts/BanksScreen';
+import { OpeningBalancesScreen } from '../screens/accounts/OpeningBalancesScreen';
+import { YearSummaryScreen } from '../screens/dashboard/YearSummaryScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { ImportHistoryScreen } from '../screens/import/ImportHistoryScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
@@ -12,8 +16,12 @@ export function ProfileNavigator(): ReactElement {
     <>
       <AppNavigationContainer>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="YearSummary" component={YearSummaryScreen} />
         {/* Journal */}
         {/* Accounts */}
+        <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />
+        <Stack.Screen name="Banks" component={BanksScreen} />
+        <Stack.Screen name="OpeningBalances" component={OpeningBalancesScreen} />
         {/* Import */}
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="ImportHistory" component={ImportHistoryScreen} />

@@ -55,6 +55,14 @@ export interface UnclassifiedSummary {
   outflowCents: number;
 }
 
+export function getNetFlowCents({ inflowCents, outflowCents }: MonthlyCashFlow): number {
+  return inflowCents - outflowCents;
+}
+
+export function hasCashFlow({ inflowCents, outflowCents }: MonthlyCashFlow): boolean {
+  return inflowCents > 0 || outflowCents > 0;
+}
+
 /** `expenseRows` are sorted largest first. A category that is not positive has no slice. */
 export function buildExpenseBreakdown(expenseRows: readonly ReportRow[]): ExpenseBreakdown {
   const slices = expenseRows
@@ -87,7 +95,7 @@ export function buildCashSummary(
     (month <= currentMonth || cashMovements.some((item) => item.month >= month));
   return {
     balanceCents: monthEndBalances.at(-1)?.balanceCents ?? 0,
-    changeCents: sumCents(monthlyCashFlows, (flow) => flow.inflowCents - flow.outflowCents),
+    changeCents: sumCents(monthlyCashFlows, getNetFlowCents),
     monthEndBalances: monthEndBalances.filter(isActiveMonth),
   };
 }

@@ -1,1 +1,56 @@
-export const dashboard = {};
+export const dashboard = {
+  cash: {
+    label: 'Cash balance',
+    labelAt: 'Cash balance, {{date}}',
+    since: 'since {{date}}',
+    noEntries: 'No entries in {{year}} yet',
+    sparkline: 'Cash balance at the end of each month',
+  },
+  figures: {
+    income: 'Income',
+    expenses: 'Expenses',
+    surplus: 'Surplus',
+    versus: 'vs {{year}}',
+    period: '{{start}} to {{end}}',
+    samePeriod: '{{start}} to {{end}}, against the same period last year',
+  },
+  classify: {
+    title: '{{count, number}} to classify',
+    subtitle_one: 'Give it a category',
+    subtitle_other: 'Give them a category',
+    action: 'Classify',
+  },
+  cashFlow: {
+    title: 'Monthly cash flow',
+    inflow: 'Money in',
+    outflow: 'Money out',
+    net: 'Net',
+    previous: 'Previous month',
+    next: 'Next month',
+    chart: 'Money in and out, by month',
+    month: '{{month}}: {{inflow}} in, {{outflow}} out',
+  },
+  topExpenses: {
+    title: 'Top expenses',
+    other: 'Other',
+    caption: 'in {{year}}',
+    chart: 'Share of each main expense in {{year}}',
+    seeAll: 'See all expenses',
+  },
+  years: {
+    title: 'Year by year',
+    details: 'Details',
+    open: 'Open the year-by-year summary',
+    netWorth: 'Net worth',
+    surplus: 'Surplus',
+    savingsRate: 'Savings rate',
+    running: 'In progress',
+    point: '{{year}}: net worth {{netWorth}}, surplus {{surplus}}.',
+  },
+  empty: {
+    title: 'Import a statement or add an entry',
+    message: 'Download an OFX or CSV file from your bank. It is read here, on this device.',
+    import: 'Import a statement',
+    addEntry: 'Add an entry',
+  },
+};

@@ -1,12 +1,73 @@
 import type { ReactElement } from 'react';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { ListSkeleton } from '../../components/Skeleton';
+import { CardSkeleton, ListSkeleton } from '../../components/Skeleton';
+import { hasCashFlow, type Dashboard } from '../../domain/reports/dashboard';
+import { useDashboard } from '../../hooks/dashboard/useDashboard';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
+import { LockedYearBanner } from '../shared/LockedYearBanner';
+import { QueryContent } from '../shared/QueryContent';
+import { CashFigure } from './CashFigure';
+import { CashFlowCard } from './CashFlowCard';
+import { ClassifyPrompt } from './ClassifyPrompt';
+import { DashboardRow } from './DashboardRow';
+import { EmptyDashboard } from './EmptyDashboard';
+import { OpeningBalancesPrompt } from './OpeningBalancesPrompt';
+import { TopExpensesCard } from './TopExpensesCard';
+import { YearFigures } from './YearFigures';
+import { YearTrendCard } from './YearTrendCard';
 
 export function DashboardScreen(): ReactElement {
+  const query = useDashboard();
+  const skeleton = (
+    <>
+      <ListSkeleton rowCount={1} />
+      <CardSkeleton />
+      <ListSkeleton rowCount={3} />
+    </>
+  );
   return (
-    <ScreenLayout isTab topBar={<TabScreenHeader />}>
-      <ListSkeleton />
+    <ScreenLayout isTab topBar={<TabScreenHeader />} hero={<CashFigure dashboard={query.data} />}>
+      <LockedYearBanner />
+      <QueryContent query={query} skeleton={skeleton}>
+        {(dashboard) => <DashboardCards dashboard={dashboard} />}
+      </QueryContent>
     </ScreenLayout>
+  );
+}
+
+function DashboardCards({ dashboard }: { dashboard: Dashboard }): ReactElement {
+  return (
+    <>
+      {hasActivity(dashboard) ? (
+        <>
+          <DashboardRow>
+            <YearFigures dashboard={dashboard} />
+            <ClassifyPrompt />
+          </DashboardRow>
+          <OpeningBalancesPrompt />
+          <DashboardRow>
+            <CashFlowCard key={dashboard.yearRange.startDate} flows={dashboard.monthlyCashFlows} />
+            <TopExpensesCard dashboard={dashboard} />
+          </DashboardRow>
+        </>
+      ) : (
+        <>
+          <EmptyDashboard />
+          <DashboardRow>
+            <ClassifyPrompt />
+          </DashboardRow>
+        </>
+      )}
+      <DashboardRow>
+        <YearTrendCard />
+      </DashboardRow>
+    </>
+  );
+}
+
+/** Opening entries and valuations alone leave every figure and chart of the year empty. */
+function hasActivity({ income, expenses, monthlyCashFlows }: Dashboard): boolean {
+  return (
+    income.amountCents !== 0 || expenses.amountCents !== 0 || monthlyCashFlows.some(hasCashFlow)
   );
 }

@@ -1,0 +1,5 @@
+import { assignDistinctColors } from './accountColors';
+
+it('replaces a repeated colour with one that is not in the list', () => {
+  expect(assignDistinctColors(['teal', 'teal', 'blue'])).toEqual(['teal', 'orange', 'blue']);
+});
