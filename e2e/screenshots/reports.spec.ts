@@ -39,7 +39,9 @@ test('reports', async ({ app, capture }) => {
 
   await app.openTab('TrialBalance');
   await capture('trial-balance');
-  await app.getButton(t('reports.trialBalance.sort.inactive', { column: t('common.debit') })).click();
+  await app
+    .getButton(t('reports.trialBalance.sort.inactive', { column: t('common.debit') }))
+    .click();
   await capture('trial-balance-sorted');
 });
 
