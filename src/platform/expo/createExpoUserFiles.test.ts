@@ -41,12 +41,10 @@ beforeEach(() => {
 
 function pickFileAt(uri: string) {
   mockFiles.set(uri, BYTES);
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri, name: 'bank.ofx', size: 3, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri, name: 'bank.ofx', size: 3, lastModified: 0 }],
+  });
   return createExpoUserFiles().pickFile();
 }
 

@@ -1,11 +1,11 @@
 import { fromHex, toHex } from '@exodus/bytes/hex.js';
 import { insertArchiveKey, selectArchiveKey } from '../../db/profiles/keyDatabase';
-import { concatBytes } from '../../domain/bytes';
 import { AppError, hasErrorCode } from '../../domain/errors';
 import { AES_KEY_LENGTH } from '../../platform/CryptoProvider';
 import type { Credentials } from '../profiles/passwords';
 import { withDisposableFile } from '../profiles/profileFiles';
 import type { ProfileRegistry } from '../profiles/ProfileRegistry';
+import { decryptSegments, encryptSegments } from './archiveSegments';
 import { buildHeader, type BackupEnvelope } from './backupEnvelope';
 
 /**
@@ -21,7 +21,7 @@ export async function encryptArchive(
   const key = crypto.createRandomBytes(AES_KEY_LENGTH);
   const keyDatabase = await buildKeyDatabase(registry, key, passphrase);
   const header = await buildHeader(crypto, { salt, keyDatabase }, archiveBytes.length);
-  return concatBytes([header, await crypto.encrypt(key, archiveBytes, header)]);
+  return encryptSegments(crypto, key, header, archiveBytes);
 }
 
 export async function decryptArchive(
@@ -31,7 +31,7 @@ export async function decryptArchive(
 ): Promise<Uint8Array> {
   const key = await readKeyDatabase(registry, keyDatabase, passphrase);
   try {
-    return await registry.platform.crypto.decrypt(key, sealedArchive, header);
+    return await decryptSegments(registry.platform.crypto, key, header, sealedArchive);
   } catch (error) {
     throw new AppError('backupDamaged', { part: 'ciphertext' }, { cause: error });
   }

@@ -1,12 +1,9 @@
 import { MAX_BACKUP_MEGABYTES } from '../../domain/backups';
 import { areBytesEqual, concatBytes } from '../../domain/bytes';
 import { AppError } from '../../domain/errors';
-import {
-  AES_NONCE_LENGTH,
-  AES_TAG_LENGTH,
-  type CryptoProvider,
-} from '../../platform/CryptoProvider';
+import type { CryptoProvider } from '../../platform/CryptoProvider';
 import { SALT_LENGTH } from '../profiles/derivePassphrase';
+import { calculateSealedLength } from './archiveSegments';
 
 // docs/file-formats.md describes this layout.
 export const BACKUP_FORMAT_VERSION = 1;
@@ -23,9 +20,8 @@ const CHECKSUM_LENGTH = 32;
 export interface BackupEnvelope {
   salt: Uint8Array;
   keyDatabase: Uint8Array;
-  /** Everything before the nonce: the associated data of the encryption. */
+  /** Everything before `sealedArchive`, whose tags authenticate it. */
   header: Uint8Array;
-  /** `nonce | ciphertext | tag`. */
   sealedArchive: Uint8Array;
 }
 
@@ -66,7 +62,7 @@ export async function parseEnvelope(
 
   const checksumOffset = KEY_DATABASE_OFFSET + view.getUint32(KEY_DATABASE_LENGTH_OFFSET);
   const headerLength = checksumOffset + CHECKSUM_LENGTH;
-  const sealedLength = AES_NONCE_LENGTH + view.getUint32(ARCHIVE_LENGTH_OFFSET) + AES_TAG_LENGTH;
+  const sealedLength = calculateSealedLength(view.getUint32(ARCHIVE_LENGTH_OFFSET));
   if (bytes.length !== headerLength + sealedLength) {
     throw new AppError('backupDamaged', { part: 'length' });
   }
