@@ -39,6 +39,12 @@ it('enforces foreign keys', async () => {
   expect(await database.getAll('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
 });
 
+it('accepts a second close', async () => {
+  const database = await createNoteDatabase();
+  await database.close();
+  await expect(database.close()).resolves.toBeUndefined();
+});
+
 it('encrypts a snapshot', async () => {
   await (await createNoteDatabase()).copyTo('copy.db');
   expect(await readAsText('copy.db')).not.toMatch(/Boulangerie|SQLite format/);

@@ -80,11 +80,13 @@ async function configureConnection(
 }
 
 function createDriver(database: SqliteDatabase): DbDriver {
+  // Auto-lock can close a profile that a running operation then closes too.
+  let closing: Promise<void> | undefined;
   return {
     exec: (sql) => database.execAsync(sql),
     run: async (sql, params = []) => void (await database.runAsync(sql, [...params])),
     getAll: (sql, params = []) => database.getAllAsync(sql, [...params]),
-    close: () => database.closeAsync(),
+    close: () => (closing ??= database.closeAsync()),
   };
 }
 
