@@ -1,6 +1,6 @@
 export type BiometricKind = 'face' | 'fingerprint';
 
-export type KeystoreReadResult =
+type KeystoreReadResult =
   | { status: 'released'; secret: string }
   /** The prompt was cancelled or failed. The secret is still stored. */
   | { status: 'refused' }

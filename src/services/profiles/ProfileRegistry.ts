@@ -1,7 +1,7 @@
 import type { DbConnection } from '../../db/Db';
 import type { PlatformServices } from '../../platform/PlatformServices';
 
-export interface UnlockState {
+interface UnlockState {
   failedAttemptCount: number;
   lockoutDeadline: Date | null;
 }
