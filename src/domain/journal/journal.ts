@@ -1,6 +1,7 @@
 import type { AccountType } from '../accounts';
 import type { IsoDate } from '../dates';
 import type { Entry } from '../entries';
+import { isDateLocked } from '../fiscalYears';
 import type { JournalDrillDown } from '../journalDrillDown';
 import type { SearchTerm } from './parseJournalSearch';
 
@@ -41,4 +42,9 @@ export interface JournalSummary {
   totalCents: number;
   /** The type that all the filtered accounts share. */
   accountType: AccountType | null;
+}
+
+/** Entries of a locked year, and those that Foyer calculates, are read-only. */
+export function isEntryEditable(entry: Entry, lockedThroughDate: IsoDate | null): boolean {
+  return entry.kind === 'standard' && !isDateLocked(entry.date, lockedThroughDate);
 }

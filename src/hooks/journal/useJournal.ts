@@ -1,0 +1,70 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useAccounts, useFiscalYears, useLedger } from '../../contexts/LedgerContext';
+import { getSystemAccount } from '../../domain/accounts';
+import { addDays } from '../../domain/dates';
+import { buildJournalItems, type JournalItem } from '../../domain/journal/buildJournalItems';
+import type {
+  JournalCursor,
+  JournalFilter,
+  JournalPage,
+  JournalSummary,
+} from '../../domain/journal/journal';
+import { getJournalPage, getJournalSummary } from '../../services/journal/journal';
+import { useLedgerQuery, type LedgerQuery } from '../ledger/useLedgerQuery';
+
+/** Longer than the gap between two keystrokes. */
+const SEARCH_DEBOUNCE_MS = 250;
+
+export function useJournalItems(filter: JournalFilter): UseInfiniteQueryResult<JournalItem[]> {
+  const ledger = useLedger();
+  return useInfiniteQuery({
+    queryKey: ['journalPages', filter],
+    queryFn: ({ pageParam }) => getJournalPage(ledger, filter, pageParam),
+    initialPageParam: null as JournalCursor | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: selectItems,
+    placeholderData: keepPreviousData,
+    // Each keystroke makes a new key, whose pages would otherwise stay in memory.
+    gcTime: 0,
+  });
+}
+
+function selectItems({ pages }: InfiniteData<JournalPage>): JournalItem[] {
+  return buildJournalItems(pages);
+}
+
+/**
+ * The database runs one query at a time, and this one reads every match. So it waits for the page
+ * of `filter`, and for a pause in typing.
+ */
+export function useJournalSummary(
+  filter: JournalFilter,
+  isPageLoaded: boolean,
+): LedgerQuery<JournalSummary> {
+  const searchKey = JSON.stringify(filter.searchTerms);
+  const [debouncedKey, setDebouncedKey] = useState(searchKey);
+  useEffect(() => {
+    const timeout = setTimeout(() => setDebouncedKey(searchKey), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timeout);
+  }, [searchKey]);
+
+  return useLedgerQuery(['journalSummary', filter], (ledger) => getJournalSummary(ledger, filter), {
+    isEnabled: isPageLoaded && debouncedKey === searchKey,
+  });
+}
+
+/** The entries that wait in Classify, whatever their year. Locked ones cannot be classified. */
+export function useUnclassifiedCount(): number {
+  const { lockedThroughDate } = useFiscalYears();
+  const filter = {
+    accountIds: [getSystemAccount(useAccounts().accounts, 'suspense').id],
+    range: lockedThroughDate ? { startDate: addDays(lockedThroughDate, 1) } : {},
+  };
+  return useJournalSummary(filter, true).data?.entryCount ?? 0;
+}

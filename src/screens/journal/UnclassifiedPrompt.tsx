@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { CategoryIcon } from '../../components/CategoryIcon';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { useUnclassifiedCount } from '../../hooks/journal/useJournal';
+
+/** Renders nothing when no entry waits for a category. */
+export function UnclassifiedPrompt(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useUnclassifiedCount();
+  if (count === 0) return null;
+  return (
+    <ListGroup>
+      <ListRow
+        title={t('journal.unclassified.title', { count })}
+        subtitle={t('journal.unclassified.message', { count })}
+        leading={<CategoryIcon icon="pricetags" color="amber" />}
+        action={
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('journal.unclassified.action')}
+            onPress={() => navigation.navigate('Classify')}
+          />
+        }
+      />
+    </ListGroup>
+  );
+}
