@@ -3,6 +3,13 @@ import type { LineDraft } from '../entries';
 
 export type AccountsById<Item extends Account = Account> = ReadonlyMap<number, Item>;
 
+export function findAccount<Item extends Account>(
+  accountsById: AccountsById<Item>,
+  accountId: number | null | undefined,
+): Item | undefined {
+  return typeof accountId === 'number' ? accountsById.get(accountId) : undefined;
+}
+
 /** What money was for: an income or expense account, or suspense while that is unknown. */
 export function isCategoryAccount({ type, role }: Account): boolean {
   return type === 'income' || type === 'expense' || role === 'suspense';

@@ -1,18 +1,12 @@
-import type { Account, DebitCredit } from '../accounts';
+import type { Account } from '../accounts';
 import type { IsoDate } from '../dates';
-import { getNetCents, sumLines, type EntryDraft, type LineDraft } from '../entries';
+import type { EntryDraft } from '../entries';
 import { parseAmountCents } from '../money';
-import { isCategoryAccount, isPaymentAccount, type AccountsById } from './categories';
+import { findAccount, isCategoryAccount, isPaymentAccount, type AccountsById } from './categories';
+import { EMPTY_LINE, isBlankLine, type LineValues } from './lineValues';
 
 export const SIMPLE_KINDS = ['expense', 'income', 'transfer'] as const;
 export type SimpleKind = (typeof SIMPLE_KINDS)[number];
-
-/** Amounts are the text that the user typed. */
-export interface LineValues {
-  accountId: number | null;
-  debit: string;
-  credit: string;
-}
 
 /** A two-line entry, described without debits and credits. */
 export interface SimpleValues {
@@ -34,8 +28,6 @@ export interface EntryFormValues {
   simple: SimpleValues;
   lines: LineValues[];
 }
-
-export const EMPTY_LINE: LineValues = { accountId: null, debit: '', credit: '' };
 
 export const EMPTY_SIMPLE_VALUES: SimpleValues = {
   kind: 'expense',
@@ -88,6 +80,11 @@ export function convertLinesToSimple(
   return null;
 }
 
+/** The lines of the current mode. */
+export function getFormLines({ mode, simple, lines }: EntryFormValues): LineValues[] {
+  return mode === 'simple' ? convertSimpleToLines(simple) : lines;
+}
+
 /** Opens `entry` in the simple mode when it fits there. */
 export function buildFormValues(
   { date, description, lines }: EntryDraft,
@@ -129,62 +126,10 @@ export function changeSimpleKind(
   return { ...simple, kind, isInflow, counterAccountId: null };
 }
 
-/** Keeps the direction, so an expense category on money received makes a refund. */
-export function changeCounterAccount(simple: SimpleValues, account: Account): SimpleValues {
-  const kind = getSimpleKind(account, simple.isInflow) ?? simple.kind;
-  return { ...simple, kind, counterAccountId: account.id };
-}
-
-/** The lines that have an account and an amount. Text that is not an amount counts as zero. */
-export function parseLines(lines: readonly LineValues[], exponent: number): LineDraft[] {
-  return lines.flatMap((line) => {
-    const amounts = parseLineAmounts(line, exponent);
-    const hasAmount = amounts.debitCents > 0 || amounts.creditCents > 0;
-    return line.accountId !== null && hasAmount ? [{ accountId: line.accountId, ...amounts }] : [];
-  });
-}
-
-export function sumLineValues(lines: readonly LineValues[], exponent: number): DebitCredit {
-  return sumLines(lines.map((line) => parseLineAmounts(line, exponent)));
-}
-
-export interface BalancingChange {
-  lineIndex: number;
-  side: 'debit' | 'credit';
-  /** The amount of that side once the difference is added. */
-  amountCents: number;
-}
-
-/** Adds the difference to a line without an amount, or else to the last line of the lower side. */
-export function findBalancingChange(
-  lines: readonly LineValues[],
-  exponent: number,
-): BalancingChange | null {
-  const differenceCents = getNetCents(sumLineValues(lines, exponent));
-  if (differenceCents === 0) return null;
-  const side = differenceCents < 0 ? 'debit' : 'credit';
-  const openIndex = lines.findIndex(({ debit, credit }) => debit === '' && credit === '');
-  const lineIndex = openIndex >= 0 ? openIndex : lines.findLastIndex((line) => line[side] !== '');
-  const line = lines[lineIndex];
-  if (!line) return null;
-  const amountCents = parseLineAmounts(line, exponent)[`${side}Cents`] + Math.abs(differenceCents);
-  return { lineIndex, side, amountCents };
-}
-
-export function isBlankLine({ accountId, debit, credit }: LineValues): boolean {
-  return accountId === null && debit === '' && credit === '';
-}
-
-export function findAccount<Item extends Account>(
-  accountsById: AccountsById<Item>,
-  accountId: number | null,
-): Item | undefined {
-  return accountId === null ? undefined : accountsById.get(accountId);
-}
-
-function parseLineAmounts({ debit, credit }: LineValues, exponent: number): DebitCredit {
-  const parseSide = (text: string): number => Math.max(parseAmountCents(text, exponent) ?? 0, 0);
-  return { debitCents: parseSide(debit), creditCents: parseSide(credit) };
+/** The category decides the kind, so an expense category on money received makes a refund. */
+export function applyCategoryKind(simple: SimpleValues, accountsById: AccountsById): SimpleValues {
+  const type = findAccount(accountsById, simple.counterAccountId)?.type;
+  return type === 'income' || type === 'expense' ? { ...simple, kind: type } : simple;
 }
 
 function getSimpleKind(counterAccount: Account, isInflow: boolean): SimpleKind | null {

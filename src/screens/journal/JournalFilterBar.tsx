@@ -7,8 +7,9 @@ import { CategoryIcon } from '../../components/CategoryIcon';
 import { FilterChip, FilterChipRow } from '../../components/FilterChip';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useAccounts } from '../../contexts/LedgerContext';
+import { findAccount } from '../../domain/journal/categories';
 import type { JournalChoices } from '../../domain/journal/journalChoices';
-import { useBanks } from '../../hooks/accounts/useBanks';
+import { useBanks } from '../../hooks/accounts/useAccountQueries';
 import { spacing } from '../../theme';
 import { AccountPickerSheet } from '../shared/AccountPickerSheet';
 import { useSheet } from '../shared/useSheet';
@@ -87,7 +88,7 @@ function AccountChip({ choices, onChange }: ChoicesProps): ReactElement {
   const sheet = useSheet();
   const { accountIds, title } = choices;
   const accountId = accountIds?.length === 1 ? accountIds[0] : undefined;
-  const accountName = accountId === undefined ? undefined : accountsById.get(accountId)?.name;
+  const accountName = findAccount(accountsById, accountId)?.name;
 
   const selectAccounts = (ids: JournalChoices['accountIds']): void =>
     onChange({ accountIds: ids, title: undefined });
@@ -108,7 +109,8 @@ function AccountChip({ choices, onChange }: ChoicesProps): ReactElement {
         onClose={sheet.close}
         title={t('journal.filters.chooseAccount')}
         value={accountId}
-        onSelect={({ id }) => selectAccounts([id])}
+        isForSearch
+ onSelect={(id) => selectAccounts([id])}
       />
     </>
   );

@@ -6,9 +6,8 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { useAccounts } from '../../contexts/LedgerContext';
-import type { NamedAccount } from '../../domain/accounts';
 import type { Entry } from '../../domain/entries';
-import { hasSingleCategory } from '../../domain/journal/categories';
+import { findAccount, hasSingleCategory } from '../../domain/journal/categories';
 import { useRecategorizeEntries } from '../../hooks/journal/useEntries';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { spacing, useLayout } from '../../theme';
@@ -29,7 +28,7 @@ export function SelectionBar({ entries, onEnd }: SelectionBarProps): ReactElemen
   const showSnackbar = useSnackbar();
   const recategorize = useRecategorizeEntries();
   const categorySheet = useSheet();
-  const partialSheet = useSheet<NamedAccount>();
+  const partialSheet = useSheet<number>();
   const deleteSheet = useSheet();
 
   const count = entries.length;
@@ -41,14 +40,14 @@ export function SelectionBar({ entries, onEnd }: SelectionBarProps): ReactElemen
     else showSnackbar({ message: t('errors.entryHasNoSingleCategory'), tone: 'error' });
   }
 
-  function selectCategory(category: NamedAccount): void {
-    if (skippedCount > 0) partialSheet.open(category);
-    else recategorize.run({ ids, accountId: category.id }, onEnd);
+  function selectCategory(accountId: number): void {
+    if (skippedCount > 0) partialSheet.open(accountId);
+    else recategorize.run({ ids, accountId }, onEnd);
   }
 
   function confirmPartialChange(): void {
     partialSheet.close();
-    if (partialSheet.subject) recategorize.run({ ids, accountId: partialSheet.subject.id }, onEnd);
+    if (partialSheet.subject) recategorize.run({ ids, accountId: partialSheet.subject }, onEnd);
   }
 
   const recategorizeProps = { isDisabled: count === 0, onPress: openCategorySheet };
@@ -86,6 +85,7 @@ export function SelectionBar({ entries, onEnd }: SelectionBarProps): ReactElemen
         onClose={categorySheet.close}
         title={t('journal.selection.chooseCategory')}
         types={['expense', 'income']}
+        value={null}
         onSelect={selectCategory}
       />
       <ConfirmSheet
@@ -93,7 +93,7 @@ export function SelectionBar({ entries, onEnd }: SelectionBarProps): ReactElemen
         onClose={partialSheet.close}
         title={t('journal.selection.partialTitle', {
           count: ids.length,
-          category: partialSheet.subject?.name,
+          category: findAccount(accountsById, partialSheet.subject)?.name,
         })}
         message={t('journal.selection.partialMessage', { count: skippedCount })}
         confirmLabel={t('journal.selection.recategorize')}
