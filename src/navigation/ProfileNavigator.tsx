@@ -7,6 +7,7 @@ import { YearSummaryScreen } from '../screens/dashboard/YearSummaryScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { ImportHistoryScreen } from '../screens/import/ImportHistoryScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { EntryEditorScreen } from '../screens/entryEditor/EntryEditorScreen';
 import { AppNavigationContainer, Stack } from './AppNavigationContainer';
 import { TabNavigator } from './TabNavigator';
 
@@ -18,6 +19,7 @@ export function ProfileNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="YearSummary" component={YearSummaryScreen} />
         {/* Journal */}
+        <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
         {/* Accounts */}
         <Stack.Screen name="AccountDetail" component={AccountDetailScreen} />
         <Stack.Screen name="Banks" component={BanksScreen} />

@@ -49,7 +49,8 @@ export function findBalancingChange(
   const line =
     lines.find(({ debit, credit }) => debit === '' && credit === '') ??
     lines.findLast((candidate) => candidate[side] !== '');
-  if (!line) return { side, differenceCents, lineIndex: lines.length, amountCents: differenceCents };
+  if (!line)
+    return { side, differenceCents, lineIndex: lines.length, amountCents: differenceCents };
   const amountCents = parseLineAmounts(line, exponent)[`${side}Cents`] + differenceCents;
   return { side, differenceCents, lineIndex: lines.indexOf(line), amountCents };
 }

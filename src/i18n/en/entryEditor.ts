@@ -36,8 +36,10 @@ export const entryEditor = {
   },
   unbalanced: {
     title: 'This entry is unbalanced',
-    lowerDebits: 'Debits are {{amount}} lower than credits. They must be equal before you can save.',
-    lowerCredits: 'Credits are {{amount}} lower than debits. They must be equal before you can save.',
+    lowerDebits:
+      'Debits are {{amount}} lower than credits. They must be equal before you can save.',
+    lowerCredits:
+      'Credits are {{amount}} lower than debits. They must be equal before you can save.',
     addToAccount: 'Add {{amount}} to {{account}}',
     addToLine: 'Add {{amount}} to line {{number}}',
   },

@@ -45,7 +45,8 @@ export const journal = {
   },
   noResults: {
     title: 'No matching entries',
-    message: 'Try a word of the description, a date such as {{date}} or an amount such as {{amount}}.',
+    message:
+      'Try a word of the description, a date such as {{date}} or an amount such as {{amount}}.',
     filtersMessage: 'No entry passes all these filters.',
     allYears: 'Look in all years',
     clear: 'Clear search and filters',

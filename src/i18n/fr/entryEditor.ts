@@ -38,8 +38,10 @@ export const entryEditor: typeof english = {
   },
   unbalanced: {
     title: 'Cette écriture est déséquilibrée',
-    lowerDebits: 'Il manque {{amount}} au débit. Débit et crédit doivent être égaux pour enregistrer.',
-    lowerCredits: 'Il manque {{amount}} au crédit. Débit et crédit doivent être égaux pour enregistrer.',
+    lowerDebits:
+      'Il manque {{amount}} au débit. Débit et crédit doivent être égaux pour enregistrer.',
+    lowerCredits:
+      'Il manque {{amount}} au crédit. Débit et crédit doivent être égaux pour enregistrer.',
     addToAccount: 'Ajouter {{amount}} à {{account}}',
     addToLine: 'Ajouter {{amount}} à la ligne {{number}}',
   },

@@ -92,5 +92,10 @@ export function CategoryCard({ controls, categoryIds }: CategoryCardProps): Reac
 
 const styles = StyleSheet.create({
   reversal: { marginVertical: -spacing.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.md },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.md,
+  },
 });

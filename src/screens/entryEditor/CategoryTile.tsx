@@ -21,7 +21,15 @@ interface CategoryTileProps {
 
 const ICON_SIZE = 46;
 
-export function CategoryTile({ label, accessibilityLabel = label, icon, color, columnCount, isSelected, onPress }: CategoryTileProps): ReactElement {
+export function CategoryTile({
+  label,
+  accessibilityLabel = label,
+  icon,
+  color,
+  columnCount,
+  isSelected,
+  onPress,
+}: CategoryTileProps): ReactElement {
   const { colors } = useTheme();
   return (
     <AppPressable
@@ -56,5 +64,11 @@ export function CategoryTile({ label, accessibilityLabel = label, icon, color, c
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: 1 },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.full },
-  selectedIcon: { width: ICON_SIZE, height: ICON_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  selectedIcon: {
+    width: ICON_SIZE,
+    height: ICON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
 });

@@ -17,7 +17,12 @@ interface DescriptionFieldProps {
 }
 
 /** Offers the descriptions of earlier entries while the user types. */
-export function DescriptionField({ value, placeholder, onChange, onSelectSuggestion }: DescriptionFieldProps): ReactElement {
+export function DescriptionField({
+  value,
+  placeholder,
+  onChange,
+  onSelectSuggestion,
+}: DescriptionFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
@@ -74,7 +79,14 @@ export function DescriptionField({ value, placeholder, onChange, onSelectSuggest
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
   texts: { flex: 1 },
   // The input reaches over its label, to be a full touch target without a taller row.
   input: { minHeight: sizes.touchTarget, marginVertical: -11 },

@@ -38,7 +38,9 @@ export function DetailsCard({ controls, defaultDescription }: DetailsCardProps):
   function renderAccountRows(): ReactElement[] {
     const { kind, isInflow } = simple;
     if (kind !== 'transfer') {
-      return [renderAccountRow('accountId', t(`entryEditor.${isInflow ? 'paidInto' : 'paidFrom'}`))];
+      return [
+        renderAccountRow('accountId', t(`entryEditor.${isInflow ? 'paidInto' : 'paidFrom'}`)),
+      ];
     }
     const swapButton = (
       <IconButton
@@ -48,7 +50,11 @@ export function DetailsCard({ controls, defaultDescription }: DetailsCardProps):
       />
     );
     return [
-      renderAccountRow(isInflow ? 'counterAccountId' : 'accountId', t('entryEditor.from'), swapButton),
+      renderAccountRow(
+        isInflow ? 'counterAccountId' : 'accountId',
+        t('entryEditor.from'),
+        swapButton,
+      ),
       renderAccountRow(isInflow ? 'accountId' : 'counterAccountId', t('entryEditor.to')),
     ];
   }
@@ -62,7 +68,12 @@ export function DetailsCard({ controls, defaultDescription }: DetailsCardProps):
         onSelectSuggestion={controls.applySuggestion}
       />
       {values.mode === 'simple' && renderAccountRows()}
-      <DateField variant="row" label={t('common.date')} value={values.date} onChange={(date) => change({ date })} />
+      <DateField
+        variant="row"
+        label={t('common.date')}
+        value={values.date}
+        onChange={(date) => change({ date })}
+      />
     </ListGroup>
   );
 }

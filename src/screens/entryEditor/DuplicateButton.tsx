@@ -19,7 +19,9 @@ export function DuplicateButton({ entryId, style }: DuplicateButtonProps): React
       variant="secondary"
       icon="copy-outline"
       label={t('entryEditor.duplicate')}
-      onPress={() => navigation.dispatch(StackActions.replace('EntryEditor', { duplicatedEntryId: entryId }))}
+      onPress={() =>
+        navigation.dispatch(StackActions.replace('EntryEditor', { duplicatedEntryId: entryId }))
+      }
       style={style}
     />
   );

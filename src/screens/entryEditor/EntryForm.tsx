@@ -107,7 +107,9 @@ export function EntryForm(source: EntryFormSource): ReactElement {
           tone="error"
           icon="lock-closed"
           title={t('entryEditor.lockedDate.title')}
-          message={t('entryEditor.lockedDate.message', { date: formatDate(lockedThroughDate, 'long') })}
+          message={t('entryEditor.lockedDate.message', {
+            date: formatDate(lockedThroughDate, 'long'),
+          })}
         />
       )}
       {isSimple ? (
@@ -118,7 +120,9 @@ export function EntryForm(source: EntryFormSource): ReactElement {
       ) : (
         <LinesCard controls={controls} />
       )}
-      {balancingChange && <UnbalancedBanner controls={controls} balancingChange={balancingChange} />}
+      {balancingChange && (
+        <UnbalancedBanner controls={controls} balancingChange={balancingChange} />
+      )}
       {editedEntry && (
         <View style={styles.actions}>
           <DuplicateButton entryId={editedEntry.id} style={styles.action} />

@@ -21,7 +21,12 @@ interface HeroAmountInputProps {
 }
 
 /** The large amount of the header, which stays centred and shrinks as it gets longer. */
-export function HeroAmountInput({ sign, value, onChangeText, hasAutoFocus }: HeroAmountInputProps): ReactElement {
+export function HeroAmountInput({
+  sign,
+  value,
+  onChangeText,
+  hasAutoFocus,
+}: HeroAmountInputProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { currency, language, formatAmountInput } = useFormatters();

@@ -16,7 +16,11 @@ interface LineAmountInputProps {
   isStacked: boolean;
 }
 
-export function LineAmountInput({ isMuted, isStacked, ...inputProps }: LineAmountInputProps): ReactElement {
+export function LineAmountInput({
+  isMuted,
+  isStacked,
+  ...inputProps
+}: LineAmountInputProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (

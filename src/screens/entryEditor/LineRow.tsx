@@ -26,7 +26,15 @@ interface LineRowProps {
 }
 
 /** A line has one side: typing a debit clears its credit, and the reverse. */
-export function LineRow({ line, number, isStacked, error, onChange, onChooseAccount, onRemove }: LineRowProps): ReactElement {
+export function LineRow({
+  line,
+  number,
+  isStacked,
+  error,
+  onChange,
+  onChooseAccount,
+  onRemove,
+}: LineRowProps): ReactElement {
   const { t } = useTranslation();
   const account = findAccount(useAccounts().accountsById, line.accountId);
   const name = account?.name ?? t('components.choose');

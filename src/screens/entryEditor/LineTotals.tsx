@@ -27,7 +27,11 @@ export function LineTotals({ debitCents, creditCents }: DebitCredit): ReactEleme
   return (
     <View style={styles.row}>
       {renderTotal(t('entryEditor.lines.totalDebit'), debitCents, 'left')}
-      <AppText aria-hidden variant="title1" color={isBalanced ? 'onHeaderPositive' : 'onHeaderError'}>
+      <AppText
+        aria-hidden
+        variant="title1"
+        color={isBalanced ? 'onHeaderPositive' : 'onHeaderError'}
+      >
         {isBalanced ? '=' : '≠'}
       </AppText>
       {renderTotal(t('entryEditor.lines.totalCredit'), creditCents, 'right')}
@@ -36,6 +40,11 @@ export function LineTotals({ debitCents, creditCents }: DebitCredit): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingHorizontal: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
   total: { flex: 1 },
 });

@@ -21,7 +21,11 @@ export function LinesCard({ controls }: { controls: EntryFormControls }): ReactE
   const { t } = useTranslation();
   const { isNarrow, fontScale } = useLayout();
   const picker = useSheet<number>();
-  const { values: { lines }, errors, change } = controls;
+  const {
+    values: { lines },
+    errors,
+    change,
+  } = controls;
   const isStacked =
     isNarrow ||
     fontScale > 1.1 ||
@@ -29,12 +33,16 @@ export function LinesCard({ controls }: { controls: EntryFormControls }): ReactE
   const countError = errors.lines?.message ?? errors.lines?.root?.message;
 
   function changeLine(lineIndex: number | undefined, changes: Partial<LineValues>): void {
-    change({ lines: lines.map((line, index) => (index === lineIndex ? { ...line, ...changes } : line)) });
+    change({
+      lines: lines.map((line, index) => (index === lineIndex ? { ...line, ...changes } : line)),
+    });
   }
 
   function removeLine(lineIndex: number): void {
     const otherLines = lines.filter((_, index) => index !== lineIndex);
-    change({ lines: otherLines.length < MIN_LINE_COUNT ? [...otherLines, EMPTY_LINE] : otherLines });
+    change({
+      lines: otherLines.length < MIN_LINE_COUNT ? [...otherLines, EMPTY_LINE] : otherLines,
+    });
   }
 
   function addLine(): void {
@@ -42,7 +50,11 @@ export function LinesCard({ controls }: { controls: EntryFormControls }): ReactE
     picker.open(lines.length);
   }
 
-  const renderHeading = (text: string, style: StyleProp<TextStyle>, align?: 'right'): ReactElement => (
+  const renderHeading = (
+    text: string,
+    style: StyleProp<TextStyle>,
+    align?: 'right',
+  ): ReactElement => (
     <AppText variant="caption" weight="semibold" color="textMuted" align={align} style={style}>
       {text}
     </AppText>
@@ -73,7 +85,13 @@ export function LinesCard({ controls }: { controls: EntryFormControls }): ReactE
       })}
       <View style={styles.footer}>
         {countError && <FieldError message={countError} />}
-        <Button variant="text" icon="add-circle" label={t('entryEditor.lines.add')} onPress={addLine} style={styles.addButton} />
+        <Button
+          variant="text"
+          icon="add-circle"
+          label={t('entryEditor.lines.add')}
+          onPress={addLine}
+          style={styles.addButton}
+        />
       </View>
       <AccountPickerSheet
         isVisible={picker.isVisible}
@@ -86,7 +104,13 @@ export function LinesCard({ controls }: { controls: EntryFormControls }): ReactE
 }
 
 const styles = StyleSheet.create({
-  headings: { flexDirection: 'row', gap: 6, paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: sizes.touchTarget + spacing.xs },
+  headings: {
+    flexDirection: 'row',
+    gap: 6,
+    paddingTop: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: sizes.touchTarget + spacing.xs,
+  },
   fill: { flex: 1 },
   amountHeading: { width: AMOUNT_COLUMN_WIDTH, paddingRight: spacing.sm },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },

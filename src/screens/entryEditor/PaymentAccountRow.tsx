@@ -18,7 +18,13 @@ interface PaymentAccountRowProps {
   onChange: (accountId: number) => void;
 }
 
-export function PaymentAccountRow({ label, value, error, action, onChange }: PaymentAccountRowProps): ReactElement {
+export function PaymentAccountRow({
+  label,
+  value,
+  error,
+  action,
+  onChange,
+}: PaymentAccountRowProps): ReactElement {
   const { t } = useTranslation();
   const account = findAccount(useAccounts().accountsById, value);
   const sheet = useSheet();
@@ -28,7 +34,9 @@ export function PaymentAccountRow({ label, value, error, action, onChange }: Pay
         overline={label}
         title={account?.name ?? t('components.choose')}
         titleColor={account ? 'text' : 'primaryText'}
-        leading={<CategoryIcon icon={account?.icon ?? 'wallet'} color={account?.color ?? 'slate'} />}
+        leading={
+          <CategoryIcon icon={account?.icon ?? 'wallet'} color={account?.color ?? 'slate'} />
+        }
         action={action}
         onPress={sheet.open}
       />

@@ -59,11 +59,17 @@ function ReadOnlyReason({ entry }: { entry: Entry }): ReactElement {
   if (entry.kind === 'standard') {
     const year = fiscalYears.find((fiscalYear) => isDateInRange(entry.date, fiscalYear))?.label;
     return (
-      <Banner icon="lock-closed" title={t('common.lockedYear', { year })} message={t('entryEditor.readOnly.lockedMessage')} />
+      <Banner
+        icon="lock-closed"
+        title={t('common.lockedYear', { year })}
+        message={t('entryEditor.readOnly.lockedMessage')}
+      />
     );
   }
 
-  const account = entry.lines.map(({ accountId }) => accountsById.get(accountId)).find((item) => item?.role === null);
+  const account = entry.lines
+    .map(({ accountId }) => accountsById.get(accountId))
+    .find((item) => item?.role === null);
   return (
     <Banner
       icon="calculator"
@@ -72,7 +78,8 @@ function ReadOnlyReason({ entry }: { entry: Entry }): ReactElement {
       action={
         account && {
           label: t('entryEditor.readOnly.openAccount', { account: account.name }),
-          onPress: () => navigation.dispatch(StackActions.replace('AccountDetail', { accountId: account.id })),
+          onPress: () =>
+            navigation.dispatch(StackActions.replace('AccountDetail', { accountId: account.id })),
         }
       }
     />

@@ -32,7 +32,14 @@ export function SimpleHero({ controls, hasAutoFocus }: SimpleHeroProps): ReactEl
         hasAutoFocus={hasAutoFocus && amount === ''}
       />
       {error && (
-        <AppText role="alert" aria-live="polite" variant="footnote" weight="medium" color="onHeaderError" align="center">
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="footnote"
+          weight="medium"
+          color="onHeaderError"
+          align="center"
+        >
           {error}
         </AppText>
       )}

@@ -13,7 +13,12 @@ export function SimpleSides({ simple }: { simple: SimpleValues }): ReactElement 
   );
   if (!debitAccount || !creditAccount) return null;
   return (
-    <EntrySides debitAccounts={[debitAccount]} creditAccounts={[creditAccount]} tagColor="surface" style={styles.sides} />
+    <EntrySides
+      debitAccounts={[debitAccount]}
+      creditAccounts={[creditAccount]}
+      tagColor="surface"
+      style={styles.sides}
+    />
   );
 }
 

@@ -12,7 +12,10 @@ interface UnbalancedBannerProps {
   balancingChange: BalancingChange;
 }
 
-export function UnbalancedBanner({ controls, balancingChange }: UnbalancedBannerProps): ReactElement {
+export function UnbalancedBanner({
+  controls,
+  balancingChange,
+}: UnbalancedBannerProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatAmountInput } = useFormatters();
   const { accountsById } = useAccounts();
@@ -32,7 +35,9 @@ export function UnbalancedBanner({ controls, balancingChange }: UnbalancedBanner
     <Banner
       tone="error"
       title={t('entryEditor.unbalanced.title')}
-      message={t(`entryEditor.unbalanced.${side === 'debit' ? 'lowerDebits' : 'lowerCredits'}`, { amount })}
+      message={t(`entryEditor.unbalanced.${side === 'debit' ? 'lowerDebits' : 'lowerCredits'}`, {
+        amount,
+      })}
       action={{
         label: account
           ? t('entryEditor.unbalanced.addToAccount', { amount, account: account.name })

@@ -40,9 +40,17 @@ export interface EntryFormControls {
   applySuggestion(entry: Entry): void;
 }
 
-export function useEntryForm({ sourceEntry, editedEntry, defaults, initialMode }: EntryFormSource): EntryFormControls {
+export function useEntryForm({
+  sourceEntry,
+  editedEntry,
+  defaults,
+  initialMode,
+}: EntryFormSource): EntryFormControls {
   const { accountsById } = useAccounts();
-  const { currency: { exponent }, formatAmountInput } = useFormatters();
+  const {
+    currency: { exponent },
+    formatAmountInput,
+  } = useFormatters();
   const today = useToday();
   const convertEntry = (entry: Entry): EntryFormValues =>
     buildFormValues(entry, accountsById, { exponent, formatAmountInput });
@@ -113,8 +121,20 @@ export function useEntryForm({ sourceEntry, editedEntry, defaults, initialMode }
     });
     const takesAccounts =
       !sourceEntry && simple.counterAccountId === null && mode === 'simple' && hasUsableAccounts;
-    change({ description, simple: takesAccounts ? { ...suggested, amount: simple.amount } : simple });
+    change({
+      description,
+      simple: takesAccounts ? { ...suggested, amount: simple.amount } : simple,
+    });
   }
 
-  return { form, values, errors, change, changeSimple, changeKind, switchMode: getModeSwitch(), applySuggestion };
+  return {
+    form,
+    values,
+    errors,
+    change,
+    changeSimple,
+    changeKind,
+    switchMode: getModeSwitch(),
+    applySuggestion,
+  };
 }

@@ -19,19 +19,29 @@ export function useEntrySchema(): ObjectSchema<EntryFormValues> {
     counterAccountId: accountId.test((id, { parent, createError }) => {
       if (id === null) {
         const isTransfer = parent.kind === 'transfer';
-        return createError({ message: isTransfer ? chooseAccount : t('entryEditor.chooseCategory') });
+        return createError({
+          message: isTransfer ? chooseAccount : t('entryEditor.chooseCategory'),
+        });
       }
-      return id !== parent.accountId || createError({ message: t('entryEditor.validation.sameAccount') });
+      return (
+        id !== parent.accountId || createError({ message: t('entryEditor.validation.sameAccount') })
+      );
     }),
   });
 
   // A blank line is left out of the entry.
   const line = object({
-    accountId: accountId.test('account', chooseAccount, (id, { parent }) => id !== null || isBlankLine(parent)),
+    accountId: accountId.test(
+      'account',
+      chooseAccount,
+      (id, { parent }) => id !== null || isBlankLine(parent),
+    ),
     debit: fields
       .amount({ isOptional: true })
-      .test('side', t('entryEditor.validation.lineAmount'), (debit, { parent }) =>
-        (debit + parent.credit).trim() !== '' || isBlankLine(parent),
+      .test(
+        'side',
+        t('entryEditor.validation.lineAmount'),
+        (debit, { parent }) => (debit + parent.credit).trim() !== '' || isBlankLine(parent),
       ),
     credit: fields.amount({ isOptional: true }),
   });

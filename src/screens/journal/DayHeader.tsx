@@ -14,7 +14,10 @@ interface DayHeaderProps {
   totalCents: number;
 }
 
-export const DayHeader = memo(function DayHeader({ date, totalCents }: DayHeaderProps): ReactElement {
+export const DayHeader = memo(function DayHeader({
+  date,
+  totalCents,
+}: DayHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
@@ -30,7 +33,13 @@ export const DayHeader = memo(function DayHeader({ date, totalCents }: DayHeader
       style={styles.header}
       trailing={
         totalCents !== 0 && (
-          <AmountText cents={totalCents} sign="always" variant="footnote" weight="medium" color="textMuted" />
+          <AmountText
+            cents={totalCents}
+            sign="always"
+            variant="footnote"
+            weight="medium"
+            color="textMuted"
+          />
         )
       }
     />

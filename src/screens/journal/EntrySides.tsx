@@ -23,12 +23,19 @@ export function EntrySides({
   const { t } = useTranslation();
   const { colors } = useTheme();
 
-  function renderSide(label: string, [account, ...others]: readonly NamedAccount[]): ReactElement | null {
+  function renderSide(
+    label: string,
+    [account, ...others]: readonly NamedAccount[],
+  ): ReactElement | null {
     if (!account) return null;
     const isUnclassified = account.role === 'suspense';
     return (
       <View style={styles.side}>
-        <AppText variant="caption2" color="textMuted" style={[styles.tag, { backgroundColor: colors[tagColor] }]}>
+        <AppText
+          variant="caption2"
+          color="textMuted"
+          style={[styles.tag, { backgroundColor: colors[tagColor] }]}
+        >
           {label}
         </AppText>
         <AppText

@@ -28,7 +28,11 @@ export function JournalEmptyState({ controls }: { controls: JournalFilterControl
       <EmptyState
         illustration="list"
         icon="download"
-        title={hasOtherYears ? t('journal.empty.yearTitle', { year: selectedYear.label }) : t('journal.empty.title')}
+        title={
+          hasOtherYears
+            ? t('journal.empty.yearTitle', { year: selectedYear.label })
+            : t('journal.empty.title')
+        }
         message={t('journal.empty.message')}
         action={{
           label: t('journal.empty.import'),
@@ -56,7 +60,9 @@ export function JournalEmptyState({ controls }: { controls: JournalFilterControl
       illustration="list"
       icon="search"
       title={t('journal.noResults.title')}
-      message={hasSearch ? t('journal.noResults.message', examples) : t('journal.noResults.filtersMessage')}
+      message={
+        hasSearch ? t('journal.noResults.message', examples) : t('journal.noResults.filtersMessage')
+      }
       action={hasOtherYears && !isAllYears(filter.range) ? allYearsAction : undefined}
       secondaryAction={{ label: t('journal.noResults.clear'), onPress: clearAll }}
     />

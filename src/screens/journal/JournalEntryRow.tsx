@@ -75,7 +75,11 @@ export const JournalEntryRow = memo(function JournalEntryRow({
         isDisabled={isDisabled}
         onPress={() => (isSelecting ? onToggle(row) : onOpen(row))}
         onLongPress={isSelectable ? () => onToggle(row) : undefined}
-        style={[styles.row, isSelected && { backgroundColor: colors.primaryTint }, isDisabled && styles.disabled]}
+        style={[
+          styles.row,
+          isSelected && { backgroundColor: colors.primaryTint },
+          isDisabled && styles.disabled,
+        ]}
       >
         {isSelecting ? (
           <View style={styles.checkbox}>
@@ -98,7 +102,11 @@ export const JournalEntryRow = memo(function JournalEntryRow({
             </AppText>
           </View>
           <View style={styles.line}>
-            <EntrySides debitAccounts={debitAccounts} creditAccounts={creditAccounts} style={styles.fill} />
+            <EntrySides
+              debitAccounts={debitAccounts}
+              creditAccounts={creditAccounts}
+              style={styles.fill}
+            />
             {balance && (
               <AppText variant="caption" color="textMuted" isTabular>
                 {balance}

@@ -76,7 +76,13 @@ function BankChip({ choices: { bankId }, onChange }: ChoicesProps): ReactElement
             leading: <CategoryIcon icon="business" color="blue" />,
           })),
         ]}
-        footer={<Button variant="secondary" label={t('journal.filters.manageBanks')} onPress={openBanks} />}
+        footer={
+          <Button
+            variant="secondary"
+            label={t('journal.filters.manageBanks')}
+            onPress={openBanks}
+          />
+        }
       />
     </>
   );
@@ -110,7 +116,7 @@ function AccountChip({ choices, onChange }: ChoicesProps): ReactElement {
         title={t('journal.filters.chooseAccount')}
         value={accountId}
         isForSearch
- onSelect={(id) => selectAccounts([id])}
+        onSelect={(id) => selectAccounts([id])}
       />
     </>
   );

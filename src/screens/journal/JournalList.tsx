@@ -94,7 +94,9 @@ export const JournalList = memo(function JournalList({
               selection={selection}
             />
           ) : (
-            <QueryContent query={query}>{() => <JournalEmptyState controls={controls} />}</QueryContent>
+            <QueryContent query={query}>
+              {() => <JournalEmptyState controls={controls} />}
+            </QueryContent>
           )}
         </View>
       }

@@ -24,7 +24,11 @@ interface JournalSummaryRowProps {
 }
 
 /** The count and total of the result, and the way into the selection mode. */
-export function JournalSummaryRow({ filter, isPageLoaded, selection }: JournalSummaryRowProps): ReactElement {
+export function JournalSummaryRow({
+  filter,
+  isPageLoaded,
+  selection,
+}: JournalSummaryRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const { lockedThroughDate } = useFiscalYears();
@@ -36,7 +40,9 @@ export function JournalSummaryRow({ filter, isPageLoaded, selection }: JournalSu
 
   function renderSummary(): ReactElement {
     if (query.isError) {
-      return <Button variant="text" icon="refresh" label={t('common.retry')} onPress={query.refetch} />;
+      return (
+        <Button variant="text" icon="refresh" label={t('common.retry')} onPress={query.refetch} />
+      );
     }
     if (!summary) return <Skeleton width={180} />;
     const totalKind = getTotalKind(summary, filter);
@@ -59,7 +65,10 @@ export function JournalSummaryRow({ filter, isPageLoaded, selection }: JournalSu
         <TextAction label={t('journal.selection.start')} onPress={() => selection.select([])} />
       )}
       {selection.entriesById && summary && summary.entryCount <= MAX_SELECT_ALL_COUNT && (
-        <TextAction label={t('journal.selection.all')} onPress={() => loadEntries.run(filter, selection.select)} />
+        <TextAction
+          label={t('journal.selection.all')}
+          onPress={() => loadEntries.run(filter, selection.select)}
+        />
       )}
     </View>
   );
@@ -98,5 +107,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   summary: { flexShrink: 1 },
-  action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center' },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });

@@ -59,7 +59,12 @@ export function YearChip({ choices: { range }, onChange }: ChoicesProps): ReactE
           ...[...fiscalYears].reverse().map(({ id, label, isLocked }) => ({
             value: id,
             label,
-            leading: <CategoryIcon icon={isLocked ? 'lock-closed' : 'calendar'} color={isLocked ? 'slate' : 'blue'} />,
+            leading: (
+              <CategoryIcon
+                icon={isLocked ? 'lock-closed' : 'calendar'}
+                color={isLocked ? 'slate' : 'blue'}
+              />
+            ),
           })),
         ]}
       />

@@ -32,7 +32,9 @@ export function SelectionBar({ entries, onEnd }: SelectionBarProps): ReactElemen
   const deleteSheet = useSheet();
 
   const count = entries.length;
-  const ids = entries.filter(({ lines }) => hasSingleCategory(lines, accountsById)).map(({ id }) => id);
+  const ids = entries
+    .filter(({ lines }) => hasSingleCategory(lines, accountsById))
+    .map(({ id }) => id);
   const skippedCount = count - ids.length;
 
   function openCategorySheet(): void {
@@ -59,7 +61,13 @@ export function SelectionBar({ entries, onEnd }: SelectionBarProps): ReactElemen
         accessibilityLabel={t('journal.selection.end')}
         onPress={onEnd}
       />
-      <AppText role="heading" aria-live="polite" weight="semibold" color="onHeader" style={styles.count}>
+      <AppText
+        role="heading"
+        aria-live="polite"
+        weight="semibold"
+        color="onHeader"
+        style={styles.count}
+      >
         {count === 0 ? t('journal.selection.none') : t('journal.selection.count', { count })}
       </AppText>
       <IconButton
@@ -77,7 +85,12 @@ export function SelectionBar({ entries, onEnd }: SelectionBarProps): ReactElemen
           accessibilityLabel={t('journal.selection.recategorize')}
         />
       ) : (
-        <Button {...recategorizeProps} isCompact isOnHeader label={t('journal.selection.recategorize')} />
+        <Button
+          {...recategorizeProps}
+          isCompact
+          isOnHeader
+          label={t('journal.selection.recategorize')}
+        />
       )}
 
       <AccountPickerSheet
