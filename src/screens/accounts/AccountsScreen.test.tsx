@@ -1,0 +1,32 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { getBalance } from '../../../test/createTestLedger';
+import { renderProfileApp } from '../../../test/renderProfileApp';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('says why a duplicate code is refused', async () => {
+  await renderProfileApp();
+  await userEvent.press(screen.getByRole('tab', { name: 'Wealth' }));
+  await userEvent.press(await screen.findByRole('tab', { name: 'Accounts' }));
+  await pressButton('New account');
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Second account');
+  await userEvent.paste(screen.getByLabelText('Code'), '5110');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Another account already has the code 5110.')).toBeOnTheScreen();
+});
+
+it('sets an overdrawn opening balance from the empty dashboard', async () => {
+  const { ledger } = await renderProfileApp();
+  await pressButton(/Set your opening balances/);
+  await pressButton(/Checking/);
+  await userEvent.paste(await screen.findByLabelText('Balance'), '-1 250,5');
+
+  await pressButton('Save');
+
+  await screen.findByText('Opening balance set');
+  expect(await getBalance(ledger, 'checking')).toBe(-125_050);
+});
