@@ -1,4 +1,6 @@
 import { TextDecoder } from 'node:util';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { Animated } from 'react-native';
 import { usePresentationStore } from '../src/components/sheetPresentation';
 
@@ -32,3 +34,9 @@ beforeEach(() => {
 
 // A sheet that the previous test left open would delay the first sheet of this one.
 beforeEach(() => usePresentationStore.setState(usePresentationStore.getInitialState()));
+
+// A query resolves on its own timer, outside the act() scope of the event that started it.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// The first render of a screen also loads its modules, which can exceed the default second.
+configure({ asyncUtilTimeout: 20_000 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
@@ -12,6 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { getMonthRange } from '../../domain/dates';
 import type { JournalDrillDown } from '../../domain/journalDrillDown';
+import { negateCents } from '../../domain/money';
 import { getNetFlowCents, hasCashFlow, type MonthlyCashFlow } from '../../domain/reports/dashboard';
 import { capitalize } from '../../i18n/formatDates';
 import { useOpenJournal } from '../../navigation/useOpenJournal';
@@ -58,21 +59,21 @@ export function CashFlowCard({ flows }: { flows: MonthlyCashFlow[] }): ReactElem
       <View style={styles.figures}>
         <FlowFigure
           label={t('dashboard.cashFlow.inflow')}
+          cents={selectedFlow.inflowCents}
           color="green"
           onPress={openEntries('inflow')}
-        >
-          <AmountText cents={selectedFlow.inflowCents} kind="income" />
-        </FlowFigure>
+        />
         <FlowFigure
           label={t('dashboard.cashFlow.outflow')}
+          cents={negateCents(selectedFlow.outflowCents)}
           color="blue"
           onPress={openEntries('outflow')}
-        >
-          <AmountText cents={selectedFlow.outflowCents} kind="expense" />
-        </FlowFigure>
-        <FlowFigure label={t('dashboard.cashFlow.net')} onPress={openEntries('both')}>
-          <AmountText cents={getNetFlowCents(selectedFlow)} sign="always" />
-        </FlowFigure>
+        />
+        <FlowFigure
+          label={t('dashboard.cashFlow.net')}
+          cents={getNetFlowCents(selectedFlow)}
+          onPress={openEntries('both')}
+        />
       </View>
       <BarChart
         colors={BAR_COLORS}
@@ -95,16 +96,17 @@ export function CashFlowCard({ flows }: { flows: MonthlyCashFlow[] }): ReactElem
 
 interface FlowFigureProps {
   label: string;
+  cents: number;
   color?: (typeof BAR_COLORS)[number];
   onPress: () => void;
-  children: ReactNode;
 }
 
-function FlowFigure({ label, color, onPress, children }: FlowFigureProps): ReactElement {
+function FlowFigure({ label, cents, color, onPress }: FlowFigureProps): ReactElement {
+  const { formatAmount } = useFormatters();
   return (
     <AppPressable
       role="button"
-      accessibilityLabel={undefined}
+      accessibilityLabel={`${label}, ${formatAmount(cents, { sign: 'always' })}`}
       onPress={onPress}
       style={styles.figure}
     >
@@ -114,7 +116,7 @@ function FlowFigure({ label, color, onPress, children }: FlowFigureProps): React
           {label}
         </AppText>
       </View>
-      {children}
+      <AmountText cents={cents} kind="signed" />
     </AppPressable>
   );
 }
