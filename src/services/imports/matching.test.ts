@@ -8,6 +8,8 @@ import { buildImportRequest, importRows, type RowTuple } from '../../../test/sta
 import { buildLinePair } from '../../domain/entries';
 import { updateEntry } from '../entries/entries';
 import type { Ledger } from '../ledger/Ledger';
+import { recordInstalment } from '../loans/instalments';
+import { createLoan } from '../loans/loans';
 import { previewImport } from './previewImport';
 
 const ROW: RowTuple = ['2026-03-10', -900, 'CB FOURNIL', 'F1'];
@@ -114,4 +116,36 @@ it('leaves out a row dated over a year ahead by default', async () => {
   const ledger = await createTestLedger();
   const result = await importRows(ledger, [['2062-03-10', -900, 'CB FOURNIL']]);
   expect(result).toMatchObject({ createdCount: 0, duplicateCount: 0 });
+});
+
+describe('rows that match a recorded instalment', () => {
+  /** Its first instalment, due on 5 March, is 1,000.00 of principal and no interest. */
+  async function createLedgerWithInstalment() {
+    const ledger = await createTestLedger({ today: '2026-03-01' });
+    const loanId = await createLoan(ledger, {
+      name: 'Car',
+      principalCents: 1_000_000,
+      annualRatePct: 0,
+      termMonths: 10,
+      startDate: '2026-02-05',
+      payingAccountId: ACCOUNT_IDS.checking,
+      insuranceCents: 0,
+    });
+    await recordInstalment(ledger, { loanId, period: 1 });
+    return ledger;
+  }
+
+  it("takes the bank's amount, with the difference in interest", async () => {
+    const ledger = await createLedgerWithInstalment();
+
+    await importRows(ledger, [['2026-03-06', -100_100, 'ECH PRET']]);
+
+    expect(await getBalance(ledger, 'checking')).toBe(-100_100);
+    expect(await getBalance(ledger, 'loanInterest')).toBe(100);
+  });
+
+  it('does not match a difference over 1.00', async () => {
+    const ledger = await createLedgerWithInstalment();
+    expect(await listFlags(ledger, [['2026-03-06', -100_101, 'ECH PRET']])).toEqual(['new']);
+  });
 });
