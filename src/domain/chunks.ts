@@ -1,5 +1,5 @@
 /** Small enough that a chunk of parsed rows takes tens of milliseconds on a slow phone. */
-export const CHUNK_SIZE = 2000;
+export const CHUNK_SIZE = 1000;
 
 /** Lets the screen paint and handle touches between two parts of a long computation. */
 export function yieldToEventLoop(): Promise<void> {

@@ -1,5 +1,4 @@
 import { mapInChunks } from '../chunks';
-import { groupByKey } from '../collections';
 import { addDays, type DateRange, getEarlierDate, type IsoDate, toDayNumber } from '../dates';
 import { collapseWhitespace } from '../text';
 import { findLastDate, type StatementFormat, type StatementRow } from './statement';
@@ -125,24 +124,30 @@ async function pairNearest<Line extends BookLine>(
   windowDays: number,
 ): Promise<[StatementRow, Line][]> {
   if (rows.length === 0 || lines.length === 0) return [];
-  const locate = <Item extends Movement>(item: Item) => ({
-    item,
-    key: buildKey(item),
-    day: toDayNumber(item.date),
+  // By key, then by day number. Reversed, so that `pop` takes the earliest line.
+  const index = new Map<string, Map<number, Line[]>>();
+  await mapInChunks([...lines].reverse(), (line) => {
+    const key = buildKey(line);
+    if (key === null) return;
+    const linesByDay = index.get(key) ?? new Map<number, Line[]>();
+    const day = toDayNumber(line.date);
+    const dayLines = linesByDay.get(day) ?? [];
+    dayLines.push(line);
+    index.set(key, linesByDay.set(day, dayLines));
   });
-  const locatedLines = (await mapInChunks(lines, locate)).filter(({ key }) => key !== null);
-  if (locatedLines.length === 0) return [];
-  const lineKeys = new Set(locatedLines.map(({ key }) => key));
-  const linesByDay = groupByKey(locatedLines.reverse(), ({ key, day }) => `${day}|${key}`);
-  let freeRows = (await mapInChunks(rows, locate)).filter(({ key }) => lineKeys.has(key));
+  if (index.size === 0) return [];
 
+  const located = await mapInChunks(rows, (row) => ({
+    row,
+    day: toDayNumber(row.date),
+    linesByDay: index.get(buildKey(row) ?? ''),
+  }));
+  let freeRows = located.filter(({ linesByDay }) => linesByDay !== undefined);
   const pairs: [StatementRow, Line][] = [];
   for (let distance = 0; distance <= windowDays; distance++) {
-    freeRows = freeRows.filter(({ item, key, day }) => {
-      const line =
-        linesByDay.get(`${day - distance}|${key}`)?.pop() ??
-        linesByDay.get(`${day + distance}|${key}`)?.pop();
-      if (line) pairs.push([item, line.item]);
+    freeRows = freeRows.filter(({ row, day, linesByDay }) => {
+      const line = linesByDay?.get(day - distance)?.pop() ?? linesByDay?.get(day + distance)?.pop();
+      if (line) pairs.push([row, line]);
       return !line;
     });
   }

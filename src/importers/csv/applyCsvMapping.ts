@@ -13,7 +13,7 @@ import { sumCents } from '../../domain/money';
 import { assertRowCount } from '../importLimits';
 import { joinDescription } from '../joinDescription';
 import { isAmountText } from '../statementAmounts';
-import { createAmountReader, getAmountText } from './createAmountReader';
+import { createAmountReader, getAmountText, listAmountColumns } from './createAmountReader';
 import { isDateText, parseCsvDate } from './csvDates';
 import { isNotPostedStatus } from './csvVocabulary';
 import { selectBodyRecords } from './detectCsvLayout';
@@ -30,10 +30,15 @@ export async function applyCsvMapping(
   mapping: CsvMapping,
   defaultCurrency: Currency,
 ): Promise<Statement> {
+  const headerCellCount = records[mapping.headerIndex ?? -1]?.cells.length ?? Infinity;
   const candidates = await mapInChunks(
     selectBodyRecords(records, mapping.headerIndex),
     (record) => {
-      const describedRecord = { ...record, description: readDescription(record, mapping) };
+      const mergedRecord = mergeSplitDescription(record, headerCellCount, mapping);
+      const describedRecord = {
+        ...mergedRecord,
+        description: readDescription(mergedRecord, mapping),
+      };
       return isTransaction(describedRecord, mapping) ? describedRecord : null;
     },
   );
@@ -77,6 +82,25 @@ export function findStatementCurrency(
   return currencies.find((currency) => currency !== undefined) ?? null;
 }
 
+/** An unquoted delimiter in the description pushes text into the amount column: joins it back. */
+function mergeSplitDescription(
+  record: CsvRecord,
+  headerCellCount: number,
+  mapping: CsvMapping,
+): CsvRecord {
+  const extraCount = record.cells.length - headerCellCount;
+  if (extraCount <= 0) return record;
+  const amountColumn = Math.min(...listAmountColumns(mapping));
+  const column = mapping.descriptionColumns.filter((index) => index < amountColumn).pop();
+  const amountCell = getCell(record, amountColumn);
+  if (column === undefined || !isWordText(amountCell) || isAmountText(amountCell)) return record;
+
+  const cells = [...record.cells];
+  const parts = cells.slice(column, column + extraCount + 1);
+  cells.splice(column, parts.length, parts.join(`${mapping.delimiter} `));
+  return { ...record, cells };
+}
+
 /** When the mapped columns are empty, any text of the record is better than none. */
 function readDescription(record: CsvRecord, mapping: CsvMapping): string {
   const otherColumns = [mapping.statusColumn, mapping.currencyColumn, mapping.directionColumn];
@@ -95,6 +119,9 @@ function isTransaction(record: DescribedRecord, mapping: CsvMapping): boolean {
   const amountText = getAmountText(record, mapping);
   if (isDateText(getCell(record, mapping.dateColumn))) {
     if (amountText === '' && record.description === '') return false;
+    const [firstLabel = ''] = mapping.descriptionColumns.map((column) => getCell(record, column));
+    // "Solde" alone, before other text, is rather the purpose of a payment.
+    if (firstLabel.includes(' ') && classifyLabel(firstLabel) === 'summary') return false;
     const labelKind = classifyLabel(record.description);
     return labelKind === 'transaction' || (labelKind === 'ambiguous' && isSingleAmount(amountText));
   }

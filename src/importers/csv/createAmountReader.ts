@@ -18,6 +18,7 @@ export function createAmountReader(
 
   /** The bank's usual sign in the column counts as positive, so the other sign is a reversal. */
   function createMagnitudeReader(column: number | null): AmountReader {
+    if (column === null) return () => 0;
     const cells = records.map((record) => getCell(record, column));
     const amountCells = cells.filter((cell) => /[1-9]/.test(cell));
     const negativeCount = countMatches(amountCells, (cell) => /[-−–(]|D[RB]?$/.test(cell));

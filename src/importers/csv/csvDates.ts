@@ -19,6 +19,7 @@ const MONTH_NAMES = [
 const TIME_SUFFIX = /(?:t|[\s,-]+(?:a |at )?)\d{1,2}[:h]\d{2}.*$/;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun|lun|mar|mer|jeu|ven|sam|dim)/;
 const FILLER_WORDS = ['er', 'st', 'nd', 'rd', 'th', 'of', 'le'];
+const NUMERIC_DATE = /^(\d{1,4})[-/.](\d{1,2})[-/.](\d{1,4})$/;
 const COMPACT_YEAR_FIRST = /^((?:19|20)\d\d)([01]\d)(\d\d)(?:\d{6})?$/;
 const COMPACT_YEAR_LAST = /^([0-3]\d)([0-3]\d)(20\d\d)$/;
 
@@ -81,7 +82,10 @@ function splitDateText(text: string): DateParts | null {
 }
 
 function tokenizeDate(text: string): string[] {
-  if (text.length > MAX_DATE_LENGTH) return [];
+  const numericMatch = NUMERIC_DATE.exec(text);
+  if (numericMatch) return numericMatch.slice(1);
+  if (text.length > MAX_DATE_LENGTH || !/\d\d/.test(text)) return [];
+
   const dateText = normalizeSearchText(text).replace(TIME_SUFFIX, '');
   const compactMatch = COMPACT_YEAR_FIRST.exec(dateText) ?? COMPACT_YEAR_LAST.exec(dateText);
   if (compactMatch) return compactMatch.slice(1);

@@ -123,6 +123,19 @@ Document sans valeur contractuelle`,
 17/03/2025,ATELIER NOVA,1500.00
 21/03/2025,RADIO LUNE,-9.99
 31/03/2025,Total,1447.21`,
+  'a billing amount beside a transaction amount': `Date,Merchant,Transaction Amount,Transaction Currency,Billing Amount,Billing Currency
+14/03/2025,FOURNIL ALBA,-50.00,USD,-42.80,EUR
+17/03/2025,ATELIER NOVA,1500.00,EUR,1500.00,EUR
+21/03/2025,RADIO LUNE,-10.99,USD,-9.99,EUR`,
+  'a category named like a direction': `Date,Counter Party,Amount (GBP),Spending Category
+14/03/2025,FOURNIL ALBA,-42.80,
+17/03/2025,ATELIER NOVA,1500.00,INCOME
+21/03/2025,RADIO LUNE,-9.99,BILLS`,
+  'a balance line with a second text column': `Date;Libellé;Détail;Débit compte;Crédit compte
+01/03/2025;Solde initial;Compte de M. Exemple;;100,00
+14/03/2025;FOURNIL ALBA;;42,80;
+17/03/2025;ATELIER;NOVA;;1500,00
+21/03/2025;RADIO LUNE;;9,99;`,
   'rows shorter and longer than the header': `Date,Description,Amount,Notes
 14/03/2025,FOURNIL ALBA,-42.80
 17/03/2025,"ATELIER

@@ -26,16 +26,16 @@ function matchWords(patterns: string): RegExp {
 
 const DATE_WORDS = matchWords('dates?|dt|day|jour|datetime|timestamp');
 const POSTING_WORDS = matchWords(`post|posted|posting|book|booked|booking|compta\\w*|completed|
-  completion|fin|finished|cleared|clearing|ecriture|process\\w*|traitement|inscription|
+  completion|settled|fin|finished|cleared|clearing|ecriture|process\\w*|traitement|inscription|
   enregistrement|report`);
 const OTHER_DATE_WORDS = matchWords(`val|value|valeur|valuta|due|echeance|statement|releve|
   interest|effective|settlement|reglement|export|pointage`);
 const DEBIT_WORDS = matchWords(`debits?|debite|debited|dr|out|outflows?|outgoings?|withdrawals?|
-  withdrawn|retraits?|sorties?|depenses?|expenses?|spent|decaissements?`);
+  withdrawn|retraits?|sorties?|depenses?|expenses?|spent|paye|decaisse|decaissements?`);
 const CREDIT_WORDS =
   matchWords(`credits?|credite|credited|cr|^in|(?:paid|money|funds|amount) in$|(?:paid|money|funds) in|
   inflows?|incomings?|income|deposits?|depots?|entrees?|recettes?|revenus?|received|receipts|
-  lodgements?|encaissements?|versements?`);
+  lodgements?|recu|encaisse|encaissements?|versements?`);
 const IDENTIFIER_WORDS = matchWords(`id|iban|bic|code|no|n|num|number|numero|limit|plafond|rate|
   taux|cours|vat|tva|tax|points|holder|cardholder|member|titulaire|category|categories?|
   subcategory|secteur|address|adresse|city|ville|town|country|pays|zip|postcode|time|heure|emoji`);
@@ -48,6 +48,7 @@ const ROLE_PATTERNS: [HeaderRole, RegExp][] = [
     (?:montant|debit|credit) (?:en )?devises?(?! du compte)`),
   ],
   ['balance', matchWords('balance|bal|solde|saldo|accountbalance|running|cumul')],
+  ['amount', matchWords('(?:excl\\w*|incl\\w*|before|after|of|hors|avec|sans) (?:fees?|frais)')],
   ['fee', matchWords('fees?|frais|commissions?')],
   ['ignored', IDENTIFIER_WORDS],
   ['payment', /^(?:payments?|paiements?)$/],
@@ -55,19 +56,21 @@ const ROLE_PATTERNS: [HeaderRole, RegExp][] = [
   ['currency', matchWords('currency|ccy|devise|monnaie')],
   ['status', matchWords('status|statut|state|etat')],
   ['type', matchWords('type|mode|method|moyen|sens|direction')],
-  ['description', matchWords('counter ?party|contrepartie|payee|beneficiaire|beneficiary')],
+  ['amount', matchWords('(?:debit|credit) (?:du |en |au )?compte')],
   ['ignored', matchWords('account|compte|card|carte|product|produit|bank|banque|receipt')],
   [
     'description',
     matchWords(`descriptions?|desc|libelles?|labels?|name|nom|merchant|commercant|
     marchand|memo|narrative|narration|details?|messages?|communications?|references?|ref|motif|
     objet|notes?|comments?|commentaires?|texte?|intitule|designation|particulars|tiers|partner|
-    purpose|notifications?|informations?|recipient|payer|destinataire|remarks?|nature`),
+    purpose|notifications?|informations?|recipient|payer|destinataire|remarks?|nature|
+    counter ?party|contrepartie|payee|beneficiaire|beneficiary|donneur|emetteur|sender|creditor|
+    debtor|creancier`),
   ],
 ];
 
 export function classifyHeader(header: string): HeaderRole {
-  const words = splitWords(header.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  const words = splitHeaderWords(header);
   if (DATE_WORDS.test(words)) return classifyDateHeader(header);
 
   const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'unknown';
@@ -79,9 +82,16 @@ export function classifyHeader(header: string): HeaderRole {
   return isCredit ? 'credit' : role;
 }
 
+/** "Billing amount", as opposed to a "Transaction amount" in the merchant's currency. */
+export function isAccountCurrencyHeader(header: string): boolean {
+  return /\b(?:billing|billed|facture|account currency|devise du compte)\b/.test(
+    splitWords(header),
+  );
+}
+
 /** For a column that holds dates, whose header need not say "date". */
 export function classifyDateHeader(header: string): 'postingDate' | 'operationDate' | 'otherDate' {
-  const words = splitWords(header.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  const words = splitHeaderWords(header);
   if (OTHER_DATE_WORDS.test(words)) return 'otherDate';
   return POSTING_WORDS.test(words) ? 'postingDate' : 'operationDate';
 }
@@ -109,6 +119,10 @@ export function isNotPostedStatus(text: string): boolean {
 export function isStatusText(text: string): boolean {
   const words = splitWords(text);
   return words.split(' ').length <= 2 && (POSTED_STATUS.test(words) || isNotPostedStatus(text));
+}
+
+function splitHeaderWords(header: string): string {
+  return splitWords(header.replace(/([a-z])([A-Z])/g, '$1 $2'));
 }
 
 /** Lower-case words without accents or punctuation, separated by single spaces. */

@@ -1,6 +1,6 @@
 import type { CsvMapping } from '../../domain/imports/csvMapping';
 import { isAmountText, parseStatementAmount } from '../statementAmounts';
-import type { HeaderRole } from './csvVocabulary';
+import { type HeaderRole, isAccountCurrencyHeader } from './csvVocabulary';
 import { type ColumnProfile, countMatches } from './profileColumns';
 import { measureBalanceFit } from './runningBalance';
 import { type CsvRecord, getCell } from './tokenizeCsv';
@@ -24,8 +24,10 @@ export function inferAmountColumns(
 ): AmountColumns | null {
   const findColumn = (role: HeaderRole) => {
     const named = columns.filter((column) => column.role === role && column.kind !== 'date');
+    const filled = named.filter(({ values }) => values.some(isAmountText));
     return (
-      named.find(({ values }) => values.some(isAmountText)) ??
+      filled.find(({ header }) => isAccountCurrencyHeader(header)) ??
+      filled[0] ??
       named.find(({ kind }) => kind === 'empty')
     );
   };

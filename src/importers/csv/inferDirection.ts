@@ -25,7 +25,9 @@ export function inspectDirectionColumn(
 ): DirectionEvidence {
   const column = columns.find(
     ({ kind, role, header }) =>
-      kind === 'direction' && role !== 'status' && !/card|carte|account|compte/i.test(header),
+      kind === 'direction' &&
+      role !== 'status' &&
+      !/card|carte|account|compte|cat[eé]gor/i.test(header),
   );
   if (!column || amountColumn === null) return { changes: {}, isSignConfirmed: false };
 
@@ -35,7 +37,7 @@ export function inspectDirectionColumn(
       direction: parseDirection(getCell(record, column.index)),
       sign: Math.sign(parseStatementAmount(getCell(record, amountColumn), '.', 2) ?? 0),
     }))
-    .filter(({ direction, sign }) => direction !== null && sign !== 0);
+    .filter(({ sign }) => sign !== 0);
   const negativeCount = countMatches(rows, ({ sign }) => sign < 0);
   const debitCount = countMatches(rows, ({ direction }) => direction === -1);
   const agreementCount = countMatches(rows, ({ direction, sign }) => direction === sign);

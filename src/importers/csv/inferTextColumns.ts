@@ -1,5 +1,5 @@
 import { findCurrency } from '../../domain/currencies';
-import { classifyDateHeader, isStatusText } from './csvVocabulary';
+import { classifyDateHeader, isAccountCurrencyHeader, isStatusText } from './csvVocabulary';
 import { type ColumnProfile, countMatches } from './profileColumns';
 
 const DATE_PREFERENCE = ['postingDate', 'operationDate', 'otherDate'];
@@ -36,8 +36,11 @@ export function inferCurrencyColumn(
   columns: readonly ColumnProfile[],
   amountHeader: string,
 ): number | null {
+  const followsForeignAmount = (index: number) =>
+    columns[index - 1]?.role === 'foreign' && columns[index - 1]?.kind === 'number';
   const currencyColumns = columns.filter(
-    ({ kind, role }) => kind === 'currency' && (role === 'currency' || role === 'unknown'),
+    ({ kind, role, index }) =>
+      kind === 'currency' && role !== 'foreign' && !followsForeignAmount(index),
   );
   const constantColumn = currencyColumns.find(({ values }) => new Set(values).size === 1);
   // Beside "Amount (EUR)", a column of several currencies holds the original ones.
@@ -45,12 +48,16 @@ export function inferCurrencyColumn(
   const mixedColumn = isCurrencyInHeader
     ? undefined
     : currencyColumns.find(({ role }) => role === 'currency');
-  return (constantColumn ?? mixedColumn)?.index ?? null;
+  const accountColumn = currencyColumns.find(({ header }) => isAccountCurrencyHeader(header));
+  return (accountColumn ?? constantColumn ?? mixedColumn)?.index ?? null;
 }
 
 /** The columns that name the counterparty or the purpose, among those with no other use. */
 export function inferDescriptionColumns(freeColumns: readonly ColumnProfile[]): number[] {
   const textColumns = freeColumns.filter(({ kind }) => kind === 'text');
+  if (textColumns.length === 0) {
+    return freeColumns.filter(({ role }) => role === 'description').map(({ index }) => index);
+  }
   const namedColumns = freeColumns.filter(
     ({ role, kind }) => role === 'description' && (kind === 'text' || kind === 'empty'),
   );
@@ -66,11 +73,11 @@ export function inferDescriptionColumns(freeColumns: readonly ColumnProfile[]): 
   return freeColumns.filter((column) => selectedColumns.has(column)).map(({ index }) => index);
 }
 
-function isFreeText({ values }: ColumnProfile): boolean {
+function isFreeText({ values, header }: ColumnProfile): boolean {
   const distinctCount = new Set(values).size;
   if (distinctCount >= FREE_TEXT_VALUE_COUNT) return true;
   const isLong = values.some((value) => value.length >= MIN_LABEL_LENGTH);
-  return isLong
+  return isLong || header !== ''
     ? distinctCount * 2 > values.length
     : distinctCount === values.length && distinctCount > 2;
 }

@@ -51,6 +51,7 @@ describe('skipped rows', () => {
     'TOTAL ACCESS NANTES',
     'TOTAL',
     'SOLDE DE TOUT COMPTE',
+    'SOLDE CARTE',
     'BALANCE TRANSFER',
     'NEW BALANCE',
   ])('keeps a purchase from %s', async (merchant) => {
@@ -59,6 +60,13 @@ describe('skipped rows', () => {
     );
     expect(listAmounts(file)).toEqual([-100, -200, -6000]);
   });
+});
+
+it('joins a description that an unquoted delimiter split', async () => {
+  const file = await parseCsv(
+    'Date,Name,Amount\n14/03/2025,SMITH, JONES,-5.00\n15/03/2025,BAKERY,-1.00',
+  );
+  expect(listRowTuples(file.statements[0])[0]).toEqual(['2025-03-14', -500, 'SMITH, JONES']);
 });
 
 describe('date order', () => {

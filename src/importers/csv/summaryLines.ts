@@ -8,7 +8,7 @@ const FOOTER_KEYWORD = /\b(?:nombre|count|number of|somme|sum|cumul)\b/;
 const QUALIFIERS = new Set(
   `a au aux d de des du en et l la le les n par ancien nouveau initial final precedent anterieur
    actuel courant comptable crediteur debiteur disponible provisoire intermediaire reporte report
-   reporter ouverture cloture depart debut fin periode mois jour journee date compte releve carte
+   reporter ouverture cloture depart debut fin periode mois jour journee date compte releve arrete
    operation operations mouvement mouvements debit debits credit credits depenses recettes general
    sous monnaie devise euro euros montant as at of on the for and from to b c f opening closing
    beginning ending starting start end previous prior new old current available ledger running
@@ -25,9 +25,7 @@ export function classifyLabel(label: string): 'summary' | 'ambiguous' | 'transac
   const words = splitWords(label).match(/[a-z]+/g) ?? [];
   const phrase = words.join(' ');
   if (!SUMMARY_KEYWORD.test(phrase) || !words.every(isSummaryWord)) return 'transaction';
-  return /^(?:(?:carte |debit )?total(?: carte)?|new balance)$/.test(phrase)
-    ? 'ambiguous'
-    : 'summary';
+  return phrase === 'total' || phrase === 'new balance' ? 'ambiguous' : 'summary';
 }
 
 /** For a line with no date, where a keyword is enough. */

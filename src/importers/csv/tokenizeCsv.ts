@@ -18,8 +18,8 @@ interface Field {
 /** A header is looked for in this many records, which do not count towards the row limit. */
 export const MAX_PREAMBLE_RECORD_COUNT = 100;
 const MAX_COLUMN_COUNT = 100;
-/** Bounds the search for a closing quote, which keeps the tokeniser linear. */
-const MAX_QUOTED_LENGTH = 4000;
+/** Also bounds the search for a closing quote, which keeps the tokeniser linear. */
+const MAX_FIELD_LENGTH = 4000;
 /** Spreadsheets keep leading zeros with `="0012"`. */
 const OPENING_QUOTE = /^ *=?"/;
 
@@ -34,14 +34,15 @@ export async function tokenizeCsv(text: string, delimiter: CsvDelimiter): Promis
     let field: Field;
     do {
       field = readField(text, position, delimiter, fieldEnd);
-      if (cells.length < MAX_COLUMN_COUNT) cells.push(field.value.trim());
+      if (cells.length < MAX_COLUMN_COUNT)
+        cells.push(field.value.slice(0, MAX_FIELD_LENGTH).trim());
       position = field.end + (text.startsWith('\r\n', field.end) ? 2 : 1);
     } while (text[field.end] === delimiter);
 
+    if (rowNumber % CHUNK_SIZE === 0) await yieldToEventLoop();
     if (!cells.some(Boolean)) continue;
     records.push({ rowNumber, cells });
     assertRowCount(records.length - MAX_PREAMBLE_RECORD_COUNT);
-    if (records.length % CHUNK_SIZE === 0) await yieldToEventLoop();
   }
   return records;
 }
@@ -58,7 +59,7 @@ function readField(text: string, start: number, delimiter: string, fieldEnd: Reg
   if (!openingQuote) return { value, end };
 
   const contentStart = start + openingQuote[0].length;
-  const content = text.slice(contentStart, contentStart + MAX_QUOTED_LENGTH);
+  const content = text.slice(contentStart, contentStart + MAX_FIELD_LENGTH);
   const length = findStrictClosingQuote(content, delimiter) ?? findClosingQuote(content, delimiter);
   if (length === null) return { value, end };
   return {

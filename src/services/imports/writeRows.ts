@@ -6,7 +6,7 @@ import type { Db } from '../../db/Db';
 import { insertEntries, listEntriesById, replaceEntryLines } from '../../db/entries/entries';
 import { insertBankRows } from '../../db/imports/bankRows';
 import { getLedgerDates } from '../../db/ledger/fiscalYears';
-import { CHUNK_SIZE, yieldToEventLoop } from '../../domain/chunks';
+import { yieldToEventLoop } from '../../domain/chunks';
 import { indexById } from '../../domain/collections';
 import { buildLinePair, MAX_DESCRIPTION_LENGTH } from '../../domain/entries';
 import { isDateLocked } from '../../domain/fiscalYears';
@@ -29,6 +29,8 @@ interface Batch {
   accountId: number;
 }
 
+/** Rows per bulk insert: few statements, yet no long task to build their parameters. */
+const INSERT_ROW_COUNT = 2000;
 /** Each digest is a native call, so a few hundred run at once rather than one after another. */
 const CONCURRENT_DIGEST_COUNT = 500;
 
@@ -43,8 +45,8 @@ export async function createRowEntries(
   const ruleAccountIds = await findRuleAccounts(db, batch.accountId, rows);
   const origin = { createdAt: context.ledger.clock.getNow(), importBatchId: batch.id };
 
-  for (let start = 0; start < rows.length; start += CHUNK_SIZE) {
-    const chunk = rows.slice(start, start + CHUNK_SIZE);
+  for (let start = 0; start < rows.length; start += INSERT_ROW_COUNT) {
+    const chunk = rows.slice(start, start + INSERT_ROW_COUNT);
     const drafts = chunk.map(({ rowNumber, date, description, amountCents }) => {
       const otherAccountId = ruleAccountIds.get(rowNumber) ?? suspenseAccountId;
       return {
