@@ -13,7 +13,7 @@ export const reports: typeof english = {
   unclassified: {
     title_one: '{{count, number}} écriture à classer',
     title_other: '{{count, number}} écritures à classer',
-    amounts: 'Entrées {{inflow}}, sorties {{outflow}}',
+    amounts: '{{inflow}} reçus, {{outflow}} payés',
   },
   empty: {
     title: 'Rien à afficher pour {{year}}',
@@ -26,7 +26,7 @@ export const reports: typeof english = {
     addEntry: 'Ajouter une écriture',
   },
   balanceSheet: {
-    netWorth: 'Patrimoine net, {{date}}',
+    netWorth: 'Patrimoine net au {{date}}',
     liabilitiesAndEquity: 'Passif',
     negativeNote: 'La barre et les pourcentages excluent les montants négatifs.',
     balanced: 'L’actif est égal au passif',

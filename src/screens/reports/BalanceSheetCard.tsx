@@ -70,6 +70,7 @@ export function BalanceSheetCard({
       </View>
       {rows.map((row) => (
         <ExpandableRow
+          firstIndent={spacing.lg}
           key={row.key}
           row={row}
           getAccessibilityLabel={describeRow}

@@ -58,7 +58,7 @@ function BalanceSheetContent({ report }: { report: BalanceSheet }): ReactElement
   const { formatAmount } = useFormatters();
   const { isWide } = useLayout();
   const toDisplayRows = useDisplayRows(report.range);
-  const assetRows = toDisplayRows(report.assets.rows);
+  const assetRows = unwrapSoleGroup(toDisplayRows(report.assets.rows));
   const fundingRows = [...toDisplayRows(report.liabilities.rows), ...useEquityRows(report)];
   if (assetRows.length + fundingRows.length === 0) return <EmptyReport kind="balanceSheet" />;
 
@@ -98,6 +98,12 @@ function BalanceSheetContent({ report }: { report: BalanceSheet }): ReactElement
       <ExportReportButton kind="balanceSheet" />
     </>
   );
+}
+
+/** A bar with one segment breaks nothing down, so a sole group gives way to its accounts. */
+function unwrapSoleGroup(rows: DisplayRow[]): DisplayRow[] {
+  const [row, ...otherRows] = rows;
+  return row && row.children.length > 0 && otherRows.length === 0 ? row.children : rows;
 }
 
 /** The equity group, with retained earnings, then the year's surplus. Empty rows are left out. */

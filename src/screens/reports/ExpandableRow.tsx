@@ -10,7 +10,7 @@ import { sizes, spacing } from '../../theme';
 import type { DisplayRow } from './useDisplayRows';
 
 /** Deeper rows indent no further, which leaves room for their figures. */
-const MAX_INDENT_DEPTH = 2;
+const MAX_INDENT_DEPTH = 3;
 
 export interface RowState {
   depth: number;
@@ -23,12 +23,18 @@ export interface RowState {
 interface ExpandableRowProps {
   row: DisplayRow;
   depth?: number;
+  /** Lines up the first level of sub-accounts with the name of their group, in points. */
+  firstIndent: number;
   getAccessibilityLabel: (row: DisplayRow) => string;
   renderContent: (row: DisplayRow, state: RowState) => ReactNode;
 }
 
 /** A group expands to its accounts; any other row opens the entries behind it. */
-export function ExpandableRow({ row, depth = 0, ...renderers }: ExpandableRowProps): ReactElement {
+export function ExpandableRow({
+  row,
+  depth = 0,
+  ...commonProps
+}: ExpandableRowProps): ReactElement {
   const { t } = useTranslation();
   const openJournal = useOpenJournal();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -44,22 +50,22 @@ export function ExpandableRow({ row, depth = 0, ...renderers }: ExpandableRowPro
       <Divider inset="text" />
       <AppPressable
         role="button"
-        accessibilityLabel={renderers.getAccessibilityLabel(row)}
+        accessibilityLabel={commonProps.getAccessibilityLabel(row)}
         aria-expanded={isGroup ? isExpanded : undefined}
         feedback="highlight"
         isDisabled={!isGroup && !row.drillDown}
         onPress={isGroup ? () => setIsExpanded(!isExpanded) : openEntries}
         style={styles.row}
       >
-        {renderers.renderContent(row, {
+        {commonProps.renderContent(row, {
           depth,
-          indent: getIndent(depth),
+          indent: getIndent(depth, commonProps.firstIndent),
           expansionIcon: isGroup ? groupIcon : undefined,
         })}
       </AppPressable>
       {isExpanded &&
         row.children.map((child) => (
-          <ExpandableRow key={child.key} row={child} depth={depth + 1} {...renderers} />
+          <ExpandableRow key={child.key} row={child} depth={depth + 1} {...commonProps} />
         ))}
       {isGroup && isExpanded && row.drillDown && (
         <AppPressable
@@ -67,7 +73,10 @@ export function ExpandableRow({ row, depth = 0, ...renderers }: ExpandableRowPro
           accessibilityLabel={undefined}
           feedback="highlight"
           onPress={openEntries}
-          style={[styles.link, { paddingLeft: spacing.lg + getIndent(depth + 1) }]}
+          style={[
+            styles.link,
+            { paddingLeft: spacing.lg + getIndent(depth + 1, commonProps.firstIndent) },
+          ]}
         >
           <AppText variant="footnote" weight="semibold" color="primaryText" style={styles.linkText}>
             {t('reports.groupEntries', { name: row.name })}
@@ -79,8 +88,8 @@ export function ExpandableRow({ row, depth = 0, ...renderers }: ExpandableRowPro
   );
 }
 
-function getIndent(depth: number): number {
-  return Math.min(depth, MAX_INDENT_DEPTH) * spacing.lg;
+function getIndent(depth: number, firstIndent: number): number {
+  return depth === 0 ? 0 : firstIndent + (Math.min(depth, MAX_INDENT_DEPTH) - 1) * spacing.md;
 }
 
 const styles = StyleSheet.create({

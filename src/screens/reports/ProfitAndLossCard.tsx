@@ -16,6 +16,8 @@ import type { DisplayRow } from './useDisplayRows';
 import { COLUMN_GAP } from './useTableWidths';
 import { useYearLabels } from './useYearLabels';
 
+const ICON_SIZE = 28;
+
 export interface ProfitAndLossLayout {
   /**
    * `inline` puts a row on one line. `stacked` puts the three amounts under the name, and
@@ -23,6 +25,8 @@ export interface ProfitAndLossLayout {
    */
   mode: 'inline' | 'stacked' | 'compact';
   columnWidth: number;
+  /** The currency fits beside the column titles. */
+  hasCurrencyLabel: boolean;
 }
 
 interface ProfitAndLossCardProps {
@@ -38,7 +42,7 @@ export function ProfitAndLossCard({ total, ...rowProps }: ProfitAndLossCardProps
   const { formatAmount, formatPercent, currency } = useFormatters();
   const openJournal = useOpenJournal();
   const { year, priorYear } = useYearLabels();
-  const { mode, columnWidth } = rowProps.layout;
+  const { mode, columnWidth, hasCurrencyLabel } = rowProps.layout;
   const titles = [
     year,
     priorYear,
@@ -64,7 +68,9 @@ export function ProfitAndLossCard({ total, ...rowProps }: ProfitAndLossCardProps
     <View style={styles.section}>
       <View aria-hidden style={styles.titles}>
         <FigureLine
-          label={t('reports.inCurrency', { currency: currency.code })}
+          label={
+            hasCurrencyLabel ? t('reports.inCurrency', { currency: currency.code }) : undefined
+          }
           columnWidth={columnWidth}
           figures={titles.map((text) => ({
             text,
@@ -86,6 +92,7 @@ export function ProfitAndLossCard({ total, ...rowProps }: ProfitAndLossCardProps
         </AppPressable>
         {total.children.map((row) => (
           <ExpandableRow
+            firstIndent={ICON_SIZE + spacing.sm}
             key={row.key}
             row={row}
             getAccessibilityLabel={describeRow}
@@ -130,7 +137,7 @@ function RowContent({ row, state, favorableChange, layout }: RowContentProps): R
   const name = (
     <View style={[styles.name, { paddingLeft: state?.indent }]}>
       {row.icon && !isSubAccount ? (
-        <CategoryIcon icon={row.icon} color={row.color} size={28} />
+        <CategoryIcon icon={row.icon} color={row.color} size={ICON_SIZE} />
       ) : null}
       <AppText
         variant={state ? 'footnote' : 'headline'}

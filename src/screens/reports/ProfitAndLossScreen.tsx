@@ -30,6 +30,8 @@ import { useYearLabels } from './useYearLabels';
 /** The icon and a name of usual length, in points. */
 const MIN_INLINE_NAME_WIDTH = 170;
 const MAX_INLINE_COLUMN_WIDTH = 120;
+/** The width of "In EUR" relative to a column's, which follows the font scale too. */
+const CURRENCY_LABEL_RATIO = 0.8;
 
 export function ProfitAndLossScreen(): ReactElement {
   const { t } = useTranslation();
@@ -142,18 +144,20 @@ function ProfitAndLossTable({ report }: { report: ProfitAndLoss }): ReactElement
 }
 
 function listAmounts(row: DisplayRow): number[] {
-  const ownAmounts = [row.amountCents, row.priorCents ?? 0, calculateChange(row).changeCents ?? 0];
-  return [...ownAmounts, ...row.children.flatMap(listAmounts)];
+  // A change always shows a sign, so it is as wide as a negative amount.
+  const changeCents = -Math.abs(calculateChange(row).changeCents ?? 0);
+  return [row.amountCents, row.priorCents ?? 0, changeCents, ...row.children.flatMap(listAmounts)];
 }
 
 function chooseLayout({ contentWidth, columnWidth }: TableWidths): ProfitAndLossLayout {
   const inlineWidth = (contentWidth - MIN_INLINE_NAME_WIDTH) / 4 - COLUMN_GAP;
   if (inlineWidth >= columnWidth) {
     const width = Math.max(columnWidth, Math.min(inlineWidth, MAX_INLINE_COLUMN_WIDTH));
-    return { mode: 'inline', columnWidth: width };
+    return { mode: 'inline', columnWidth: width, hasCurrencyLabel: true };
   }
-  const isStackable = 3 * columnWidth + 2 * COLUMN_GAP <= contentWidth;
-  return { mode: isStackable ? 'stacked' : 'compact', columnWidth };
+  const spareWidth = contentWidth - 3 * columnWidth - 2 * COLUMN_GAP;
+  const mode = spareWidth >= 0 ? 'stacked' : 'compact';
+  return { mode, columnWidth, hasCurrencyLabel: spareWidth >= columnWidth * CURRENCY_LABEL_RATIO };
 }
 
 const styles = StyleSheet.create({

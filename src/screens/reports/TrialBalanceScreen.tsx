@@ -11,6 +11,7 @@ import {
   sortTrialBalanceRows,
   type TrialBalance,
   type TrialBalanceSort,
+  type TrialBalanceYears,
 } from '../../domain/reports/trialBalance';
 import { useTrialBalance } from '../../hooks/reports/useReports';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
@@ -61,7 +62,7 @@ function TrialBalanceTable({ report }: { report: TrialBalance }): ReactElement {
   const { total, priorRange } = report;
   const sortYear = priorRange ? sort.year : 'current';
   const rows = sortTrialBalanceRows(useNamedRows(report), { ...sort, year: sortYear });
-  const widths = useTableWidths([total.current.debitCents, total.prior?.debitCents ?? 0]);
+  const widths = useTableWidths([total, ...rows].flatMap(listAmounts));
   const yearWidth = estimateTextWidth(year, typography.caption.fontSize) * fontScale;
   const layout = chooseLayout(widths, yearWidth);
 
@@ -109,6 +110,10 @@ function TrialBalanceTable({ report }: { report: TrialBalance }): ReactElement {
       />
     </>
   );
+}
+
+function listAmounts({ current, prior }: TrialBalanceYears): number[] {
+  return [...Object.values(current), ...Object.values(prior ?? current)];
 }
 
 function chooseLayout(

@@ -6,8 +6,8 @@ import { MAX_FONT_SCALE, spacing, typography } from '../../theme';
 
 export const COLUMN_GAP = spacing.sm;
 
-/** Room for a column's title when its amounts are short. */
-const MIN_COLUMN_WIDTH = 60;
+/** Room for a title such as "2025–2026" when the amounts are short. */
+const MIN_COLUMN_WIDTH = 70;
 
 export interface TableWidths {
   /** Inside a card's padding. */
@@ -23,16 +23,14 @@ export function useTableWidths(amountsCents: readonly number[]): TableWidths {
   const { formatAmount } = useFormatters();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, handleLayout] = useMeasuredWidth();
-  const largestCents = amountsCents.reduce(
-    (largest, cents) => Math.max(largest, Math.abs(cents)),
-    0,
-  );
-  const longestText = formatAmount(-largestCents, { hasSymbol: false });
-  const textWidth = estimateTextWidth(longestText, typography.footnote.fontSize);
+  const textWidth = amountsCents.reduce((width, cents) => {
+    const text = formatAmount(cents, { hasSymbol: false });
+    return Math.max(width, estimateTextWidth(text, typography.footnote.fontSize));
+  }, MIN_COLUMN_WIDTH);
   const cardWidth = measuredWidth || windowWidth - 2 * spacing.lg;
   return {
     contentWidth: cardWidth - 2 * spacing.lg,
-    columnWidth: Math.max(textWidth, MIN_COLUMN_WIDTH) * Math.min(fontScale, MAX_FONT_SCALE),
+    columnWidth: textWidth * Math.min(fontScale, MAX_FONT_SCALE),
     handleLayout,
   };
 }
