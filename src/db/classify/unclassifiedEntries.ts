@@ -49,13 +49,13 @@ export interface LineMove {
 export async function moveLines(db: Db, moves: readonly LineMove[]): Promise<void> {
   if (moves.length === 0) return;
   await db.run(
-    `UPDATE entry_line SET account_id = moved.account_id
-     FROM (
+    `WITH moved AS MATERIALIZED (
        SELECT l.id, move.value ->> 2 AS account_id
        FROM json_each(?) AS move
        CROSS JOIN entry_line AS l INDEXED BY entry_line_by_entry ON l.entry_id = move.value ->> 0
        WHERE l.account_id = move.value ->> 1
-     ) AS moved
+     )
+     UPDATE entry_line SET account_id = moved.account_id FROM moved
      WHERE entry_line.id = moved.id`,
     [JSON.stringify(moves.map((move) => [move.entryId, move.fromAccountId, move.toAccountId]))],
   );
