@@ -1,11 +1,10 @@
 import { addMonths } from '../../src/domain/dates';
 import type { Statement } from '../../src/domain/imports/statement';
 import type { CryptoProvider } from '../../src/platform/CryptoProvider';
-import { createEntries } from '../../src/services/entries/entries';
 import { importStatement } from '../../src/services/imports/importStatement';
 import type { Ledger } from '../../src/services/ledger/Ledger';
 import type { Household, HouseholdTransaction, OwnAccountKey } from '../../test/household/types';
-import { toEntryDraft, type HouseholdAccountIds } from '../../test/household/writeHousehold';
+import { writeTransactions, type HouseholdAccountIds } from '../../test/household/writeHousehold';
 
 const UNCLASSIFIED_PURCHASE_COUNT = 10;
 const IMPORTED_MONTH_COUNT = 2;
@@ -26,12 +25,8 @@ export async function seedBankHistory(
   { transactions, endDate }: Household,
 ): Promise<void> {
   const unclassified = selectUnclassified(transactions);
-  await createEntries(
-    ledger,
-    transactions
-      .filter((row) => !unclassified.has(row))
-      .map((row) => toEntryDraft(row, accountIds)),
-  );
+  const classified = transactions.filter((row) => !unclassified.has(row));
+  await writeTransactions(ledger, accountIds, classified);
 
   const importStartDate = addMonths(endDate, -IMPORTED_MONTH_COUNT);
   const recentRows = transactions.filter((row) => row.date >= importStartDate);

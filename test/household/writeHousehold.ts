@@ -1,9 +1,11 @@
 import { applyAccountSign } from '../../src/domain/accounts';
+import { groupByKey } from '../../src/domain/collections';
 import { addDays } from '../../src/domain/dates';
 import { buildLinePair, type EntryDraft } from '../../src/domain/entries';
 import { SEED_ACCOUNTS, type SeedKey } from '../../src/domain/seedAccounts';
 import { createAccount, getAccounts } from '../../src/services/accounts/accounts';
 import { setOpeningBalances } from '../../src/services/accounts/knownBalances';
+import { classifyEntries } from '../../src/services/classify/classifyEntries';
 import { createEntries } from '../../src/services/entries/entries';
 import type { Ledger } from '../../src/services/ledger/Ledger';
 import {
@@ -24,10 +26,7 @@ export async function writeHousehold(
   household: Household,
 ): Promise<HouseholdAccountIds> {
   const accountIds = await createHouseholdAccounts(ledger, household);
-  const drafts = household.transactions.map((transaction) => toEntryDraft(transaction, accountIds));
-  for (let offset = 0; offset < drafts.length; offset += BATCH_SIZE) {
-    await createEntries(ledger, drafts.slice(offset, offset + BATCH_SIZE));
-  }
+  await writeTransactions(ledger, accountIds, household.transactions);
   return accountIds;
 }
 
@@ -65,10 +64,36 @@ export async function createHouseholdAccounts(
   return accountIds;
 }
 
-export function toEntryDraft(
-  { accountKey, categoryKey, date, amountCents, description }: HouseholdTransaction,
+/** Posts each transaction against its category, and confirms each transfer as a pair. */
+export async function writeTransactions(
+  ledger: Ledger,
+  accountIds: HouseholdAccountIds,
+  transactions: HouseholdTransaction[],
+): Promise<void> {
+  const entryIds: number[] = [];
+  for (let offset = 0; offset < transactions.length; offset += BATCH_SIZE) {
+    const drafts = transactions
+      .slice(offset, offset + BATCH_SIZE)
+      .map((transaction) => toEntryDraft(transaction, accountIds));
+    for (const { id } of await createEntries(ledger, drafts)) entryIds.push(id);
+  }
+
+  const sides = transactions.flatMap(({ transferId, amountCents }, index) =>
+    transferId === null ? [] : { transferId, amountCents, entryId: entryIds[index] },
+  );
+  const transfers = [...groupByKey(sides, (side) => side.transferId).values()].flatMap((pair) => {
+    const outgoingEntryId = pair.find((side) => side.amountCents < 0)?.entryId;
+    const incomingEntryId = pair.find((side) => side.amountCents > 0)?.entryId;
+    return outgoingEntryId && incomingEntryId ? { outgoingEntryId, incomingEntryId } : [];
+  });
+  if (transfers.length > 0) await classifyEntries(ledger, { transfers });
+}
+
+function toEntryDraft(
+  { accountKey, categoryKey, date, amountCents, description, transferId }: HouseholdTransaction,
   accountIds: HouseholdAccountIds,
 ): EntryDraft {
-  const lines = buildLinePair(accountIds[accountKey], accountIds[categoryKey], amountCents);
+  const otherAccountId = accountIds[transferId === null ? categoryKey : 'suspense'];
+  const lines = buildLinePair(accountIds[accountKey], otherAccountId, amountCents);
   return { date, description, lines };
 }
