@@ -1,6 +1,7 @@
-import { addMonths, toIsoMonth, type IsoDate } from '../../src/domain/dates';
+import { addMonths, type IsoDate } from '../../src/domain/dates';
 import { generateHousehold } from '../../test/household/generateHousehold';
 import type { ExternalPayment, Household } from '../../test/household/types';
+import { getLastDueDate } from './seedLoansAndAssets';
 
 const SEED = 15;
 const YEAR_COUNT = 5;
@@ -21,8 +22,7 @@ function listInstalments(
   today: IsoDate,
   { day, monthCount, amountCents }: { day: string; monthCount: number; amountCents: number },
 ): ExternalPayment[] {
-  const currentDueDate = `${toIsoMonth(today)}-${day}`;
-  const lastDueDate = currentDueDate <= today ? currentDueDate : addMonths(currentDueDate, -1);
+  const lastDueDate = getLastDueDate(today, day);
   return Array.from({ length: monthCount }, (_, index) => ({
     date: addMonths(lastDueDate, -index),
     amountCents,

@@ -15,6 +15,7 @@ import { generateDemoHousehold } from './generateDemoHousehold';
 import { seedBankHistory } from './seedBankHistory';
 import { seedBanks } from './seedBanks';
 import { seedRules } from './seedRules';
+import { seedLoansAndAssets } from './seedLoansAndAssets';
 import { seedWallet } from './seedWallet';
 
 /** Creates the synthetic demo household, unless the device already has a profile. */
@@ -47,4 +48,5 @@ async function seedLedger(
   await seedRules(ledger, accountIds, household.series);
   await seedWallet(ledger, accountIds, language);
   await seedBankHistory(ledger, crypto, accountIds, household);
+  await seedLoansAndAssets(ledger, accountIds, language, household.startDate);
 }

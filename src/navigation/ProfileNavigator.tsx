@@ -8,6 +8,10 @@ import { ExportScreen } from '../screens/export/ExportScreen';
 import { ImportHistoryScreen } from '../screens/import/ImportHistoryScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { EntryEditorScreen } from '../screens/entryEditor/EntryEditorScreen';
+import { FixedAssetDetailScreen } from '../screens/fixedAssets/FixedAssetDetailScreen';
+import { FixedAssetEditorScreen } from '../screens/fixedAssets/FixedAssetEditorScreen';
+import { LoanEditorScreen } from '../screens/loans/LoanEditorScreen';
+import { LoanScheduleScreen } from '../screens/loans/LoanScheduleScreen';
 import { AppNavigationContainer, Stack } from './AppNavigationContainer';
 import { TabNavigator } from './TabNavigator';
 
@@ -31,7 +35,11 @@ export function ProfileNavigator(): ReactElement {
         {/* Reports */}
         <Stack.Screen name="Export" component={ExportScreen} />
         {/* Loans */}
+        <Stack.Screen name="LoanEditor" component={LoanEditorScreen} />
+        <Stack.Screen name="LoanSchedule" component={LoanScheduleScreen} />
         {/* Fixed assets */}
+        <Stack.Screen name="FixedAssetEditor" component={FixedAssetEditorScreen} />
+        <Stack.Screen name="FixedAssetDetail" component={FixedAssetDetailScreen} />
         {/* Planning */}
         {/* Settings */}
       </AppNavigationContainer>

@@ -53,6 +53,12 @@ export interface FixedAsset extends FixedAssetFields {
   lines: AssetLine[];
 }
 
+export interface ValueStep {
+  valuation: Valuation;
+  /** Since the previous valuation, or the purchase. */
+  changeCents: number;
+}
+
 export interface SaleTerms {
   date: IsoDate;
   /** Zero for an asset that is given away or scrapped. */
@@ -79,9 +85,28 @@ export function calculateValueCents(asset: FixedAsset): number {
   return sumCents(asset.lines, (line) => line.netCents);
 }
 
-/** The current value, or the sale price, minus the cost. */
+/** The current value, or the price of an asset that is sold. */
+export function getLastValueCents(asset: FixedAsset): number {
+  return findSale(asset)?.valueCents ?? calculateValueCents(asset);
+}
+
 export function calculateGainCents(asset: FixedAsset): number {
-  return (findSale(asset)?.valueCents ?? calculateValueCents(asset)) - asset.costCents;
+  return getLastValueCents(asset) - asset.costCents;
+}
+
+export function listValueSteps({ valuations, costCents }: FixedAsset): ValueStep[] {
+  return valuations.map((valuation, index) => ({
+    valuation,
+    changeCents: valuation.valueCents - (valuations[index - 1]?.valueCents ?? costCents),
+  }));
+}
+
+export function findKindOfIcon(icon: string | undefined): FixedAssetKind {
+  return FIXED_ASSET_KINDS.find((kind) => KIND_APPEARANCES[kind].icon === icon) ?? 'other';
+}
+
+export function getLatestAcquisitionDate(asset: FixedAsset, today: IsoDate): IsoDate {
+  return asset.valuations[0]?.date ?? today;
 }
 
 /** A locked opening entry or valuation freezes the cost and the acquisition date. */
@@ -97,7 +122,6 @@ export function getEarliestSaleDate(asset: FixedAsset): IsoDate {
   return asset.valuations.at(-1)?.date ?? asset.acquiredOn;
 }
 
-/** `latestDate` is the date of the first valuation, or today when there is none. */
 export function assertValidFixedAsset(fields: FixedAssetFields, latestDate: IsoDate): void {
   const { name, acquiredOn, costCents } = fields;
   if (name.trim() === '' || name.length > MAX_ACCOUNT_NAME_LENGTH) {
@@ -112,4 +136,14 @@ export function assertValidValue(valueCents: number): void {
   if (!Number.isInteger(valueCents) || valueCents < 0 || valueCents > MAX_AMOUNT_CENTS) {
     throw new AppError('fixedAssetInvalid', { valueCents });
   }
+}
+
+/** The cost, then each valuation, then today's value unless the asset is sold. */
+export function listValuePoints(
+  asset: FixedAsset,
+  today: IsoDate,
+): { date: IsoDate; valueCents: number }[] {
+  const points = [{ date: asset.acquiredOn, valueCents: asset.costCents }, ...asset.valuations];
+  const isCurrent = findSale(asset) !== null || points.at(-1)?.date === today;
+  return isCurrent ? points : [...points, { date: today, valueCents: calculateValueCents(asset) }];
 }

@@ -1,4 +1,5 @@
 import type { Account, AccountType } from '../accounts';
+import { canReceiveStatement } from '../imports/importBatch';
 
 /** How a loan or a fixed asset uses an account. */
 export interface AccountLink {
@@ -31,9 +32,16 @@ export function isLinkableAccount(
 /** An account that can pay a loan or receive the proceeds of a sale. */
 export function isPaymentAccount(account: Account, links: readonly AccountLink[]): boolean {
   return (
-    (account.type === 'asset' || account.type === 'liability') &&
-    !account.role &&
-    !account.isArchived &&
+    canReceiveStatement(account) &&
     !links.some(({ accountId, use }) => accountId === account.id && use !== 'loanPayment')
   );
+}
+
+/** The seeded current account, or else the first bank account. */
+export function findDefaultPaymentAccountId(accounts: readonly Account[]): number | null {
+  const cashAccounts = accounts.filter((account) => account.isCash && canReceiveStatement(account));
+  const account =
+    cashAccounts.find(({ seedKey }) => seedKey === 'checking') ??
+    cashAccounts.find(({ bankId }) => bankId !== null);
+  return account?.id ?? null;
 }

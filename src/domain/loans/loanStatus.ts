@@ -1,4 +1,5 @@
 import { addDays, type IsoDate } from '../dates';
+import { isDateLocked } from '../fiscalYears';
 import { MATCH_DAY_COUNT } from '../linkedAccounts/matchPayments';
 import { buildLoanSchedule, type ScheduleRow } from '../loanSchedule';
 import { sumCents } from '../money';
@@ -76,4 +77,28 @@ export function listUnlinkedInstalments(loan: Loan, today: IsoDate): Instalment[
     ({ entryId, dueDate, totalCents }) =>
       entryId === null && dueDate <= lastDueDate && totalCents > 0,
   );
+}
+
+export function isLoanRepaid({ remainingCents, nextInstalment }: LoanStatus): boolean {
+  return remainingCents === 0 && nextInstalment === null;
+}
+
+/** The principal that the schedule has repaid by today and the books have not. */
+export function sumOverduePrincipalCents({ instalments }: LoanStatus): number {
+  return sumCents(instalments, (row) => (row.state === 'overdue' ? row.principalCents : 0));
+}
+
+/** The earliest unpaid instalment that can be recorded on its due date. */
+export function findPayableInstalment(
+  { instalments }: LoanStatus,
+  lockedThroughDate: IsoDate | null,
+): Instalment | undefined {
+  return instalments.find(
+    ({ state, dueDate }) => state !== 'paid' && !isDateLocked(dueDate, lockedThroughDate),
+  );
+}
+
+/** A whole percentage that reaches 100 only when nothing remains. */
+export function getRepaidPercent({ repaidRatio }: LoanStatus): number {
+  return repaidRatio === 1 ? 100 : Math.min(Math.round(repaidRatio * 100), 99);
 }

@@ -10,8 +10,8 @@ import {
 } from '../loanSchedule';
 import { MAX_AMOUNT_CENTS, sumCents } from '../money';
 
-export const MAX_RATE_PCT = 100;
-export const MAX_TERM_MONTHS = 600;
+const MAX_RATE_PCT = 100;
+const MAX_TERM_MONTHS = 600;
 
 export interface LoanFields extends LoanTerms {
   name: string;
@@ -40,11 +40,11 @@ export interface Loan extends LoanFields {
   isLocked: boolean;
 }
 
-export function isValidRate(annualRatePct: number): boolean {
+function isValidRate(annualRatePct: number): boolean {
   return annualRatePct >= 0 && annualRatePct <= MAX_RATE_PCT;
 }
 
-export function isValidTerm(termMonths: number): boolean {
+function isValidTerm(termMonths: number): boolean {
   return Number.isInteger(termMonths) && termMonths >= 1 && termMonths <= MAX_TERM_MONTHS;
 }
 
@@ -53,6 +53,10 @@ export function parseRatePct(text: string): number | null {
   const compactText = text.replace(/[\s%]/g, '').replace(',', '.');
   const isNumber = /^(\d+\.?\d{0,4}|\.\d{1,4})$/.test(compactText);
   return isNumber && isValidRate(Number(compactText)) ? Number(compactText) : null;
+}
+
+export function parseTermMonths(text: string): number | null {
+  return /^\s*\d+\s*$/.test(text) && isValidTerm(Number(text)) ? Number(text) : null;
 }
 
 export function assertValidLoan(fields: LoanFields): void {

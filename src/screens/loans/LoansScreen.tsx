@@ -1,12 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScreenLayout } from '../../components/ScreenLayout';
-import { ListSkeleton } from '../../components/Skeleton';
-import { TabScreenHeader } from '../../navigation/TabScreenHeader';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { CardSkeleton } from '../../components/Skeleton';
+import { sumRemainingCents } from '../../domain/loans/loanProjection';
+import { isLoanRepaid, type LoanStatus } from '../../domain/loans/loanStatus';
+import { useInstalmentMatches, useLoanStatuses } from '../../hooks/loans/useLoanQueries';
+import { QueryContent } from '../shared/QueryContent';
+import { CardGrid } from '../wealth/CardGrid';
+import { WealthTabLayout } from '../wealth/WealthTabLayout';
+import { LoanCard } from './LoanCard';
+import { LoanProjectionCard } from './LoanProjectionCard';
+import { ProposalCard } from './ProposalCard';
 
 export function LoansScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useLoanStatuses();
+  const { data: matches = [] } = useInstalmentMatches();
+  const addLoan = (): void => navigation.navigate('LoanEditor');
+
+  function renderLoans(statuses: LoanStatus[]): ReactElement {
+    if (statuses.length === 0) {
+      return (
+        <EmptyState
+          icon="document-text"
+          title={t('loans.empty.title')}
+          message={t('loans.empty.message')}
+          action={{ label: t('loans.addLoan'), icon: 'add', onPress: addLoan }}
+        />
+      );
+    }
+    const renderCards = (isRepaid: boolean): ReactElement[] =>
+      statuses
+        .filter((status) => isLoanRepaid(status) === isRepaid)
+        .map((status) => <LoanCard key={status.loan.id} status={status} />);
+    return (
+      <>
+        <CardGrid cards={renderCards(false)} />
+        <ProposalCard proposals={matches} />
+        <LoanProjectionCard />
+        <CardGrid title={t('loans.card.repaidSection')} cards={renderCards(true)} />
+      </>
+    );
+  }
+
   return (
-    <ScreenLayout isTab topBar={<TabScreenHeader />}>
-      <ListSkeleton />
-    </ScreenLayout>
+    <WealthTabLayout
+      label={t('loans.leftToRepay')}
+      todayLabel={t('loans.leftToRepayToday')}
+      totalCents={query.data && sumRemainingCents(query.data)}
+      addLabel={t('loans.addLoan')}
+      onAdd={addLoan}
+    >
+      <QueryContent query={query} skeleton={<CardSkeleton />}>
+        {renderLoans}
+      </QueryContent>
+    </WealthTabLayout>
   );
 }

@@ -17,6 +17,7 @@ import {
   buildExpectedProceeds,
   findSale,
   getEarliestSaleDate,
+  getLatestAcquisitionDate,
   isFixedAssetLocked,
   KIND_APPEARANCES,
   type FixedAsset,
@@ -93,7 +94,7 @@ export function updateFixedAsset(
 ): Promise<void> {
   return runLedgerCommand(ledger, { action: 'saveFixedAsset' }, async (db) => {
     const asset = await loadFixedAsset(db, id);
-    assertValidFixedAsset(input, asset.valuations[0]?.date ?? getToday(ledger));
+    assertValidFixedAsset(input, getLatestAcquisitionDate(asset, getToday(ledger)));
     const hasNewPurchase =
       input.costCents !== asset.costCents || input.acquiredOn !== asset.acquiredOn;
     if (hasNewPurchase && (await isLocked(db, asset))) throw new AppError('yearLocked');

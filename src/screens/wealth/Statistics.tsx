@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { spacing } from '../../theme';
+
+export interface Statistic {
+  label: string;
+  value: string;
+}
+
+interface StatisticsProps {
+  items: readonly Statistic[];
+  /** On the dark header the value comes first. */
+  isOnHeader?: boolean;
+  trailing?: ReactNode;
+}
+
+/** A row of labelled figures, which wraps rather than truncates. */
+export function Statistics({ items, isOnHeader = false, trailing }: StatisticsProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {items.map(({ label, value }) => (
+        <View key={label} accessible style={[styles.item, isOnHeader && styles.headerItem]}>
+          <AppText variant="caption" color={isOnHeader ? 'onHeaderMuted' : 'textMuted'}>
+            {label}
+          </AppText>
+          <AppText weight="semibold" color={isOnHeader ? 'onHeader' : 'text'} isTabular>
+            {value}
+          </AppText>
+        </View>
+      ))}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+  item: { flexGrow: 1, gap: 2 },
+  headerItem: { flexDirection: 'column-reverse', gap: 0 },
+});
