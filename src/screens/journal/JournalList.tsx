@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListCell } from '../../components/ListCell';
 import { useSheetPadding } from '../../components/useSheetPadding';
 import { useFiscalYears } from '../../contexts/LedgerContext';
 import type { Entry } from '../../domain/entries';
@@ -75,6 +76,7 @@ export const JournalList = memo(function JournalList({
       ref={listRef}
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       onEndReached={loadNextPage}

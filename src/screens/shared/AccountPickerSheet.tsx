@@ -7,6 +7,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { FilterChip, FilterChipRow } from '../../components/FilterChip';
+import { ListCell } from '../../components/ListCell';
 import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -153,6 +154,7 @@ function PickerContent({
         key={type}
         data={listItems()}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         keyExtractor={(item) => item.key}
         getItemType={(item) => ('heading' in item ? 'heading' : 'account')}
         maintainVisibleContentPosition={{ disabled: true }}
