@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildOfxText } from '../../../test/buildOfxText';
 import { getBalance, postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
@@ -8,7 +8,8 @@ import type { Ledger } from '../../services/ledger/Ledger';
 const ROW: [string, number, string, string] = ['2026-06-10', -900, 'CB FOURNIL', 'F1'];
 
 async function press(name: string | RegExp, role: 'button' | 'radio' | 'tab' = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!);
+  const control = (await screen.findAllByRole(role, { name })).at(-1)!;
+  await act(async () => fireEvent.press(control));
 }
 
 async function openImport(arrange?: (ledger: Ledger) => Promise<unknown>) {
