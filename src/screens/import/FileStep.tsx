@@ -15,7 +15,8 @@ import { StatementAccounts } from './StatementAccounts';
 export function FileStep({ flow }: { flow: ImportFlow }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { selection, pickedFileName, pickFile, advance } = flow;
+  const { pickedFileName, pickFile, advance } = flow;
+  const selection = pickFile.error ? null : flow.selection;
   const isReading = pickFile.isPending && pickedFileName !== null;
   const chooseFile = () => pickFile.run();
 
