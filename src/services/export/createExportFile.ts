@@ -2,13 +2,13 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { listAccounts } from '../../db/accounts/accounts';
 import { readEntryPages } from '../../db/reports/entryPages';
 import { nameAccounts } from '../../domain/accountNames';
-import { concatBytes } from '../../domain/bytes';
 import { indexById } from '../../domain/collections';
 import type { DateRange } from '../../domain/dates';
 import type { Entry } from '../../domain/entries';
 import { getFiscalYearLabel, getFiscalYearRange } from '../../domain/fiscalYears';
 import type { ExportKind, ReportKind } from '../../domain/reports/exportKinds';
 import type { Language } from '../../domain/text';
+import { createByteWriter } from '../../exporters/createByteWriter';
 import { BYTE_ORDER_MARK, formatCsvRows, type CsvCell, type CsvDialect } from '../../exporters/csv';
 import type { ExportContext } from '../../exporters/ExportContext';
 import {
@@ -132,9 +132,11 @@ async function encodeEntries(
   header: string,
   formatPage: (entries: Entry[]) => string,
 ): Promise<Uint8Array> {
-  const chunks: Uint8Array[] = [utf8fromStringLoose(header)];
+  const writer = createByteWriter(utf8fromStringLoose(header));
   await ledger.db.transaction((db) =>
-    readEntryPages(db, range, (entries) => chunks.push(utf8fromStringLoose(formatPage(entries)))),
+    readEntryPages(db, range, (entries, progress) =>
+      writer.append(utf8fromStringLoose(formatPage(entries)), progress),
+    ),
   );
-  return concatBytes(chunks);
+  return writer.getBytes();
 }
