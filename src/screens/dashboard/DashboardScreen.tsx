@@ -4,6 +4,7 @@ import { CardSkeleton, ListSkeleton } from '../../components/Skeleton';
 import { hasCashFlow, type Dashboard } from '../../domain/reports/dashboard';
 import { useDashboard } from '../../hooks/dashboard/useDashboard';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
+import { LoanProjectionCard } from '../loans/LoanProjectionCard';
 import { LockedYearBanner } from '../shared/LockedYearBanner';
 import { QueryContent } from '../shared/QueryContent';
 import { CashFigure } from './CashFigure';
@@ -59,6 +60,7 @@ function DashboardCards({ dashboard }: { dashboard: Dashboard }): ReactElement {
         </>
       )}
       <DashboardRow>
+        <LoanProjectionCard />
         <YearTrendCard />
       </DashboardRow>
     </>
