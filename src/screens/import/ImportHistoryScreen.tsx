@@ -33,6 +33,7 @@ export function ImportHistoryScreen(): ReactElement {
       {() => (
         <EmptyState
           icon="download"
+          illustration="list"
           title={t('imports.history.emptyTitle')}
           message={t('imports.history.emptyMessage')}
           action={{
