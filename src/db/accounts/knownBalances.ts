@@ -67,6 +67,13 @@ export async function saveKnownBalance(db: Db, knownBalance: NewKnownBalance): P
   });
 }
 
+export function addToOpeningBalance(db: Db, accountId: number, cents: number): Promise<void> {
+  return db.run(
+    'UPDATE known_balance SET balance_cents = balance_cents + ? WHERE account_id = ? AND is_opening',
+    [cents, accountId],
+  );
+}
+
 export async function deleteKnownBalanceById(db: Db, id: number): Promise<void> {
   await db.run('DELETE FROM known_balance WHERE id = ?', [id]);
 }

@@ -1,4 +1,4 @@
-import { type IsoDate, isImplausibleDate } from '../dates';
+import { addDays, type IsoDate, isImplausibleDate } from '../dates';
 import { isDateLocked } from '../fiscalYears';
 import { sumCents } from '../money';
 import type { SavedCsvMapping } from './csvMapping';
@@ -127,6 +127,11 @@ export interface BalanceProjection {
   openingChangeCents: number;
   /** Linked rows that the bank dates on one side of the balance's date, and the books on the other. */
   timingCents: number;
+  /**
+   * New rows of the known balance's own day, when the statement shows that the bank posted them
+   * after it. The known balance then moves by this amount, instead of the opening entry.
+   */
+  lateCents: number;
   afterCents: number;
   /** The statement's balance minus `afterCents`. */
   differenceCents: number;
@@ -155,11 +160,14 @@ export function projectBalance(
 
   const movementCents = sumChangesThrough(balance.date) + timingCents;
   const gapCents = balance.statementCents - balance.booksCents - movementCents;
-  const recomputedCents = balance.openingBalanceDate
-    ? 0 - sumChangesThrough(balance.openingBalanceDate)
+  const { openingBalanceDate } = balance;
+  const throughDayCents = openingBalanceDate ? sumChangesThrough(openingBalanceDate) : 0;
+  const beforeDayCents = openingBalanceDate
+    ? sumChangesThrough(addDays(openingBalanceDate, -1))
     : 0;
-  const openingChangeCents = isOpeningSet ? gapCents : recomputedCents;
+  const lateCents = gapCents + beforeDayCents === 0 ? throughDayCents - beforeDayCents : 0;
+  const openingChangeCents = isOpeningSet ? gapCents : lateCents - throughDayCents;
   const afterCents = balance.booksCents + movementCents + openingChangeCents;
   const differenceCents = balance.statementCents - afterCents;
-  return { movementCents, openingChangeCents, timingCents, afterCents, differenceCents };
+  return { movementCents, openingChangeCents, timingCents, lateCents, afterCents, differenceCents };
 }

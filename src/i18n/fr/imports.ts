@@ -6,7 +6,7 @@ export const imports: typeof english = {
     file: 'Fichier',
     columns: 'Colonnes',
     review: 'Contrôle',
-    classify: 'Classement',
+    classify: 'Classer',
   },
   rowCount_one: '{{count, number}} ligne',
   rowCount_other: '{{count, number}} lignes',

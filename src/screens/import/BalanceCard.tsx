@@ -50,7 +50,7 @@ export function BalanceCard({ preview, confirmation }: BalanceCardProps): ReactE
               : t('imports.balance.differs', { difference })}
           </AppText>
           <AppText variant="footnote" color="textMuted">
-            {`${accountsById.get(accountId)?.name ?? ''}, ${formatDate(balance.date, 'long')}`}
+            {`${accountsById.get(accountId)?.name ?? ''}, ${formatDate(balance.date, 'medium')}`}
           </AppText>
         </View>
       </View>

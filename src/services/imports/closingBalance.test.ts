@@ -61,6 +61,15 @@ describe('closing balance', () => {
     });
   });
 
+  it('keeps the opening entry when a row was posted later on the day of the first balance', async () => {
+    const ledger = await createTestLedger();
+    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
+
+    await importRows(ledger, [['2026-03-31', -1000, 'CB CAFÉ']], closeAt('2026-04-30', 49000));
+
+    expect(await getBalance(ledger, 'openingBalance')).toBe(50900);
+  });
+
   it('previews the balance that follows from a later known balance', async () => {
     const ledger = await createTestLedger();
     const knownBalance = {

@@ -1,10 +1,12 @@
-import { saveKnownBalance } from '../../db/accounts/knownBalances';
+import { addToOpeningBalance, saveKnownBalance } from '../../db/accounts/knownBalances';
 import type { Db } from '../../db/Db';
 import { getLastIds } from '../../db/entries/entries';
 import { saveCsvMapping } from '../../db/imports/csvMappings';
 import { insertImportBatch } from '../../db/imports/importBatches';
-import { applyAccountSign } from '../../domain/accounts';
+import { type Account, applyAccountSign } from '../../domain/accounts';
 import {
+  type BalancePreview,
+  type BalanceProjection,
   countRowActions,
   getRowAction,
   type ImportRequest,
@@ -83,17 +85,36 @@ async function importAccount(
 
   if (csvMapping) await saveCsvMapping(db, accountId, csvMapping);
   if (balance) {
-    const netCents = balance.statementCents - projectBalance(rows, balance, decisions).timingCents;
-    const balanceCents = applyAccountSign(accountStatement.account.type, netCents);
-    await saveKnownBalance(db, {
-      accountId,
-      date: balance.date,
-      balanceCents,
-      lastEntryId: balance.date === getToday(ledger) ? (await getLastIds(db)).lastEntryId : null,
+    const projection = projectBalance(rows, balance, decisions);
+    await recordClosingBalance(db, ledger, accountStatement.account, {
+      balance,
+      projection,
       isOpening,
     });
   }
   return { ...counts, unclassifiedCount, lastDate: findLastDate(writtenRows) };
+}
+
+async function recordClosingBalance(
+  db: Db,
+  ledger: Ledger,
+  { id: accountId, type }: Account,
+  {
+    balance,
+    projection,
+    isOpening,
+  }: { balance: BalancePreview; projection: BalanceProjection; isOpening: boolean },
+): Promise<void> {
+  if (projection.lateCents !== 0) {
+    await addToOpeningBalance(db, accountId, applyAccountSign(type, projection.lateCents));
+  }
+  await saveKnownBalance(db, {
+    accountId,
+    date: balance.date,
+    balanceCents: applyAccountSign(type, balance.statementCents - projection.timingCents),
+    lastEntryId: balance.date === getToday(ledger) ? (await getLastIds(db)).lastEntryId : null,
+    isOpening,
+  });
 }
 
 function addResults(results: readonly ImportResult[]): ImportResult {
