@@ -2,16 +2,23 @@ import fc from 'fast-check';
 import { classifyEntries } from '../src/services/classify/classifyEntries';
 import { saveRule } from '../src/services/classify/rules';
 import {
+  cancelFixedAssetSale,
   createFixedAsset,
   deleteFixedAsset,
+  deleteValuation,
   getFixedAssets,
   revalueFixedAsset,
   sellFixedAsset,
   updateFixedAsset,
 } from '../src/services/fixedAssets/fixedAssets';
 import { deleteImport, getImportHistory } from '../src/services/imports/importHistory';
-import { recordInstalment } from '../src/services/loans/instalments';
+import { cancelInstalment, recordInstalment } from '../src/services/loans/instalments';
 import { createLoan, deleteLoan, getLoanStatuses, updateLoan } from '../src/services/loans/loans';
+import {
+  changeLoanRate,
+  deleteLoanRevision,
+  repayLoanEarly,
+} from '../src/services/loans/revisions';
 import { ACCOUNT_IDS } from './createTestLedger';
 import { importRows } from './importRows';
 import {
@@ -80,6 +87,32 @@ const LOAN_COMMANDS = [
       recordInstalment(ledger, { loanId: loan.id, period: 1 + (index % loan.termMonths) }),
     ),
   ),
+  defineCommand('cancelInstalment', indexArbitrary, async (ledger, index) =>
+    applyToItem(await getLoanStatuses(ledger), index, ({ loan }) =>
+      applyToItem(loan.payments, index, ({ period }) => cancelInstalment(ledger, loan.id, period)),
+    ),
+  ),
+  defineCommand(
+    'repayLoanEarly',
+    fc.tuple(indexArbitrary, dateArbitrary, fc.constantFrom('shorterTerm', 'lowerPayment')),
+    async (ledger, [index, date, effect]) =>
+      applyToItem(await getLoanStatuses(ledger), index, ({ loan }) =>
+        repayLoanEarly(ledger, { loanId: loan.id, date, effect, amountCents: 5000 }),
+      ),
+  ),
+  defineCommand(
+    'changeLoanRate',
+    fc.tuple(indexArbitrary, dateArbitrary),
+    async (ledger, [index, date]) =>
+      applyToItem(await getLoanStatuses(ledger), index, ({ loan }) =>
+        changeLoanRate(ledger, { loanId: loan.id, date, annualRatePct: 2 }),
+      ),
+  ),
+  defineCommand('deleteLoanRevision', indexArbitrary, async (ledger, index) =>
+    applyToItem(await getLoanStatuses(ledger), index, ({ loan }) =>
+      applyToItem(loan.revisions, index, ({ id }) => deleteLoanRevision(ledger, loan.id, id)),
+    ),
+  ),
   defineCommand('deleteLoan', indexArbitrary, async (ledger, index) =>
     applyToItem(await getLoanStatuses(ledger), index, ({ loan }) => deleteLoan(ledger, loan.id)),
   ),
@@ -111,6 +144,14 @@ const FIXED_ASSET_COMMANDS = [
   defineCommand('sellFixedAsset', valuationArbitrary, async (ledger, [index, date, priceCents]) =>
     applyToItem(await getFixedAssets(ledger), index, ({ id }) =>
       sellFixedAsset(ledger, { fixedAssetId: id, date, priceCents, receivingAccountId: checking }),
+    ),
+  ),
+  defineCommand('cancelFixedAssetSale', indexArbitrary, async (ledger, index) =>
+    applyToItem(await getFixedAssets(ledger), index, ({ id }) => cancelFixedAssetSale(ledger, id)),
+  ),
+  defineCommand('deleteValuation', indexArbitrary, async (ledger, index) =>
+    applyToItem(await getFixedAssets(ledger), index, (asset) =>
+      applyToItem(asset.valuations, index, ({ id }) => deleteValuation(ledger, asset.id, id)),
     ),
   ),
   defineCommand('deleteFixedAsset', indexArbitrary, async (ledger, index) =>
