@@ -29,6 +29,7 @@ export function createFakePlatformServices(): FakePlatformServices {
     },
   };
   return {
+    appearance: { setTheme: () => {} },
     appVersion: '1.0.0',
     clock: createFakeClock(new Date(2026, 5, 15, 12)),
     crypto: nodeCrypto,

@@ -10,6 +10,7 @@ import { openIndexedDbFileStore } from './openIndexedDbFileStore';
 /** Each `deviceName` has its own files. */
 export async function createPreviewServices(deviceName: string): Promise<PlatformServices> {
   return {
+    appearance: { setTheme: () => {} },
     appVersion: version,
     clock: { getNow: () => new Date() },
     crypto: browserCrypto,

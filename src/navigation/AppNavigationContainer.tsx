@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTheme } from '../contexts/ThemeContext';
@@ -8,14 +13,15 @@ export const Stack = createNativeStackNavigator<StackParams>();
 
 interface AppNavigationContainerProps {
   initialState?: InitialState;
+  onStateChange?: (state: NavigationState | undefined) => void;
   /** `Stack.Screen` elements. */
   children: ReactNode;
 }
 
 /** A stack of screens that draw their own header. */
 export function AppNavigationContainer({
-  initialState,
   children,
+  ...containerProps
 }: AppNavigationContainerProps): ReactElement {
   const { colors } = useTheme();
   const theme = useMemo(
@@ -23,7 +29,7 @@ export function AppNavigationContainer({
     [colors],
   );
   return (
-    <NavigationContainer theme={theme} initialState={initialState}>
+    <NavigationContainer {...containerProps} theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '../contexts/SessionContext';
 import { useProfiles } from '../hooks/session/useProfiles';
+import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { CreateProfileScreen } from '../screens/onboarding/CreateProfileScreen';
 import { ProfilePickerScreen } from '../screens/onboarding/ProfilePickerScreen';
 import { UnlockScreen } from '../screens/onboarding/UnlockScreen';
@@ -11,9 +12,15 @@ import { AppNavigationContainer, Stack } from './AppNavigationContainer';
 /** The screens that need no open profile. */
 export function LockedNavigator(): ReactElement {
   const hasProfiles = useProfiles().length > 0;
-  const profileId = useStore(useSession().store, (state) => state.lockedProfileId);
+  const { store } = useSession();
+  const profileId = useStore(store, (state) => state.lockedProfileId);
+  // A prompt right after "Lock now" would unlock at once for the face in front of the phone.
+  const skipsBiometricPrompt = useStore(store, (state) => state.lockReason === 'user');
   const unlockState = {
-    routes: [{ name: 'ProfilePicker' }, { name: 'Unlock', params: { profileId } }],
+    routes: [
+      { name: 'ProfilePicker' },
+      { name: 'Unlock', params: { profileId, skipsBiometricPrompt } },
+    ],
   };
 
   return (
@@ -27,6 +34,7 @@ export function LockedNavigator(): ReactElement {
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
       )}
       <Stack.Screen name="CreateProfile" component={CreateProfileScreen} />
+      <Stack.Screen name="Restore" component={RestoreScreen} />
     </AppNavigationContainer>
   );
 }

@@ -3,6 +3,8 @@ import { useUndoSnackbar } from '../hooks/ledger/useUndoSnackbar';
 import { AccountDetailScreen } from '../screens/accounts/AccountDetailScreen';
 import { BanksScreen } from '../screens/accounts/BanksScreen';
 import { OpeningBalancesScreen } from '../screens/accounts/OpeningBalancesScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { YearSummaryScreen } from '../screens/dashboard/YearSummaryScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { ImportHistoryScreen } from '../screens/import/ImportHistoryScreen';
@@ -12,14 +14,20 @@ import { FixedAssetDetailScreen } from '../screens/fixedAssets/FixedAssetDetailS
 import { FixedAssetEditorScreen } from '../screens/fixedAssets/FixedAssetEditorScreen';
 import { LoanEditorScreen } from '../screens/loans/LoanEditorScreen';
 import { LoanScheduleScreen } from '../screens/loans/LoanScheduleScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
+import { LicensesScreen } from '../screens/settings/LicensesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { AppNavigationContainer, Stack } from './AppNavigationContainer';
 import { TabNavigator } from './TabNavigator';
+import { useNavigationResume } from './useNavigationResume';
 
 /** The screens of an open profile. */
 export function ProfileNavigator(): ReactElement {
+  const navigationResume = useNavigationResume();
   return (
     <>
-      <AppNavigationContainer>
+      <AppNavigationContainer {...navigationResume}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="YearSummary" component={YearSummaryScreen} />
         {/* Journal */}
@@ -42,6 +50,12 @@ export function ProfileNavigator(): ReactElement {
         <Stack.Screen name="FixedAssetDetail" component={FixedAssetDetailScreen} />
         {/* Planning */}
         {/* Settings */}
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
       </AppNavigationContainer>
       <UndoSnackbar />
     </>

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { LedgerProvider } from '../contexts/LedgerProvider';
 import { PresentationProvider } from '../contexts/PresentationProvider';
 import { SessionContext, type Session } from '../contexts/SessionContext';
+import { useDevicePreferences } from '../hooks/session/useDevicePreferences';
+import { useOpenProfile } from '../hooks/session/useProfiles';
 import { ErrorBoundary } from '../screens/shared/ErrorBoundary';
 import { SnackbarHost } from '../screens/shared/SnackbarHost';
 import { selectCurrentProfile } from '../stores/sessionStore';
 import { COLORS } from '../theme';
 import { LockedNavigator } from './LockedNavigator';
-import { ProfileNavigator } from './ProfileNavigator';
+import { ProfileRoot } from './ProfileRoot';
 
-/** Shows the open profile, or the screens that lead to one. */
 export function SessionRoot({ session }: { session: Session }): ReactElement {
   const openProfile = useStore(session.store, (state) => state.openProfile);
   const chosenLanguage = useStore(session.store, (state) => state.chosenLanguage);
@@ -26,20 +26,27 @@ export function SessionRoot({ session }: { session: Session }): ReactElement {
         currency={openProfile?.ledger.currency}
         areAmountsHidden={openProfile !== null && profile?.hideAmounts}
       >
-        <View style={styles.root}>
-          <ErrorBoundary>
-            {openProfile ? (
-              <LedgerProvider key={openProfile.profile.dbFile} ledger={openProfile.ledger}>
-                <ProfileNavigator />
-              </LedgerProvider>
-            ) : (
-              <LockedNavigator />
-            )}
-          </ErrorBoundary>
-          <SnackbarHost />
-        </View>
+        <SessionContent />
       </PresentationProvider>
     </SessionContext>
+  );
+}
+
+/** Shows the open profile, or the screens that lead to one. */
+function SessionContent(): ReactElement {
+  const openProfile = useOpenProfile();
+  useDevicePreferences();
+  return (
+    <View style={styles.root}>
+      {openProfile ? (
+        <ProfileRoot key={openProfile.profile.dbFile} />
+      ) : (
+        <ErrorBoundary>
+          <LockedNavigator />
+        </ErrorBoundary>
+      )}
+      <SnackbarHost />
+    </View>
   );
 }
 

@@ -19,7 +19,7 @@ export type StackParams = {
   Welcome: undefined;
   CreateProfile: undefined;
   ProfilePicker: undefined;
-  Unlock: { profileId: string };
+  Unlock: { profileId: string; skipsBiometricPrompt?: boolean };
   // Journal
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   EntryEditor: { entryId?: number; duplicatedEntryId?: number; mode?: 'lines' } | undefined;
@@ -47,6 +47,11 @@ export type StackParams = {
   Forecast: undefined;
   // Settings
   Settings: undefined;
+  ChangePassword: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  About: undefined;
+  Licenses: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ThemePreference } from '../domain/profiles';
 import type { AppStorage } from './AppStorage';
 import type { Clock } from './Clock';
 import type { CryptoProvider } from './CryptoProvider';
@@ -18,8 +19,14 @@ export interface ScreenProtection {
   setEnabled(isEnabled: boolean): Promise<void>;
 }
 
+export interface NativeAppearance {
+  /** Themes what the system draws for the app: the keyboard, the date picker and the share sheet. */
+  setTheme(theme: ThemePreference): void;
+}
+
 /** Everything that the app takes from the device. An entry point passes it to `App`. */
 export interface PlatformServices {
+  appearance: NativeAppearance;
   appVersion: string;
   clock: Clock;
   crypto: CryptoProvider;

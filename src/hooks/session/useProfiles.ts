@@ -2,10 +2,9 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '../../contexts/SessionContext';
 import type { Profile } from '../../domain/profiles';
-import type { Language } from '../../domain/text';
-import { closeProfile, type OpenProfile } from '../../services/profiles/OpenProfile';
-import { listProfiles } from '../../services/profiles/profileList';
+import type { OpenProfile } from '../../services/profiles/OpenProfile';
 import { selectCurrentProfile } from '../../stores/sessionStore';
+import { createSessionActions, type SessionActions } from './createSessionActions';
 
 export function useProfiles(): Profile[] {
   return useStore(useSession().store, (state) => state.profiles);
@@ -18,34 +17,18 @@ export function useProfile(): Profile {
   return profile;
 }
 
-export interface SessionActions {
-  /** Rereads the profile list after a service has changed it. */
-  refreshProfiles(): Promise<void>;
-  enterProfile(openProfile: OpenProfile): Promise<void>;
-  /** Closes the open profile, and shows its Unlock screen or the profile picker. */
-  lockProfile(nextScreen?: 'unlock' | 'picker'): Promise<void>;
-  chooseLanguage(language: Language): void;
+/** Null on the lock screens. */
+export function useOpenProfile(): OpenProfile | null {
+  return useStore(useSession().store, (state) => state.openProfile);
+}
+
+export function useRequiredOpenProfile(): OpenProfile {
+  const openProfile = useOpenProfile();
+  if (!openProfile) throw new Error('useRequiredOpenProfile requires an open profile');
+  return openProfile;
 }
 
 export function useSessionActions(): SessionActions {
-  const { registry, store, snackbarStore } = useSession();
-  return useMemo(
-    () => ({
-      refreshProfiles: async () => store.setState({ profiles: await listProfiles(registry) }),
-      async enterProfile(openProfile) {
-        const profiles = await listProfiles(registry);
-        store.setState({ profiles, openProfile, chosenLanguage: null });
-      },
-      async lockProfile(nextScreen = 'unlock') {
-        const { openProfile } = store.getState();
-        if (!openProfile) return;
-        const lockedProfileId = nextScreen === 'unlock' ? openProfile.profile.id : null;
-        store.setState({ openProfile: null, lockedProfileId });
-        snackbarStore.setState({ snackbar: null });
-        await closeProfile(openProfile);
-      },
-      chooseLanguage: (chosenLanguage) => store.setState({ chosenLanguage }),
-    }),
-    [registry, store, snackbarStore],
-  );
+  const session = useSession();
+  return useMemo(() => createSessionActions(session), [session]);
 }

@@ -1,1 +1,77 @@
-export const backup = {};
+export const backup = {
+  title: 'Export a backup',
+  never: 'No backup yet',
+  lastOn: 'Last exported {{date}}',
+  reminder: 'Time to back up your books',
+  steps: { file: 'File', password: 'Password', store: 'Save', done: 'Done', review: 'Restore' },
+  status: {
+    onlyCopy: 'This device holds the only copy',
+    changed: 'Your books have changed since',
+    upToDate: 'It holds all your latest changes',
+  },
+  create: {
+    title: 'One encrypted file',
+    message:
+      'It holds this whole profile and opens only with your password. Enter it to make sure that you still know it.',
+    submit: 'Create the backup',
+  },
+  tip: {
+    title: 'Keep it away from this device',
+    message: 'A computer, a USB stick or a cloud drive will outlast a lost phone.',
+  },
+  ready: {
+    title: 'Your backup is ready',
+    message: 'Foyer opened it again and checked it. Now choose where to keep it.',
+    save: 'Save to a folder',
+  },
+  stored: {
+    title: 'Backup saved',
+    message: 'To restore it on any device, you need only this file and today’s password.',
+    save: 'Save another copy',
+  },
+  share: 'Share',
+  shareCheck: {
+    title: 'Did the file arrive?',
+    message: 'Foyer cannot tell whether a shared file was sent. Check, then confirm.',
+    confirm: 'Yes, it is safely stored',
+  },
+  fileSummary: '{{entries}} · {{kilobytes, number}} KB',
+  summary: {
+    name: 'Profile',
+    entryCount: 'Entries',
+    firstEntryDate: 'First entry',
+    lastEntryDate: 'Last entry',
+    currencyCode: 'Currency',
+  },
+  restore: {
+    title: 'Restore a backup',
+    file: {
+      title: 'Choose your backup',
+      message: 'Its name ends in .foyer. You see what it holds before anything changes.',
+      choose: 'Choose a file',
+    },
+    failed: 'This file cannot be restored',
+    chooseAnother: 'Choose another file',
+    password: 'Password of the backup',
+    passwordHint: 'The one that the profile had when this backup was made',
+    open: 'Open the backup',
+    intact: { title: 'This backup is intact', message: 'Every entry in it balances.' },
+    createdOn: 'Saved {{date}} at {{time}}',
+    access: {
+      title: 'It keeps the backup’s password',
+      message: 'Biometric unlock is off until you turn it on in Settings.',
+    },
+    asNew: 'Restore as a new profile',
+    done: 'Backup restored',
+  },
+  replace: {
+    action: 'Replace the current profile',
+    title: 'Replace “{{name}}”?',
+    current: 'Now',
+    backup: 'Backup',
+    fewerEntries_one: 'The backup has {{count, number}} entry fewer',
+    fewerEntries_other: 'The backup has {{count, number}} fewer entries',
+    message: 'The books, settings and password of this profile are replaced for good.',
+    confirm: 'Replace with the backup',
+  },
+};

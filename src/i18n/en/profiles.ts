@@ -43,6 +43,21 @@ export const profiles = {
     openedToday: 'Opened today at {{time}}',
     openedOn: 'Opened {{date}}',
     note: 'Stored only on this device',
+    menu: 'Options for {{name}}',
+    open: 'Open',
+  },
+  rename: {
+    title: 'Rename profile',
+    hint: 'The name is visible without the password',
+  },
+  delete: {
+    action: 'Delete profile',
+    title: 'Delete “{{name}}”?',
+    warning: 'This cannot be undone',
+    message: 'All its books are erased from this device. {{lastBackup}}.',
+    typeName: 'Type “{{name}}” to confirm',
+    confirm: 'Delete for good',
+    done: '“{{name}}” was deleted',
   },
   unlock: {
     subtitle: 'Enter your password to open this profile',

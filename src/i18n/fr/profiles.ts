@@ -45,6 +45,21 @@ export const profiles: typeof english = {
     openedToday: 'Ouvert aujourd’hui à {{time}}',
     openedOn: 'Ouvert le {{date}}',
     note: 'Conservés uniquement sur cet appareil',
+    menu: 'Options de {{name}}',
+    open: 'Ouvrir',
+  },
+  rename: {
+    title: 'Renommer le profil',
+    hint: 'Le nom est visible sans le mot de passe',
+  },
+  delete: {
+    action: 'Supprimer le profil',
+    title: 'Supprimer « {{name}} » ?',
+    warning: 'Cette action est irréversible',
+    message: 'Tous ses comptes seront effacés de cet appareil. {{lastBackup}}.',
+    typeName: 'Saisissez « {{name}} » pour confirmer',
+    confirm: 'Supprimer définitivement',
+    done: '« {{name}} » a été supprimé',
   },
   unlock: {
     subtitle: 'Saisissez votre mot de passe pour ouvrir ce profil',

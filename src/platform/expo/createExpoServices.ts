@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import * as SQLite from 'expo-sqlite';
+import { Appearance } from 'react-native';
 import { version } from '../../../package.json';
 import type { PlatformServices } from '../PlatformServices';
 import { createExpoDirectory } from './createExpoDirectory';
@@ -13,6 +14,9 @@ import { NativeDatePicker } from './NativeDatePicker';
 export function createExpoServices(): PlatformServices {
   const [{ languageTag, regionCode }] = getLocales();
   return {
+    appearance: {
+      setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    },
     appVersion: version,
     clock: { getNow: () => new Date() },
     crypto: expoCrypto,

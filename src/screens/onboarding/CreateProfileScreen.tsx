@@ -51,7 +51,7 @@ export function CreateProfileScreen({
     hasBiometrics: boolean().required(),
   });
   const form = useForm({ defaultValues: DEFAULT_VALUES, resolver: yupResolver(schema) });
-  const { guardSheet } = useFormGuard(form);
+  const { guardSheet } = useFormGuard(form, { hasPassword: true });
 
   const submitForm = form.handleSubmit(({ confirmation, hasBiometrics, ...values }) => {
     const biometricPrompt = hasBiometrics ? t('profiles.biometricPrompt') : undefined;

@@ -8,6 +8,7 @@ import { toIsoDate } from '../../domain/dates';
 import type { Profile } from '../../domain/profiles';
 import { useToday } from '../../hooks/useToday';
 import { ProfileAvatar } from '../shared/ProfileAvatar';
+import { ProfileMenu } from './ProfileMenu';
 
 interface ProfileCardProps {
   profile: Profile;
@@ -30,6 +31,7 @@ export function ProfileCard({ profile, onOpen }: ProfileCardProps): ReactElement
         subtitle={subtitle}
         leading={<ProfileAvatar profile={profile} size={52} />}
         onPress={onOpen}
+        action={<ProfileMenu profile={profile} onOpen={onOpen} />}
         style={styles.row}
       />
     </ListGroup>

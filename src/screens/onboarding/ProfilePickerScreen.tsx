@@ -43,6 +43,11 @@ export function ProfilePickerScreen({
           leading={<CategoryIcon icon="add" color="blue" />}
           onPress={() => navigation.navigate('CreateProfile')}
         />
+        <ListRow
+          title={t('backup.restore.title')}
+          leading={<CategoryIcon icon="archive" color="teal" />}
+          onPress={() => navigation.navigate('Restore')}
+        />
       </ListGroup>
       <View style={styles.note}>
         <Icon name="shield-checkmark" size={16} color="textMuted" />

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
@@ -12,6 +12,7 @@ import { StackScreenLayout } from '../../components/StackScreenLayout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { hasErrorCode } from '../../domain/errors';
 import type { Profile } from '../../domain/profiles';
+import { useFirstForeground } from '../../hooks/session/useFirstForeground';
 import { useProfiles } from '../../hooks/session/useProfiles';
 import {
   useBiometricKind,
@@ -30,7 +31,7 @@ export function UnlockScreen({
   route,
 }: StackScreenProps<'Unlock'>): ReactElement | null {
   const { t } = useTranslation();
-  const { profileId } = route.params;
+  const { profileId, skipsBiometricPrompt = false } = route.params;
   const profile = useProfiles().find(({ id }) => id === profileId);
   const unlock = usePasswordUnlock(profileId);
   if (!profile) return null;
@@ -45,7 +46,7 @@ export function UnlockScreen({
           autoFocus={!profile.biometric}
         />
       </Card>
-      <BiometricUnlock profile={profile} />
+      <BiometricUnlock profile={profile} skipsPrompt={skipsBiometricPrompt} />
       <Button
         variant="text"
         icon="people-outline"
@@ -83,17 +84,22 @@ function UnlockHero({ profile }: { profile: Profile }): ReactElement {
   );
 }
 
-/** Prompts once on arrival, and again on each press. */
-function BiometricUnlock({ profile }: { profile: Profile }): ReactElement | null {
+/** Prompts once, when the app is in the foreground, and again on each press. */
+function BiometricUnlock({
+  profile,
+  skipsPrompt,
+}: {
+  profile: Profile;
+  skipsPrompt: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const kind = useBiometricKind() ?? 'fingerprint';
   const unlock = useBiometricUnlock(profile.id);
   const isLockedOut = useLockoutSeconds(profile.id) > 0;
 
-  const promptOnArrival = useEffectEvent(() => {
-    if (profile.biometric && !isLockedOut) unlock.run();
+  useFirstForeground(() => {
+    if (profile.biometric && !skipsPrompt && !isLockedOut) unlock.run();
   });
-  useEffect(() => promptOnArrival(), []);
 
   if (unlock.errorMessage && !hasErrorCode(unlock.error, 'passwordLockedOut')) {
     return <Banner tone="info" message={unlock.errorMessage} />;

@@ -42,7 +42,17 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
         </>
       }
       footer={
-        <Button label={t('profiles.create')} onPress={() => navigation.navigate('CreateProfile')} />
+        <>
+          <Button
+            label={t('profiles.create')}
+            onPress={() => navigation.navigate('CreateProfile')}
+          />
+          <Button
+            variant="secondary"
+            label={t('backup.restore.title')}
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </>
       }
     >
       <View style={styles.benefits}>

@@ -11,6 +11,7 @@ interface PasswordPromptProps {
   profileId: string;
   /** Takes the password. It is created with `hasInlineError`. */
   action: Action<string, unknown>;
+  label?: string;
   submitLabel: string;
   submitVariant?: ButtonVariant;
   isSubmitDisabled?: boolean;
@@ -21,6 +22,7 @@ interface PasswordPromptProps {
 export function PasswordPrompt({
   profileId,
   action,
+  label,
   submitLabel,
   submitVariant,
   isSubmitDisabled = false,
@@ -41,7 +43,7 @@ export function PasswordPrompt({
       {isLockedOut && <LockoutBanner remainingSeconds={lockoutSeconds} />}
       <TextField
         isPassword
-        label={t('profiles.password')}
+        label={label ?? t('profiles.password')}
         value={password}
         onChangeText={setPassword}
         error={hasErrorCode(action.error, 'passwordLockedOut') ? undefined : action.errorMessage}

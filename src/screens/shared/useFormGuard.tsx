@@ -1,6 +1,12 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import {
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useCaptureOnLock, useResumedValue } from '../../hooks/session/useResume';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 
 interface FormGuard {
@@ -10,14 +16,26 @@ interface FormGuard {
   leave(navigate?: () => void): void;
 }
 
-/** Asks before a changed form is left, by its close button, a swipe or Android's back button. */
+/**
+ * Asks before a changed form is left, by its close button, a swipe or Android's back button, and
+ * restores its values after an automatic lock, unless it `hasPassword`.
+ */
 export function useFormGuard<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
+  { hasPassword = false }: { hasPassword?: boolean } = {},
 ): FormGuard {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeaving = useRef(false);
+
+  const resumeKey = `${useRoute().key}/form`;
+  const resumedValues = useResumedValue<Values>(resumeKey);
+  useCaptureOnLock(resumeKey, () => (isDirty && !hasPassword ? form.getValues() : undefined));
+  const { reset } = form;
+  useEffect(() => {
+    if (resumedValues) reset(resumedValues, { keepDefaultValues: true });
+  }, [reset, resumedValues]);
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isLeaving.current) navigation.dispatch(data.action);

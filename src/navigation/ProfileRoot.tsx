@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { LedgerProvider } from '../contexts/LedgerProvider';
+import { useAutoLock } from '../hooks/session/useAutoLock';
+import { useRequiredOpenProfile, useSessionActions } from '../hooks/session/useProfiles';
+import { ErrorBoundary } from '../screens/shared/ErrorBoundary';
+import { ProfileNavigator } from './ProfileNavigator';
+
+/** Everything that belongs to the open profile. Locking unmounts it. */
+export function ProfileRoot(): ReactElement {
+  const { t } = useTranslation();
+  const { ledger } = useRequiredOpenProfile();
+  const { lockProfile } = useSessionActions();
+  useAutoLock();
+
+  const switchButton = (
+    <Button
+      variant="secondary"
+      icon="people-outline"
+      label={t('profiles.unlock.switchProfile')}
+      onPress={() => void lockProfile('switch')}
+    />
+  );
+  return (
+    <ErrorBoundary footer={switchButton}>
+      <LedgerProvider ledger={ledger}>
+        <ProfileNavigator />
+      </LedgerProvider>
+    </ErrorBoundary>
+  );
+}
