@@ -13,7 +13,10 @@ export async function listTypedEntryIds(db: Db, limit: number): Promise<number[]
   return rows.map(({ id }) => id);
 }
 
-/** The last entry of each recent description with a word that starts with `prefix`, most used first. */
+/**
+ * The last entry of each recent description with a word that starts with `prefix`. Descriptions
+ * that start with it come first, then the most used.
+ */
 export async function listEntryIdsByDescription(
   db: Db,
   prefix: string,
@@ -24,7 +27,8 @@ export async function listEntryIdsByDescription(
      FROM (SELECT id, search_text FROM entry ORDER BY date DESC, id DESC LIMIT ?1) AS recent
      CROSS JOIN entry AS e ON e.id = recent.id
      WHERE instr(' ' || recent.search_text, ' ' || ?2) AND e.kind = 'standard'
-     GROUP BY recent.search_text ORDER BY count(*) DESC, 1 DESC LIMIT ?3`,
+     GROUP BY recent.search_text
+     ORDER BY instr(recent.search_text, ?2) = 1 DESC, count(*) DESC, 1 DESC LIMIT ?3`,
     [SUGGESTION_SOURCE_ENTRY_COUNT, prefix, limit],
   );
   return rows.map(({ id }) => id);

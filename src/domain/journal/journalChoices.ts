@@ -47,10 +47,10 @@ export function widenToSearchedDates(
 }
 
 export function buildJournalFilter(
-  { accountIds, bankId, cashFlow, month, range }: JournalChoices,
+  { month, range, title, ...conditions }: JournalChoices,
   searchTerms: readonly SearchTerm[],
   { startDate, endDate }: DateRange,
 ): JournalFilter {
   const period = month ? getMonthRange(month) : (range ?? { startDate, endDate });
-  return { accountIds, bankId, cashFlow, searchTerms, range: period };
+  return { ...conditions, searchTerms, range: period };
 }

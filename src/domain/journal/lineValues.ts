@@ -24,19 +24,21 @@ export function sumLineValues(lines: readonly LineValues[], exponent: number): D
   return sumLines(lines.map((line) => parseLineAmounts(line, exponent)));
 }
 
+type Side = 'debit' | 'credit';
+
 export interface BalancingChange {
-  /** The lower side, and what it lacks. */
-  side: 'debit' | 'credit';
+  lowerSide: Side;
   differenceCents: number;
-  /** One past the last line when the difference needs a new line. */
+  /** The line to change; one past the last when the difference needs a new line. */
   lineIndex: number;
-  /** The amount of that line once the difference is added. */
+  /** `lowerSide` when the change adds the difference, and the other side when it takes it off. */
+  side: Side;
   amountCents: number;
 }
 
 /**
- * Null when the lines balance. The difference goes to a line without an amount, or else to the last
- * line of the lower side.
+ * Null when the lines balance. The difference goes to a line without an amount. Otherwise a payment
+ * that is split over several lines keeps its amount, and the first of those lines gives up the excess.
  */
 export function findBalancingChange(
   lines: readonly LineValues[],
@@ -44,15 +46,31 @@ export function findBalancingChange(
 ): BalancingChange | null {
   const netCents = getNetCents(sumLineValues(lines, exponent));
   if (netCents === 0) return null;
-  const side = netCents < 0 ? 'debit' : 'credit';
+  const [lowerSide, higherSide] =
+    netCents < 0 ? (['debit', 'credit'] as const) : (['credit', 'debit'] as const);
   const differenceCents = Math.abs(netCents);
-  const line =
-    lines.find(({ debit, credit }) => debit === '' && credit === '') ??
-    lines.findLast((candidate) => candidate[side] !== '');
-  if (!line)
-    return { side, differenceCents, lineIndex: lines.length, amountCents: differenceCents };
-  const amountCents = parseLineAmounts(line, exponent)[`${side}Cents`] + differenceCents;
-  return { side, differenceCents, lineIndex: lines.indexOf(line), amountCents };
+  const changeLine = (
+    line: LineValues | undefined,
+    side: Side,
+    cents: number,
+  ): BalancingChange => ({
+    lowerSide,
+    differenceCents,
+    lineIndex: line ? lines.indexOf(line) : lines.length,
+    side,
+    amountCents: parseLineAmounts(line ?? EMPTY_LINE, exponent)[`${side}Cents`] + cents,
+  });
+
+  const openLine = lines.find(({ debit, credit }) => debit === '' && credit === '');
+  if (openLine) return changeLine(openLine, lowerSide, differenceCents);
+
+  const lowerLines = lines.filter((line) => line[lowerSide] !== '');
+  const higherLines = lines.filter((line) => line[higherSide] !== '');
+  const reduction = changeLine(higherLines[0], higherSide, -differenceCents);
+  const isSplit = lowerLines.length === 1 && higherLines.length > 1;
+  return isSplit && reduction.amountCents > 0
+    ? reduction
+    : changeLine(lowerLines.at(-1), lowerSide, differenceCents);
 }
 
 export function isBlankLine({ accountId, debit, credit }: LineValues): boolean {

@@ -40,8 +40,9 @@ export const entryEditor = {
       'Debits are {{amount}} lower than credits. They must be equal before you can save.',
     lowerCredits:
       'Credits are {{amount}} lower than debits. They must be equal before you can save.',
-    addToAccount: 'Add {{amount}} to {{account}}',
-    addToLine: 'Add {{amount}} to line {{number}}',
+    add: 'Add {{amount}} to {{line}}',
+    subtract: 'Take {{amount}} off {{line}}',
+    line: 'line {{number}}',
   },
   validation: {
     sameAccount: 'Choose two different accounts',

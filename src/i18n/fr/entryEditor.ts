@@ -42,8 +42,9 @@ export const entryEditor: typeof english = {
       'Il manque {{amount}} au débit. Débit et crédit doivent être égaux pour enregistrer.',
     lowerCredits:
       'Il manque {{amount}} au crédit. Débit et crédit doivent être égaux pour enregistrer.',
-    addToAccount: 'Ajouter {{amount}} à {{account}}',
-    addToLine: 'Ajouter {{amount}} à la ligne {{number}}',
+    add: 'Ajouter {{amount}} sur {{line}}',
+    subtract: 'Retirer {{amount}} sur {{line}}',
+    line: 'la ligne {{number}}',
   },
   validation: {
     sameAccount: 'Choisissez deux comptes différents',

@@ -1,16 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../components/Button';
 
-interface DuplicateButtonProps {
-  entryId: number;
-  style?: StyleProp<ViewStyle>;
-}
-
 /** Replaces the editor with one for a copy of the saved entry, dated today. */
-export function DuplicateButton({ entryId, style }: DuplicateButtonProps): ReactElement {
+export function DuplicateButton({ entryId }: { entryId: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -22,7 +16,6 @@ export function DuplicateButton({ entryId, style }: DuplicateButtonProps): React
       onPress={() =>
         navigation.dispatch(StackActions.replace('EntryEditor', { duplicatedEntryId: entryId }))
       }
-      style={style}
     />
   );
 }

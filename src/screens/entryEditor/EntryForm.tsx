@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -16,12 +15,11 @@ import { findBalancingChange, parseLines, sumLineValues } from '../../domain/jou
 import { collapseWhitespace } from '../../domain/text';
 import { useSaveEntry } from '../../hooks/journal/useEntries';
 import { useToday } from '../../hooks/useToday';
-import { spacing } from '../../theme';
-import { DeleteEntriesSheet } from '../journal/DeleteEntriesSheet';
 import { ErrorBanner } from '../shared/ErrorBanner';
 import { useFormGuard } from '../shared/useFormGuard';
 import { useSheet } from '../shared/useSheet';
 import { CategoryCard } from './CategoryCard';
+import { DeleteEntryButton } from './DeleteEntryButton';
 import { DetailsCard } from './DetailsCard';
 import { DuplicateButton } from './DuplicateButton';
 import { LinesCard } from './LinesCard';
@@ -44,7 +42,6 @@ export function EntryForm(source: EntryFormSource): ReactElement {
   const { guardSheet, leave } = useFormGuard(form);
   const save = useSaveEntry(editedEntry?.id);
   const dateSheet = useSheet();
-  const deleteSheet = useSheet();
 
   const { date } = values;
   const isSimple = values.mode === 'simple';
@@ -74,13 +71,16 @@ export function EntryForm(source: EntryFormSource): ReactElement {
       backIcon="close"
       onBack={navigation.goBack}
       action={
-        <Button
-          variant="header"
-          icon={isSimple ? 'list' : 'grid-outline'}
-          label={t(isSimple ? 'entryEditor.linesMode' : 'entryEditor.simpleMode')}
-          isDisabled={!switchMode}
-          onPress={() => switchMode?.()}
-        />
+        <>
+          <Button
+            variant="header"
+            icon={isSimple ? 'list' : 'grid-outline'}
+            label={t(isSimple ? 'entryEditor.linesMode' : 'entryEditor.simpleMode')}
+            isDisabled={!switchMode}
+            onPress={() => switchMode?.()}
+          />
+          {editedEntry && <DeleteEntryButton entryId={editedEntry.id} onDeleted={leave} />}
+        </>
       }
       hero={
         isSimple ? (
@@ -123,26 +123,7 @@ export function EntryForm(source: EntryFormSource): ReactElement {
       {balancingChange && (
         <UnbalancedBanner controls={controls} balancingChange={balancingChange} />
       )}
-      {editedEntry && (
-        <View style={styles.actions}>
-          <DuplicateButton entryId={editedEntry.id} style={styles.action} />
-          <Button
-            isCompact
-            variant="destructive"
-            icon="trash-outline"
-            label={t('common.delete')}
-            accessibilityLabel={t('entryEditor.delete')}
-            onPress={deleteSheet.open}
-            style={styles.action}
-          />
-          <DeleteEntriesSheet
-            isVisible={deleteSheet.isVisible}
-            onClose={deleteSheet.close}
-            entryIds={[editedEntry.id]}
-            onDeleted={leave}
-          />
-        </View>
-      )}
+      {editedEntry && <DuplicateButton entryId={editedEntry.id} />}
 
       <ConfirmSheet
         isVisible={dateSheet.isVisible}
@@ -159,8 +140,3 @@ export function EntryForm(source: EntryFormSource): ReactElement {
     </StackScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  action: { flexGrow: 1 },
-});

@@ -20,7 +20,7 @@ export function UnbalancedBanner({
   const { formatAmount, formatAmountInput } = useFormatters();
   const { accountsById } = useAccounts();
   const { lines } = controls.values;
-  const { lineIndex, side, differenceCents, amountCents } = balancingChange;
+  const { lowerSide, lineIndex, side, differenceCents, amountCents } = balancingChange;
   const amount = formatAmount(differenceCents);
   const line = lines[lineIndex] ?? EMPTY_LINE;
   const account = findAccount(accountsById, line.accountId);
@@ -35,13 +35,17 @@ export function UnbalancedBanner({
     <Banner
       tone="error"
       title={t('entryEditor.unbalanced.title')}
-      message={t(`entryEditor.unbalanced.${side === 'debit' ? 'lowerDebits' : 'lowerCredits'}`, {
-        amount,
-      })}
+      message={t(
+        `entryEditor.unbalanced.${lowerSide === 'debit' ? 'lowerDebits' : 'lowerCredits'}`,
+        {
+          amount,
+        },
+      )}
       action={{
-        label: account
-          ? t('entryEditor.unbalanced.addToAccount', { amount, account: account.name })
-          : t('entryEditor.unbalanced.addToLine', { amount, number: lineIndex + 1 }),
+        label: t(`entryEditor.unbalanced.${side === lowerSide ? 'add' : 'subtract'}`, {
+          amount,
+          line: account?.name ?? t('entryEditor.unbalanced.line', { number: lineIndex + 1 }),
+        }),
         onPress: balanceLines,
       }}
     />

@@ -97,7 +97,7 @@ function AccountChip({ choices, onChange }: ChoicesProps): ReactElement {
   const accountName = findAccount(accountsById, accountId)?.name;
 
   const selectAccounts = (ids: JournalChoices['accountIds']): void =>
-    onChange({ accountIds: ids, title: undefined });
+    onChange({ accountIds: ids, excludesDescendants: undefined, title: undefined });
 
   return (
     <>

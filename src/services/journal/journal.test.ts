@@ -109,6 +109,12 @@ describe('filters', () => {
     ],
     ['an open range', { range: { endDate: '2025-12-31' } }, ['Rent'], -80000],
     ['a category with its children', { accountIds: [housing] }, ['Power', 'Rent'], 89000],
+    [
+      'a category without its children',
+      { accountIds: [housing], excludesDescendants: true },
+      [],
+      0,
+    ],
     ['a card', { accountIds: [creditCard], range: { endDate: '2026-01-31' } }, ['Power'], 9000],
     [
       'income and expenses',

@@ -17,13 +17,18 @@ export interface ResolvedJournalFilter {
 
 export async function resolveJournalFilter(
   db: Db,
-  { accountIds, bankId, range, cashFlow, searchTerms = [] }: JournalFilter,
+  { accountIds, excludesDescendants, bankId, range, cashFlow, searchTerms = [] }: JournalFilter,
 ): Promise<ResolvedJournalFilter> {
   const accounts = accountIds || bankId !== undefined ? await listAccounts(db) : [];
-  const bankAccountIds = accounts.filter((item) => item.bankId === bankId).map(({ id }) => id);
-  const accountGroups = [accountIds, bankId === undefined ? undefined : bankAccountIds]
-    .filter((rootIds) => rootIds !== undefined)
-    .map((rootIds) => [...new Set(rootIds.flatMap((id) => listSubtreeIds(accounts, id)))]);
+  const addDescendants = (ids: readonly number[]): number[] => [
+    ...new Set(ids.flatMap((id) => listSubtreeIds(accounts, id))),
+  ];
+  const accountGroups: number[][] = [];
+  if (accountIds) accountGroups.push(excludesDescendants ? accountIds : addDescendants(accountIds));
+  if (bankId !== undefined) {
+    const bankAccounts = accounts.filter((account) => account.bankId === bankId);
+    accountGroups.push(addDescendants(bankAccounts.map(({ id }) => id)));
+  }
 
   const selectedAccounts = accounts.filter(({ id }) => accountIds?.includes(id));
   const [firstType = null, ...otherTypes] = new Set(selectedAccounts.map(({ type }) => type));
