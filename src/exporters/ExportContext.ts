@@ -27,7 +27,7 @@ type LabelKey =
   | 'valuationEntry';
 
 /** The words of an exported file, in the user's language. */
-export type ExportLabels = Record<LabelKey | AccountType, string>;
+type ExportLabels = Record<LabelKey | AccountType, string>;
 
 export interface ExportContext {
   /** In code order. */

@@ -12,7 +12,7 @@ export interface MonthlyCashFlow {
   outflowCents: number;
 }
 
-export interface MonthEndCash {
+interface MonthEndCash {
   month: IsoMonth;
   balanceCents: number;
 }

@@ -10,7 +10,7 @@ import { Icon } from '../../components/Icon';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { ACCOUNT_COLORS, type AccountColor } from '../../domain/accounts';
 import { allocateProportionally } from '../../domain/money';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { ExpandableRow, type RowState } from './ExpandableRow';
 import type { DisplayRow } from './useDisplayRows';
 
@@ -33,6 +33,7 @@ export function BalanceSheetCard({
 }: BalanceSheetCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatPercent } = useFormatters();
+  const { isWide } = useLayout();
   const rows = assignDistinctColors(accountRows);
   const shares = allocateProportionally(
     SHARE_TOTAL,
@@ -71,6 +72,7 @@ export function BalanceSheetCard({
       {rows.map((row) => (
         <ExpandableRow
           firstIndent={spacing.lg}
+          isInitiallyExpanded={isWide}
           key={row.key}
           row={row}
           getAccessibilityLabel={describeRow}

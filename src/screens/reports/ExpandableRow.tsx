@@ -23,6 +23,7 @@ export interface RowState {
 interface ExpandableRowProps {
   row: DisplayRow;
   depth?: number;
+  isInitiallyExpanded?: boolean;
   /** Lines up the first level of sub-accounts with the name of their group, in points. */
   firstIndent: number;
   getAccessibilityLabel: (row: DisplayRow) => string;
@@ -37,7 +38,7 @@ export function ExpandableRow({
 }: ExpandableRowProps): ReactElement {
   const { t } = useTranslation();
   const openJournal = useOpenJournal();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(commonProps.isInitiallyExpanded ?? false);
   const isGroup = row.children.length > 0;
   const groupIcon = isExpanded ? 'chevron-up' : 'chevron-down';
 

@@ -12,8 +12,8 @@ export const AMOUNT_COLUMNS = [
 ] as const;
 
 export interface TrialBalanceLayout {
-  /** Three columns do not fit, so the years are the columns. */
-  isTransposed: boolean;
+  /** Three, two or one amount per line. */
+  mode: 'yearRows' | 'yearColumns' | 'list';
   columnWidth: number;
 }
 
@@ -26,6 +26,10 @@ export function TrialBalanceFigures({ years, layout }: TrialBalanceFiguresProps)
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const { year, priorYear } = useYearLabels();
+  const yearColumns = [
+    { key: 'current', label: year },
+    { key: 'prior', label: priorYear },
+  ] as const;
 
   function getFigure(yearKey: keyof TrialBalanceYears, column: keyof TrialBalanceAmounts): Figure {
     const cents = years[yearKey]?.[column];
@@ -34,29 +38,36 @@ export function TrialBalanceFigures({ years, layout }: TrialBalanceFiguresProps)
     return { text, weight: column === 'balanceCents' ? 'semibold' : 'regular' };
   }
 
-  const yearTitles = [year, priorYear].map((text): Figure => ({
-    text,
-    variant: 'caption',
-    color: 'textMuted',
-  }));
-  const lines: { label?: string; figures: Figure[] }[] = layout.isTransposed
-    ? [
-        { figures: yearTitles },
-        ...AMOUNT_COLUMNS.map(({ column, titleKey }) => ({
-          label: t(titleKey),
-          figures: [getFigure('current', column), getFigure('prior', column)],
+  function buildLines(): { label?: string; figures: Figure[] }[] {
+    if (layout.mode === 'yearRows') {
+      return yearColumns.map(({ key, label }) => ({
+        label,
+        figures: AMOUNT_COLUMNS.map(({ column }) => getFigure(key, column)),
+      }));
+    }
+    if (layout.mode === 'list') {
+      return yearColumns.flatMap(({ key, label }) =>
+        AMOUNT_COLUMNS.map(({ column, titleKey }) => ({
+          label: `${t(titleKey)} ${label}`,
+          figures: [getFigure(key, column)],
         })),
-      ]
-    : [
-        { label: year, figures: AMOUNT_COLUMNS.map(({ column }) => getFigure('current', column)) },
-        {
-          label: priorYear,
-          figures: AMOUNT_COLUMNS.map(({ column }) => getFigure('prior', column)),
-        },
-      ];
+      );
+    }
+    const titles = yearColumns.map(({ label }): Figure => ({
+      text: label,
+      variant: 'caption',
+      color: 'textMuted',
+    }));
+    const amountLines = AMOUNT_COLUMNS.map(({ column, titleKey }) => ({
+      label: t(titleKey),
+      figures: yearColumns.map(({ key }) => getFigure(key, column)),
+    }));
+    return [{ figures: titles }, ...amountLines];
+  }
+
   return (
     <>
-      {lines.map((line, index) => (
+      {buildLines().map((line, index) => (
         <FigureLine key={index} {...line} columnWidth={layout.columnWidth} />
       ))}
     </>

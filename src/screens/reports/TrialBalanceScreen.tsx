@@ -28,6 +28,8 @@ import { COLUMN_GAP, useTableWidths, type TableWidths } from './useTableWidths';
 import { useYearLabels } from './useYearLabels';
 
 const MAX_COLUMN_WIDTH = 150;
+/** The longest of Debit, Credit and Balance in either language, in points. */
+const AMOUNT_TITLE_WIDTH = 48;
 
 export function TrialBalanceScreen(): ReactElement {
   const query = useTrialBalance();
@@ -63,8 +65,7 @@ function TrialBalanceTable({ report }: { report: TrialBalance }): ReactElement {
   const sortYear = priorRange ? sort.year : 'current';
   const rows = sortTrialBalanceRows(useNamedRows(report), { ...sort, year: sortYear });
   const widths = useTableWidths([total, ...rows].flatMap(listAmounts));
-  const yearWidth = estimateTextWidth(year, typography.caption.fontSize) * fontScale;
-  const layout = chooseLayout(widths, yearWidth);
+  const layout = chooseLayout(widths, year, fontScale);
 
   function handleColumnSort(nextSort: TrialBalanceSort): void {
     setSort(nextSort);
@@ -118,12 +119,17 @@ function listAmounts({ current, prior }: TrialBalanceYears): number[] {
 
 function chooseLayout(
   { contentWidth, columnWidth }: TableWidths,
-  yearWidth: number,
+  yearLabel: string,
+  fontScale: number,
 ): TrialBalanceLayout {
+  const yearWidth = estimateTextWidth(yearLabel, typography.caption.fontSize) * fontScale;
   const availableWidth = Math.floor((contentWidth - yearWidth) / 3 - COLUMN_GAP);
-  if (availableWidth < columnWidth) return { isTransposed: true, columnWidth };
-  const width = Math.max(columnWidth, Math.min(availableWidth, MAX_COLUMN_WIDTH));
-  return { isTransposed: false, columnWidth: width };
+  if (availableWidth >= columnWidth) {
+    const width = Math.max(columnWidth, Math.min(availableWidth, MAX_COLUMN_WIDTH));
+    return { mode: 'yearRows', columnWidth: width };
+  }
+  const twoColumnsWidth = AMOUNT_TITLE_WIDTH * fontScale + 2 * (columnWidth + COLUMN_GAP);
+  return { mode: twoColumnsWidth <= contentWidth ? 'yearColumns' : 'list', columnWidth };
 }
 
 const styles = StyleSheet.create({

@@ -26,7 +26,7 @@ export function SortHeader({
   const accountColumn = sort.column === 'name' ? 'name' : 'code';
   const amountStyle = [
     styles.amountTitle,
-    layout.isTransposed ? styles.spread : { flexBasis: layout.columnWidth },
+    layout.mode === 'yearRows' ? { flexBasis: layout.columnWidth } : styles.spread,
   ];
 
   function renderTitle(
