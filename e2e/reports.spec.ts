@@ -86,6 +86,29 @@ test('a report row opens exactly its entries', async ({ app }) => {
   await expect(getJournalRows(app, 'Bistro')).toHaveCount(0);
 });
 
+test('the row of a parent account leaves out its sub-accounts', async ({ app }) => {
+  await addEntry(app, { amount: '30', category: 'housing', description: 'Locksmith' });
+  await addEntry(app, { amount: '20', category: 'water', description: 'Water bill' });
+  await app.openTab('TrialBalance');
+
+  await app.getButton(/^Housing\. 2026/).click();
+
+  await expect(getJournalRows(app, 'Locksmith')).toBeVisible();
+  await expect(getJournalRows(app, 'Water bill')).toHaveCount(0);
+});
+
+test('a report row replaces the search of the Journal each time', async ({ app, page }) => {
+  const searchField = page.getByPlaceholder(app.t('journal.search'));
+  await app.openTab('ProfitAndLoss');
+  await app.getButton(/^Groceries, 2025/).click();
+  await searchField.fill('no match');
+  await app.openTab('ProfitAndLoss');
+
+  await app.getButton(/^Groceries, 2025/).click();
+
+  await expect(searchField).toHaveValue('');
+});
+
 test('the journal is saved as CSV after the confirmation', async ({ app, page }) => {
   await app.openTab('BalanceSheet');
   await app.getButton('Export this report').click();
