@@ -4,6 +4,9 @@ import type { JournalDrillDown } from '../domain/journalDrillDown';
 /** Opens the Journal tab on exactly the entries behind a figure. */
 export function useOpenJournal(): (drillDown: JournalDrillDown) => void {
   const navigation = useNavigation();
-  return (drillDown) =>
-    navigation.navigate('Tabs', { screen: 'Journal', params: { drillDown } }, { pop: true });
+  return (drillDown) => {
+    // The Journal applies each object once, so a second press on one figure needs a copy.
+    const params = { drillDown: { ...drillDown } };
+    navigation.navigate('Tabs', { screen: 'Journal', params }, { pop: true });
+  };
 }
