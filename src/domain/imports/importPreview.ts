@@ -1,3 +1,4 @@
+import { mapInChunks } from '../chunks';
 import { addDays, type IsoDate, isImplausibleDate } from '../dates';
 import { isDateLocked } from '../fiscalYears';
 import { sumCents } from '../money';
@@ -70,23 +71,23 @@ const DEFAULT_ACTIONS: Record<PreviewRow['flag']['kind'], RowAction> = {
   similarImport: 'create',
 };
 
-export function flagRows(
+export async function flagRows(
   rows: readonly StatementRow[],
   matches: ReadonlyMap<number, RowMatch>,
   { today, lockedThroughDate }: { today: IsoDate; lockedThroughDate: IsoDate | null },
-): Pick<AccountPreview, 'rows' | 'skippedRows'> {
+): Promise<Pick<AccountPreview, 'rows' | 'skippedRows'>> {
   const isLocked = ({ date }: StatementRow) => isDateLocked(date, lockedThroughDate);
-  const dates = [...new Set(rows.map(({ date }) => date))];
-  const implausibleDates = new Set(dates.filter((date) => isImplausibleDate(date, today)));
+  const flagRow = (row: StatementRow): PreviewRow => ({
+    ...row,
+    flag: matches.get(row.rowNumber) ?? {
+      kind: isImplausibleDate(row.date, today) ? 'implausibleDate' : 'new',
+    },
+  });
   return {
-    rows: rows
-      .filter((row) => !isLocked(row))
-      .map((row) => ({
-        ...row,
-        flag: matches.get(row.rowNumber) ?? {
-          kind: implausibleDates.has(row.date) ? 'implausibleDate' : 'new',
-        },
-      })),
+    rows: await mapInChunks(
+      rows.filter((row) => !isLocked(row)),
+      flagRow,
+    ),
     skippedRows: rows.filter(isLocked).map(({ rowNumber, description, date }) => ({
       rowNumber,
       description,

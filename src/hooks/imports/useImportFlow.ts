@@ -11,8 +11,11 @@ import {
   applyAccountMapping,
   buildImportSource,
   findRememberedAccounts,
+  type PickedStatement,
+  pickStatement,
   readStatementFile,
 } from '../../services/imports/statementFiles';
+import { useFilePick } from '../session/useFilePick';
 import { type Action, useAction } from '../useAction';
 
 export interface FileSelection {
@@ -57,17 +60,18 @@ export function useImportFlow(): ImportFlow {
   const [columns, setColumns] = useState<ColumnsDraft | null>(null);
   const [review, setReview] = useState<ImportReview | null>(null);
 
-  async function pickAndReadFile(): Promise<void> {
+  function startPick(): Promise<PickedStatement | null> {
     setPickedFileName(null);
-    const pickedFile = await userFiles.pickFile();
-    if (!pickedFile) return;
+    return pickStatement(userFiles);
+  }
+
+  async function readFile({ fileName, bytes }: PickedStatement): Promise<void> {
     setSelection(null);
-    setPickedFileName(pickedFile.name);
+    setPickedFileName(fileName);
     // Decoding blocks, so the progress state is painted first.
     await yieldToEventLoop();
-    const file = await readStatementFile(ledger, pickedFile, dateOrder);
-    const accountIds = await findRememberedAccounts(ledger, file);
-    setSelection({ fileName: pickedFile.name, file, accountIds });
+    const file = await readStatementFile(ledger, bytes, dateOrder);
+    setSelection({ fileName, file, accountIds: await findRememberedAccounts(ledger, file) });
   }
 
   async function openNextStep(): Promise<void> {
@@ -89,7 +93,7 @@ export function useImportFlow(): ImportFlow {
     selection,
     columns,
     review,
-    pickFile: useAction(pickAndReadFile, { hasInlineError: true }),
+    pickFile: useFilePick(startPick, readFile),
     advance: useAction(openNextStep),
     goBack: () => (review ? setReview(null) : setColumns(null)),
     selectAccount: (statementIndex, accountId) =>

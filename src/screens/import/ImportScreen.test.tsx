@@ -3,6 +3,7 @@ import { buildOfxText } from '../../../test/buildOfxText';
 import { getBalance, postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
 import { importRows } from '../../../test/statementFiles';
+import { yieldToEventLoop } from '../../domain/chunks';
 import type { Ledger } from '../../services/ledger/Ledger';
 
 const ROW: [string, number, string, string] = ['2026-06-10', -900, 'CB FOURNIL', 'F1'];
@@ -23,6 +24,7 @@ async function pickFile(text: string, arrange?: (ledger: Ledger) => Promise<unkn
   const { ledger, platform } = await openImport(arrange);
   platform.userFiles.fileToPick = { name: 'statement', bytes: Buffer.from(text) };
   await press('Choose a file');
+  await act(yieldToEventLoop);
   return ledger;
 }
 

@@ -80,7 +80,10 @@ export async function previewAccount(
     unlinkedLines: range ? await listUnlinkedLines(db, account.id, range) : [],
     instalmentToleranceCents: 10 ** ledger.currency.exponent,
   });
-  const { rows, skippedRows } = flagRows(statement.rows, matches, { today, lockedThroughDate });
+  const { rows, skippedRows } = await flagRows(statement.rows, matches, {
+    today,
+    lockedThroughDate,
+  });
   return {
     accountId: account.id,
     accountNumber: statement.accountNumber,

@@ -2,26 +2,38 @@ import { findCsvMapping } from '../../db/imports/csvMappings';
 import { getAccountIdsByNumber } from '../../db/imports/importBatches';
 import type { DateOrder } from '../../domain/dates';
 import type { ImportSource } from '../../domain/imports/importPreview';
-import { assertStatementCurrency, hasProfileCurrency } from '../../domain/imports/statement';
+import {
+  assertStatementCurrency,
+  hasProfileCurrency,
+  MAX_FILE_BYTES,
+} from '../../domain/imports/statement';
 import { applySavedMapping, buildLayoutKey, type CsvFile } from '../../importers/csv/parseCsvFile';
 import { assertFileSize } from '../../importers/importLimits';
 import { parseStatementFile, type StatementFile } from '../../importers/parseStatementFile';
-import type { PickedFile } from '../../platform/UserFiles';
+import type { UserFiles } from '../../platform/UserFiles';
 import type { Ledger } from '../ledger/Ledger';
 
-/** Rejects a file that is too large before reading it, and one with nothing in the profile's currency. */
+export interface PickedStatement {
+  fileName: string;
+  bytes: Uint8Array;
+}
+
+/** Null when the user cancels. Rejects a file that is too large before reading it. */
+export async function pickStatement(userFiles: UserFiles): Promise<PickedStatement | null> {
+  const pickedFile = await userFiles.pickFile();
+  if (!pickedFile) return null;
+  if (pickedFile.sizeBytes > MAX_FILE_BYTES) await pickedFile.discard();
+  assertFileSize(pickedFile.sizeBytes);
+  return { fileName: pickedFile.name, bytes: await pickedFile.readBytes() };
+}
+
+/** Rejects a file that has no statement in the profile's currency. */
 export async function readStatementFile(
   { currency }: Ledger,
-  pickedFile: PickedFile,
+  bytes: Uint8Array,
   dateOrder: DateOrder,
 ): Promise<StatementFile> {
-  try {
-    assertFileSize(pickedFile.sizeBytes);
-  } catch (error) {
-    await pickedFile.discard();
-    throw error;
-  }
-  const file = await parseStatementFile(await pickedFile.readBytes(), { currency, dateOrder });
+  const file = await parseStatementFile(bytes, { currency, dateOrder });
   if (!file.statements.some((statement) => hasProfileCurrency(statement, currency.code))) {
     for (const statement of file.statements) assertStatementCurrency(statement, currency.code);
   }
