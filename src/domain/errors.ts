@@ -54,6 +54,7 @@ export type AppErrorCode =
   | 'accountLinkedToFixedAsset'
   // Budgets
   | 'budgetAmountInvalid'
+  | 'budgetAccountInvalid'
   // Profiles and backups
   | 'wrongPassword'
   | 'passwordLockedOut'

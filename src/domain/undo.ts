@@ -43,7 +43,10 @@ export type UndoAction =
   | 'sellFixedAsset'
   | 'cancelFixedAssetSale'
   // Budgets
-  | 'saveBudget';
+  | 'saveBudget'
+  | 'removeBudget'
+  | 'dismissSeries'
+  | 'restoreSeries';
 
 export interface UndoLabel {
   action: UndoAction;

@@ -45,6 +45,7 @@ export type StackParams = {
   // Planning
   Budget: undefined;
   Forecast: undefined;
+  RecurringPayments: undefined;
   // Settings
   Settings: undefined;
   ChangePassword: undefined;

@@ -12,6 +12,8 @@ const ACCOUNT_DETAIL_TABLES = [
   'bank_row',
   'import_batch',
   'csv_mapping',
+  'budget_change',
+  'dismissed_series',
 ];
 
 /** Ordered by code. */

@@ -5,6 +5,7 @@ import { FISCAL_YEARS_SCHEMA } from './version1/fiscalYears';
 import { FIXED_ASSETS_SCHEMA } from './version1/fixedAssets';
 import { IMPORTS_SCHEMA } from './version1/imports';
 import { LOANS_SCHEMA } from './version1/loans';
+import { PLANNING_SCHEMA } from './version1/planning';
 import { TOTALS_SCHEMA } from './version1/totals';
 
 /**
@@ -24,5 +25,6 @@ export const LEDGER_MIGRATIONS: readonly string[] = [
     CLASSIFY_SCHEMA,
     LOANS_SCHEMA,
     FIXED_ASSETS_SCHEMA,
+    PLANNING_SCHEMA,
   ].join(''),
 ];

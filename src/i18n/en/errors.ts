@@ -71,7 +71,8 @@ export const errors: Record<AppErrorCode | 'diskFull' | 'unexpected', string> = 
   accountLinkedToFixedAsset:
     'This account belongs to the asset “{{name}}”. Change, sell or delete it from Fixed assets.',
   // Budgets
-  budgetAmountInvalid: 'A budget cannot be negative.',
+  budgetAmountInvalid: 'Enter a budget of zero or more.',
+  budgetAccountInvalid: 'Choose an expense category that is not archived.',
   // Profiles and backups
   wrongPassword: 'Wrong password',
   passwordLockedOut: 'Too many wrong passwords. Try again in {{seconds}} s.',

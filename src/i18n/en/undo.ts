@@ -53,5 +53,8 @@ export const undo = {
     cancelFixedAssetSale: 'sale cancelled',
     // Budgets
     saveBudget: 'budget saved',
+    removeBudget: 'budget removed',
+    dismissSeries: 'recurring payment dismissed',
+    restoreSeries: 'recurring payment restored',
   },
 };

@@ -74,7 +74,8 @@ export const errors: typeof english = {
   accountLinkedToFixedAsset:
     'Ce compte appartient au bien « {{name}} ». Modifiez-le, vendez-le ou supprimez-le depuis Immobilisations.',
   // Budgets
-  budgetAmountInvalid: 'Un budget ne peut pas être négatif.',
+  budgetAmountInvalid: 'Saisissez un budget positif ou nul.',
+  budgetAccountInvalid: 'Choisissez une catégorie de dépenses non archivée.',
   // Profiles and backups
   wrongPassword: 'Mot de passe incorrect',
   passwordLockedOut: 'Trop de mots de passe incorrects. Réessayez dans {{seconds}} s.',

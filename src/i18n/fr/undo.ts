@@ -55,5 +55,8 @@ export const undo: typeof english = {
     cancelFixedAssetSale: 'vente annulée',
     // Budgets
     saveBudget: 'budget enregistré',
+    removeBudget: 'budget supprimé',
+    dismissSeries: 'opération récurrente ignorée',
+    restoreSeries: 'opération récurrente rétablie',
   },
 };

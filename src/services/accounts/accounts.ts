@@ -7,12 +7,13 @@ import {
   type AccountFields,
 } from '../../db/accounts/accounts';
 import { getAccountTotals } from '../../db/accounts/accountTotals';
+import { endBudget } from '../../db/budget/budgets';
 import type { Db } from '../../db/Db';
 import { assertArchivable, assertDeletable, assertValidAccount } from '../../domain/accountRules';
 import type { Account, AccountTotals } from '../../domain/accounts';
-import type { DateRange } from '../../domain/dates';
+import { shiftMonth, toIsoMonth, type DateRange } from '../../domain/dates';
 import { AppError } from '../../domain/errors';
-import type { Ledger } from '../ledger/Ledger';
+import { getToday, type Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
 import { assertAccountUnlinked } from '../linkedAccounts/linkedAccounts';
 
@@ -66,6 +67,7 @@ export function archiveAccount(ledger: Ledger, id: number): Promise<void> {
     await assertAccountUnlinked(db, id);
     assertArchivable(account, accounts, (await getAccountTotals(db)).get(id));
     await rewriteAccount(db, { ...account, isArchived: true });
+    await endBudget(db, id, shiftMonth(toIsoMonth(getToday(ledger)), 1));
   });
 }
 
