@@ -13,7 +13,7 @@ export async function listProposals(ledger: Ledger): Promise<TransferProposal[]>
 }
 
 export async function acceptAll(ledger: Ledger): Promise<number> {
-  return classifyEntries(ledger, buildAcceptAllRequest((await getClassifyQueue(ledger)).items));
+  return classifyEntries(ledger, buildAcceptAllRequest(await getClassifyQueue(ledger)));
 }
 
 /** Classifies the unclassified entries whose description is `description`. */

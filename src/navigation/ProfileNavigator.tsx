@@ -18,6 +18,8 @@ import { AboutScreen } from '../screens/settings/AboutScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ClassifyScreen } from '../screens/classify/ClassifyScreen';
+import { RulesScreen } from '../screens/rules/RulesScreen';
 import { AppNavigationContainer, Stack } from './AppNavigationContainer';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationResume } from './useNavigationResume';
@@ -40,6 +42,8 @@ export function ProfileNavigator(): ReactElement {
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="ImportHistory" component={ImportHistoryScreen} />
         {/* Classify */}
+        <Stack.Screen name="Classify" component={ClassifyScreen} />
+        <Stack.Screen name="Rules" component={RulesScreen} />
         {/* Reports */}
         <Stack.Screen name="Export" component={ExportScreen} />
         {/* Loans */}

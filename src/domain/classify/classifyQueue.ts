@@ -48,6 +48,17 @@ export interface TransferProposal extends TransferPair {
 
 export type ClassifyItem = MerchantGroup | TransferProposal;
 
+export interface ClassifyQueue {
+  /** The unclassified entries of unlocked years. */
+  entryCount: number;
+  lockedEntryCount: number;
+  /** The accounts that the entries come from, most entries first. */
+  sources: { accountId: number; entryCount: number }[];
+  /** The entries that match a loan instalment. They are in no item. */
+  instalmentEntryIds: number[];
+  items: ClassifyItem[];
+}
+
 type Suggester = (subject: SuggestionSubject) => Suggestion | null;
 
 /** Transfer proposals and merchant groups, the largest amount first. */

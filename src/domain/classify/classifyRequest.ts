@@ -1,4 +1,4 @@
-import type { ClassifyItem, MerchantGroup } from './classifyQueue';
+import type { ClassifyQueue, MerchantGroup } from './classifyQueue';
 import type { TransferPair } from './transfers';
 
 export interface AccountChoice {
@@ -12,6 +12,7 @@ export interface AccountChoice {
 export interface ClassifyRequest {
   choices?: readonly AccountChoice[];
   transfers?: readonly TransferPair[];
+  instalmentEntryIds?: readonly number[];
 }
 
 /** What the user changed on a group's card and has not confirmed yet. */
@@ -37,7 +38,7 @@ export function buildGroupChoice(group: MerchantGroup, draft?: GroupDraft): Acco
 
 /** Confirms every card as it stands, except the doubtful transfers. `drafts` is by group key. */
 export function buildAcceptAllRequest(
-  items: readonly ClassifyItem[],
+  { items, instalmentEntryIds }: ClassifyQueue,
   drafts: ReadonlyMap<string, GroupDraft> = new Map(),
 ): Required<ClassifyRequest> {
   return {
@@ -45,9 +46,11 @@ export function buildAcceptAllRequest(
       item.kind === 'group' ? (buildGroupChoice(item, drafts.get(item.key)) ?? []) : [],
     ),
     transfers: items.flatMap((item) => (item.kind === 'transfer' && !item.isDoubtful ? item : [])),
+    instalmentEntryIds,
   };
 }
 
-export function countRequestEntries({ choices = [], transfers = [] }: ClassifyRequest): number {
-  return choices.reduce((count, { entryIds }) => count + entryIds.length, 2 * transfers.length);
+export function countRequestEntries(request: Required<ClassifyRequest>): number {
+  const choiceEntryCount = request.choices.flatMap(({ entryIds }) => entryIds).length;
+  return choiceEntryCount + 2 * request.transfers.length + request.instalmentEntryIds.length;
 }

@@ -7,6 +7,7 @@ import type { TransferPair } from '../../domain/classify/transfers';
 import { AppError } from '../../domain/errors';
 import type { Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
+import { applyInstalmentSplits } from '../loans/instalments';
 import { assertAssignableAccounts, assignAccounts, type Assignment } from './assignAccounts';
 import { saveAndRunRules } from './rules';
 
@@ -15,10 +16,11 @@ import { saveAndRunRules } from './rules';
  * rules included. Entries that are locked or already classified are skipped.
  */
 export function classifyEntries(ledger: Ledger, request: ClassifyRequest): Promise<number> {
-  const { choices = [], transfers = [] } = request;
+  const { choices = [], transfers = [], instalmentEntryIds = [] } = request;
   // The count is known only once the command has run, and the step reads its label after that.
   const label = { action: 'classifyEntries' as const, count: 0 };
   return runLedgerCommand(ledger, label, async (db) => {
+    label.count += await splitInstalments(db, ledger, instalmentEntryIds);
     label.count += await confirmTransfers(db, transfers);
     label.count += await applyChoices(db, choices);
     if (label.count === 0) throw await explainEmptyResult(db, choices);
@@ -36,6 +38,17 @@ export function declineTransfer(ledger: Ledger, pair: TransferPair): Promise<voi
   return runLedgerCommand(ledger, { action: 'declineTransfer' }, (db) =>
     insertPairs(db, 'declined_transfer', [pair]),
   );
+}
+
+async function splitInstalments(
+  db: Db,
+  ledger: Ledger,
+  entryIds: readonly number[],
+): Promise<number> {
+  if (entryIds.length === 0) return 0;
+  const openEntryIds = (await listUnclassifiedEntries(db, entryIds)).map(({ entryId }) => entryId);
+  await applyInstalmentSplits(db, ledger, openEntryIds);
+  return openEntryIds.length;
 }
 
 async function confirmTransfers(db: Db, pairs: readonly TransferPair[]): Promise<number> {

@@ -9,7 +9,7 @@ import type { Db } from '../../db/Db';
 import { mapInChunks } from '../../domain/chunks';
 import {
   buildClassifyItems,
-  type ClassifyItem,
+  type ClassifyQueue,
   type MerchantEntry,
 } from '../../domain/classify/classifyQueue';
 import { findMerchant } from '../../domain/classify/merchants';
@@ -20,30 +20,28 @@ import {
 } from '../../domain/classify/suggestions';
 import { groupByKey } from '../../domain/collections';
 import type { Ledger } from '../ledger/Ledger';
+import { proposeInstalmentSplits } from '../loans/instalments';
 
-export interface ClassifyQueue {
-  /** The unclassified entries of unlocked years. */
-  entryCount: number;
-  lockedEntryCount: number;
-  /** The accounts that the entries come from, most entries first. */
-  sources: { accountId: number; entryCount: number }[];
-  items: ClassifyItem[];
-}
-
-export async function getClassifyQueue({ db }: Ledger): Promise<ClassifyQueue> {
+export async function getClassifyQueue(ledger: Ledger): Promise<ClassifyQueue> {
+  const { db } = ledger;
   const entries = await mapInChunks(await listUnclassifiedEntries(db), (entry) => ({
     ...entry,
     merchant: findMerchant(entry.description),
   }));
+  const instalmentEntryIds = new Set(
+    (await proposeInstalmentSplits(ledger)).map(({ entryId }) => entryId),
+  );
+  const otherEntries = entries.filter(({ entryId }) => !instalmentEntryIds.has(entryId));
   const accounts = await listAccounts(db);
-  const suggest = createSuggester(accounts, await getChoiceHistory(db, entries));
+  const suggest = createSuggester(accounts, await getChoiceHistory(db, otherEntries));
   return {
     entryCount: entries.length,
     lockedEntryCount: await countLockedUnclassifiedEntries(db),
     sources: [...groupByKey(entries, (entry) => entry.accountId)]
       .map(([accountId, accountEntries]) => ({ accountId, entryCount: accountEntries.length }))
       .sort((first, second) => second.entryCount - first.entryCount),
-    items: buildClassifyItems(entries, accounts, await listDeclinedPairs(db), suggest),
+    instalmentEntryIds: [...instalmentEntryIds],
+    items: buildClassifyItems(otherEntries, accounts, await listDeclinedPairs(db), suggest),
   };
 }
 
