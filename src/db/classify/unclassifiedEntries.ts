@@ -8,6 +8,10 @@ const SUSPENSE_ACCOUNT_ID = "(SELECT id FROM account WHERE role = 'suspense')";
 export const LOCKED_THROUGH_DATE =
   "(SELECT coalesce(max(end_date), '') FROM fiscal_year WHERE locked_at IS NOT NULL)";
 
+/** The accounts of an entry besides that of `s`, its suspense line. */
+const OTHER_ACCOUNT_IDS = `SELECT l.account_id FROM entry_line AS l
+  WHERE l.entry_id = s.entry_id AND l.account_id <> s.account_id`;
+
 /** Newest first, without those of locked years. `entryIds` narrows the list. */
 export function listUnclassifiedEntries(
   db: Db,
@@ -15,13 +19,12 @@ export function listUnclassifiedEntries(
 ): Promise<UnclassifiedEntry[]> {
   return db.getAll(
     `SELECT s.entry_id AS entryId, s.date, e.description,
-       sum(s.credit_cents - s.debit_cents) AS amountCents,
-       (SELECT count(*) FROM entry_line WHERE entry_id = s.entry_id) AS lineCount,
-       coalesce((
-         SELECT l.account_id FROM entry_line AS l LEFT JOIN bank_row AS r ON r.id = l.id
-         WHERE l.entry_id = s.entry_id AND l.account_id <> s.account_id
-         ORDER BY r.id IS NULL, l.id LIMIT 1
-       ), s.account_id) AS accountId
+       sum(s.credit_cents - s.debit_cents) AS amountCents, e.line_count AS lineCount,
+       coalesce(
+         (${OTHER_ACCOUNT_IDS} AND EXISTS (SELECT 1 FROM bank_row WHERE id = l.id)),
+         (${OTHER_ACCOUNT_IDS}),
+         s.account_id
+       ) AS accountId
      FROM entry_line AS s CROSS JOIN entry AS e ON e.id = s.entry_id
      WHERE s.account_id = ${SUSPENSE_ACCOUNT_ID} AND s.date > ${LOCKED_THROUGH_DATE}
        AND (?1 IS NULL OR s.entry_id IN (SELECT value FROM json_each(?1)))

@@ -12,6 +12,7 @@ import {
   getMinimumPatternLength,
   MAX_RULE_PATTERN_LENGTH,
   type ClassifyRule,
+  type RuleDraft,
 } from '../../domain/rules';
 import { useDeleteRule, useSaveRule } from '../../hooks/classify/useRules';
 import { spacing } from '../../theme';
@@ -32,7 +33,7 @@ export function RuleEditorSheet({ rule, ...sheetProps }: RuleEditorSheetProps): 
   const { requiredText } = useFieldSchemas();
   const saveRule = useSaveRule();
   const deleteRule = useDeleteRule();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm<RuleDraft>({
     resolver: yupResolver(
       object({
         pattern: requiredText(MAX_RULE_PATTERN_LENGTH).when(
