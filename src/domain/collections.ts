@@ -16,3 +16,7 @@ export function groupByKey<Item, Key>(
 export function indexById<Item extends { id: number }>(items: readonly Item[]): Map<number, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
+
+export function countMatches<Item>(items: readonly Item[], test: (item: Item) => boolean): number {
+  return items.reduce((count, item) => (test(item) ? count + 1 : count), 0);
+}

@@ -1,8 +1,9 @@
+import { countMatches } from '../../domain/collections';
 import type { CsvMapping } from '../../domain/imports/csvMapping';
 import { negateCents } from '../../domain/money';
 import { parseStatementAmount } from '../statementAmounts';
 import { parseDirection } from './csvVocabulary';
-import { countMatches, isBlankCell } from './profileColumns';
+import { isBlankCell } from './profileColumns';
 import { type CsvRecord, getCell } from './tokenizeCsv';
 
 /** Returns a record's amount, positive for money in, or null when it cannot be read. */

@@ -1,7 +1,8 @@
+import { countMatches } from '../../domain/collections';
 import type { CsvMapping } from '../../domain/imports/csvMapping';
 import { isAmountText, parseStatementAmount } from '../statementAmounts';
 import { type HeaderRole, isAccountCurrencyHeader } from './csvVocabulary';
-import { type ColumnProfile, countMatches } from './profileColumns';
+import { type ColumnProfile } from './profileColumns';
 import { measureBalanceFit } from './runningBalance';
 import { type CsvRecord, getCell } from './tokenizeCsv';
 

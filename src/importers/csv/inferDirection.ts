@@ -1,11 +1,12 @@
 import { mapInChunks } from '../../domain/chunks';
+import { countMatches } from '../../domain/collections';
 import type { CsvMapping } from '../../domain/imports/csvMapping';
 import { parseStatementAmount } from '../statementAmounts';
 import { createAmountReader } from './createAmountReader';
 import { parseDirection } from './csvVocabulary';
 import { MIN_BALANCE_FIT } from './inferAmountColumns';
 import { inferDecimalSeparator } from './inferNotation';
-import { type ColumnProfile, countMatches } from './profileColumns';
+import { type ColumnProfile } from './profileColumns';
 import { measureBalanceFit } from './runningBalance';
 import { type CsvRecord, getCell } from './tokenizeCsv';
 

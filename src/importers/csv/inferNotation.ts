@@ -1,9 +1,9 @@
 import { mapInChunks } from '../../domain/chunks';
+import { countMatches } from '../../domain/collections';
 import type { DateOrder } from '../../domain/dates';
 import type { DecimalSeparator } from '../../domain/imports/csvMapping';
 import { detectDecimalSeparator } from '../statementAmounts';
 import { detectDateOrder } from './csvDates';
-import { countMatches } from './profileColumns';
 
 export interface Inference<Value> {
   value: Value;

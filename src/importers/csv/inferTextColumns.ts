@@ -1,6 +1,7 @@
+import { countMatches } from '../../domain/collections';
 import { findCurrency } from '../../domain/currencies';
 import { classifyDateHeader, isAccountCurrencyHeader, isStatusText } from './csvVocabulary';
-import { type ColumnProfile, countMatches } from './profileColumns';
+import { type ColumnProfile } from './profileColumns';
 
 const DATE_PREFERENCE = ['postingDate', 'operationDate', 'otherDate'];
 /** A column with this many distinct values is free text, not a list of transaction types. */

@@ -1,3 +1,4 @@
+import { countMatches } from '../../domain/collections';
 import type { Currency } from '../../domain/currencies';
 import { AppError } from '../../domain/errors';
 import type { CsvAmbiguity, CsvMapping, SavedCsvMapping } from '../../domain/imports/csvMapping';
@@ -6,7 +7,6 @@ import { applyCsvMapping } from './applyCsvMapping';
 import { splitWords } from './csvVocabulary';
 import { detectDelimiter, findHeaderIndex } from './detectCsvLayout';
 import { inferCsvMapping, type ParseOptions } from './inferCsvMapping';
-import { countMatches } from './profileColumns';
 import { type CsvRecord, tokenizeCsv } from './tokenizeCsv';
 
 export type CsvLayout = Partial<Pick<CsvMapping, 'delimiter' | 'headerIndex'>>;

@@ -1,11 +1,12 @@
 import { mapInChunks } from '../../domain/chunks';
+import { countMatches } from '../../domain/collections';
 import { findCurrency } from '../../domain/currencies';
 import { isAmountText } from '../statementAmounts';
 import { isDateText } from './csvDates';
 import { classifyHeader, type HeaderRole, parseDirection } from './csvVocabulary';
 import type { CsvRecord } from './tokenizeCsv';
 
-export type ValueKind = 'empty' | 'date' | 'number' | 'direction' | 'currency' | 'text' | 'code';
+type ValueKind = 'empty' | 'date' | 'number' | 'direction' | 'currency' | 'text' | 'code';
 
 export interface ColumnProfile {
   index: number;
@@ -46,10 +47,6 @@ export function isBlankCell(cell: string): boolean {
 /** True for text with a word, unlike a reference or an account number. */
 export function isWordText(text: string): boolean {
   return /(?:^|[^\dA-Za-z_])[&A-Za-zÀ-\u1fff\u3040-\ud7a3]{2,}(?![\dA-Za-z_])/.test(text);
-}
-
-export function countMatches<Item>(items: readonly Item[], test: (item: Item) => boolean): number {
-  return items.reduce((count, item) => (test(item) ? count + 1 : count), 0);
 }
 
 function findMainKind(values: readonly string[]): ValueKind {
