@@ -1,17 +1,16 @@
 import { useAccounts } from '../../contexts/LedgerContext';
 import type { NamedAccount } from '../../domain/accounts';
+import { isPaymentAccount } from '../../domain/linkedAccounts/linkedAccounts';
+import { useAccountLinks } from '../linkedAccounts/useLinkedAccounts';
 
 const GROUP_SEED_KEYS = ['cashAndSavings', 'fixedAssets', 'loans'];
 
-/** The accounts whose balance the user can know from a statement, cash accounts first. */
+/** The accounts whose balance the user can read on a statement, cash accounts first. */
 export function useBankAccounts(): NamedAccount[] {
-  return useAccounts()
-    .accounts.filter(
-      ({ type, role, isArchived, seedKey }) =>
-        (type === 'asset' || type === 'liability') &&
-        !role &&
-        !isArchived &&
-        !GROUP_SEED_KEYS.includes(seedKey ?? ''),
-    )
+  const { accounts } = useAccounts();
+  const links = useAccountLinks();
+  return accounts
+    .filter((account) => isPaymentAccount(account, links))
+    .filter(({ seedKey }) => !GROUP_SEED_KEYS.includes(seedKey ?? ''))
     .sort((first, second) => Number(second.isCash) - Number(first.isCash));
 }
