@@ -12,7 +12,7 @@ export function BrowserDatePicker(props: DatePickerProps): ReactElement {
       defaultValue={props.value}
       lang={props.language}
       onChange={({ target }) => isIsoDate(target.value) && props.onSelect(target.value)}
-      onKeyDown={({ key }) => key === 'Escape' && props.onDismiss()}
+      onKeyDown={({ key }) => ['Enter', 'Escape'].includes(key) && props.onDismiss()}
       style={{ fontSize: 16, marginTop: 8, padding: 12 }}
     />
   );

@@ -124,7 +124,9 @@ export class AppDriver {
   /** Opens the date field labelled `label`, and picks `date`. */
   async chooseDate(label: string, date: string): Promise<void> {
     await this.getButton(new RegExp(`^${label}\\b`)).click();
-    await this.page.getByTestId('date-picker').fill(date);
+    const picker = this.page.getByTestId('date-picker');
+    await picker.fill(date);
+    await picker.press('Enter');
   }
 
   private getTab(name: TabName | 'Reports' | 'Wealth'): Locator {

@@ -5,6 +5,12 @@ import { toIsoDate, toLocalDate } from '../../domain/dates';
 import type { DatePickerProps } from '../DatePickerProps';
 
 export function NativeDatePicker(props: DatePickerProps): ReactElement {
+  function selectDate(date: Date): void {
+    // iOS also reports each turn of its month and year wheels, so its calendar must stay open.
+    if (Platform.OS === 'android') props.onDismiss();
+    props.onSelect(toIsoDate(date));
+  }
+
   return (
     <DateTimePicker
       mode="date"
@@ -13,7 +19,7 @@ export function NativeDatePicker(props: DatePickerProps): ReactElement {
       locale={props.language}
       accentColor={props.accentColor}
       accessibilityLabel={props.accessibilityLabel}
-      onValueChange={(_event, date) => props.onSelect(toIsoDate(date))}
+      onValueChange={(_event, date) => selectDate(date)}
       onDismiss={props.onDismiss}
     />
   );

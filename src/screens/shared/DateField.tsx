@@ -45,11 +45,6 @@ export function DateField({
     setIsPicking(!isPicking);
   }
 
-  function selectDate(date: IsoDate): void {
-    setIsPicking(false);
-    onChange(date);
-  }
-
   return (
     <View style={style}>
       {variant === 'row' ? (
@@ -75,7 +70,7 @@ export function DateField({
           accessibilityLabel={label}
           language={language}
           accentColor={colors.primary}
-          onSelect={selectDate}
+          onSelect={onChange}
           onDismiss={() => setIsPicking(false)}
         />
       )}
