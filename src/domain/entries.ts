@@ -50,6 +50,10 @@ export function getNetCents({ debitCents, creditCents }: DebitCredit): number {
   return debitCents - creditCents;
 }
 
+export function omitZeroLines(lines: readonly LineDraft[]): LineDraft[] {
+  return lines.filter((line) => getNetCents(line) !== 0);
+}
+
 export function sumLines(lines: readonly DebitCredit[]): DebitCredit {
   return {
     debitCents: sumCents(lines, (line) => line.debitCents),

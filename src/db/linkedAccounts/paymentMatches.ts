@@ -56,16 +56,12 @@ export async function listPaymentCandidates(
   return rows.map((row) => ({ ...row, isUnclassified: Boolean(row.isUnclassified) }));
 }
 
-/** The lines of `entryIds` that hold a statement row's identity, on another account than this. */
-export function listBankLines(
-  db: Db,
-  entryIds: readonly number[],
-  linkedAccountId: number,
-): Promise<{ lineId: number; entryId: number }[]> {
-  return db.getAll(
-    `SELECT l.id AS lineId, l.entry_id AS entryId
-     FROM entry_line AS l CROSS JOIN bank_row AS r ON r.id = l.id
-     WHERE l.entry_id IN (SELECT value FROM json_each(?)) AND l.account_id <> ?`,
-    [JSON.stringify(entryIds), linkedAccountId],
+/** Those of `entryIds` that have a line with a statement row's identity. */
+export async function listImportedEntryIds(db: Db, entryIds: readonly number[]): Promise<number[]> {
+  const rows = await db.getAll<{ id: number }>(
+    `SELECT DISTINCT l.entry_id AS id FROM entry_line AS l CROSS JOIN bank_row AS r ON r.id = l.id
+     WHERE l.entry_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(entryIds)],
   );
+  return rows.map(({ id }) => id);
 }

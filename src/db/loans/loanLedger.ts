@@ -40,7 +40,7 @@ export function listLoanOpeningTargets(db: Db): Promise<OpeningTarget[]> {
   );
 }
 
-/** An instalment stays paid while its entry debits the loan, or the interest when that is all. */
+/** An instalment stays paid while its entry holds its principal or its interest. */
 export function listStaleLinks(db: Db): Promise<StaleLink[]> {
   return db.getAll(
     `SELECT loan.id AS loanId, p.entry_id AS entryId, NULL AS revisionId, NULL AS date,
@@ -49,7 +49,7 @@ export function listStaleLinks(db: Db): Promise<StaleLink[]> {
      WHERE p.entry_id IN (SELECT id FROM changed_entry) AND NOT EXISTS (
        SELECT 1 FROM entry_line AS l CROSS JOIN account AS a ON a.id = l.account_id
        WHERE l.entry_id = p.entry_id AND l.debit_cents > 0
-         AND (a.id = loan.account_id OR a.seed_key = 'loanInterest')
+         AND (a.id = loan.account_id OR a.seed_key IN ('loanInterest', 'openingBalance'))
      )
      UNION ALL
      SELECT loan.id, r.entry_id, r.id, l.date,

@@ -1,11 +1,12 @@
 import type { Currency } from '../currencies';
 import type { IsoDate } from '../dates';
-import { buildLine, getNetCents, sumLines, type LineDraft } from '../entries';
+import { buildLine, getNetCents, omitZeroLines, sumLines, type LineDraft } from '../entries';
 import type { ExpectedPayment } from '../linkedAccounts/matchPayments';
 import type { ScheduleRow } from '../loanSchedule';
 import type { Loan } from './loans';
 
 export interface InstalmentSplit {
+  dueDate: IsoDate;
   /** What leaves the paying account: the sum of the three parts. */
   amountCents: number;
   principalCents: number;
@@ -25,9 +26,10 @@ export interface InstalmentProposal extends InstalmentSplit {
   isUnclassified: boolean;
 }
 
-export interface CostAccountIds {
+export interface SplitAccountIds {
   interest: number;
   insurance: number;
+  openingBalance: number;
 }
 
 /** One unit of the currency. */
@@ -53,22 +55,28 @@ export function buildExpectedDebit(
 /** Any difference between `amountCents` and the schedule goes to interest. */
 export function splitInstalment(
   { insuranceCents }: Loan,
-  { principalCents }: ScheduleRow,
+  { dueDate, principalCents }: ScheduleRow,
   amountCents: number,
 ): InstalmentSplit {
   const interestCents = amountCents - principalCents - insuranceCents;
-  return { amountCents, principalCents, interestCents, insuranceCents };
+  return { dueDate, amountCents, principalCents, interestCents, insuranceCents };
 }
 
+/**
+ * The opening entry already includes the principal of an instalment due by `addedOn`. Once that
+ * entry is locked it cannot make room for it, so that principal goes against opening balances.
+ */
 export function buildInstalmentLines(
   loan: Loan,
   split: InstalmentSplit,
-  costAccountIds: CostAccountIds,
+  accountIds: SplitAccountIds,
 ): LineDraft[] {
+  const isInLockedOpeningEntry = loan.isLocked && split.dueDate <= loan.addedOn;
+  const principalAccountId = isInLockedOpeningEntry ? accountIds.openingBalance : loan.accountId;
   return omitZeroLines([
-    buildLine(loan.accountId, split.principalCents),
-    buildLine(costAccountIds.interest, split.interestCents),
-    buildLine(costAccountIds.insurance, split.insuranceCents),
+    buildLine(principalAccountId, split.principalCents),
+    buildLine(accountIds.interest, split.interestCents),
+    buildLine(accountIds.insurance, split.insuranceCents),
     buildLine(loan.payingAccountId, -split.amountCents),
   ]);
 }
@@ -99,8 +107,4 @@ export function resplitInstalment(
     buildLine(accountIds.interest, paymentCents - rows.next.principalCents),
     ...lines.filter(({ accountId }) => !Object.values(accountIds).includes(accountId)),
   ]);
-}
-
-export function omitZeroLines(lines: readonly LineDraft[]): LineDraft[] {
-  return lines.filter((line) => getNetCents(line) !== 0);
 }

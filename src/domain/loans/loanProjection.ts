@@ -66,9 +66,9 @@ function listSampleDates(startDate: IsoDate, endDate: IsoDate): IsoDate[] {
 function listTickDates(startDate: IsoDate, endDate: IsoDate): IsoDate[] {
   const lastYear = splitDate(endDate).year;
   const yearStep = Math.max(Math.ceil((lastYear - splitDate(startDate).year) / MAX_TICK_COUNT), 1);
-  const halfStepDate = addMonths(startDate, 6 * yearStep);
+  const earliestDate = addMonths(startDate, 8 * yearStep);
   return Array.from(
     { length: MAX_TICK_COUNT - 1 },
     (_, index) => `${lastYear - (MAX_TICK_COUNT - 1 - index) * yearStep}-01-01`,
-  ).filter((date) => date > halfStepDate);
+  ).filter((date) => date > earliestDate);
 }

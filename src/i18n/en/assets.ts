@@ -72,10 +72,10 @@ export const assets = {
     goneTitle: 'Nothing to show',
     deleteTitle: 'Delete “{{name}}”?',
     deleteLocked: 'It has entries in a locked year. Unlock the year from the balance sheet first.',
-    unclassifiedCount_one: '{{count, number}} imported payment goes back to “To classify”.',
-    unclassifiedCount_other: '{{count, number}} imported payments go back to “To classify”.',
-    deletedCount_one: '{{count, number}} payment that no statement confirms is deleted.',
-    deletedCount_other: '{{count, number}} payments that no statement confirms are deleted.',
+    unclassifiedCount_one:
+      '{{count, number}} payment stays in the journal and goes back to “To classify”.',
+    unclassifiedCount_other:
+      '{{count, number}} payments stay in the journal and go back to “To classify”.',
     keptCount_one: '{{count, number}} other entry stays, with its account.',
     keptCount_other: '{{count, number}} other entries stay, with their account.',
   },

@@ -78,10 +78,10 @@ export const assets: typeof english = {
     deleteTitle: 'Supprimer « {{name}} » ?',
     deleteLocked:
       'Des écritures figurent dans un exercice verrouillé. Déverrouillez d’abord l’exercice depuis le bilan.',
-    unclassifiedCount_one: '{{count, number}} paiement importé retourne dans « À classer ».',
-    unclassifiedCount_other: '{{count, number}} paiements importés retournent dans « À classer ».',
-    deletedCount_one: '{{count, number}} paiement qu’aucun relevé ne confirme est supprimé.',
-    deletedCount_other: '{{count, number}} paiements qu’aucun relevé ne confirme sont supprimés.',
+    unclassifiedCount_one:
+      '{{count, number}} paiement reste au journal et retourne dans « À classer ».',
+    unclassifiedCount_other:
+      '{{count, number}} paiements restent au journal et retournent dans « À classer ».',
     keptCount_one: '{{count, number}} autre écriture est conservée, avec son compte.',
     keptCount_other: '{{count, number}} autres écritures sont conservées, avec leur compte.',
   },

@@ -8,15 +8,20 @@ import { useFormatters } from '../../contexts/FormattersContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ScheduleAmounts, ScheduleLine, ScheduleYear } from '../../domain/loans/scheduleViews';
 import { radii, spacing, type ColorToken } from '../../theme';
+import { FIRST_COLUMN_WIDTH, type ScheduleLayout } from './useScheduleLayout';
 
 type RowState = ScheduleLine['state'] | ScheduleYear['state'];
+
+interface ScheduleHeaderProps {
+  firstLabel: string;
+  layout: ScheduleLayout;
+}
 
 interface ScheduleRowProps {
   label: string;
   state: RowState;
   amounts: ScheduleAmounts;
-  /** Puts the amounts under the date, each with its label, when five columns do not fit. */
-  isStacked: boolean;
+  layout: ScheduleLayout;
   onPress?: () => void;
 }
 
@@ -29,22 +34,21 @@ const STATE_STYLES: Record<RowState, { icon: IconName; color: ColorToken }> = {
   overdue: { icon: 'alert-circle', color: 'error' },
 };
 
-const COLUMNS = [
-  { field: 'paymentCents', labelKey: 'loans.schedule.payment', flex: 9.5 },
-  { field: 'interestCents', labelKey: 'loans.interest', flex: 8.5 },
-  { field: 'principalCents', labelKey: 'loans.principal', flex: 9.5 },
-  { field: 'remainingCents', labelKey: 'loans.schedule.remaining', flex: 11.5 },
-] as const;
-
-export function ScheduleHeader({ firstLabel }: { firstLabel: string }): ReactElement {
+export function ScheduleHeader({ firstLabel, layout }: ScheduleHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.row}>
       <AppText variant="caption2" color="textMuted" style={styles.firstCell}>
         {firstLabel}
       </AppText>
-      {COLUMNS.map(({ field, labelKey, flex }) => (
-        <AppText key={field} variant="caption2" color="textMuted" align="right" style={{ flex }}>
+      {layout.columns.map(({ field, labelKey, width }) => (
+        <AppText
+          key={field}
+          variant="caption2"
+          color="textMuted"
+          align="right"
+          style={{ flex: width }}
+        >
           {t(labelKey)}
         </AppText>
       ))}
@@ -53,7 +57,8 @@ export function ScheduleHeader({ firstLabel }: { firstLabel: string }): ReactEle
 }
 
 export function ScheduleRow(props: ScheduleRowProps): ReactElement {
-  const { label, state, amounts, isStacked, onPress } = props;
+  const { label, state, amounts, layout, onPress } = props;
+  const { columns, isStacked, textVariant } = layout;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatAmount } = useFormatters();
@@ -62,7 +67,7 @@ export function ScheduleRow(props: ScheduleRowProps): ReactElement {
   const accessibilityLabel = [
     label,
     stateLabel,
-    ...COLUMNS.map(({ field, labelKey }) => `${t(labelKey)} ${formatAmount(amounts[field])}`),
+    ...columns.map(({ field, labelKey }) => `${t(labelKey)} ${formatAmount(amounts[field])}`),
   ].join(', ');
   const isCurrent = state === 'next' || state === 'running';
   const style = [
@@ -84,15 +89,15 @@ export function ScheduleRow(props: ScheduleRowProps): ReactElement {
           </AppText>
         </View>
       </View>
-      {COLUMNS.map(({ field, labelKey, flex }) => (
-        <View key={field} style={isStacked ? styles.stackedCell : { flex }}>
+      {columns.map(({ field, labelKey, width }) => (
+        <View key={field} style={isStacked ? styles.stackedCell : { flex: width }}>
           {isStacked && (
             <AppText variant="caption2" color="textMuted">
               {t(labelKey)}
             </AppText>
           )}
           <AppText
-            variant="caption"
+            variant={textVariant}
             weight={field === 'remainingCents' ? 'semibold' : 'regular'}
             align={isStacked ? 'left' : 'right'}
             isTabular
@@ -130,7 +135,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   stackedRow: { flexWrap: 'wrap', rowGap: spacing.xs },
-  firstCell: { flex: 11, gap: 2 },
+  firstCell: { flex: FIRST_COLUMN_WIDTH, gap: 2 },
   stackedFirstCell: { width: '100%', flexDirection: 'row', justifyContent: 'space-between' },
   stackedCell: { minWidth: '50%' },
   state: { flexDirection: 'row', alignItems: 'center', gap: 3 },

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { ListGroup } from '../../components/ListGroup';
@@ -11,11 +11,10 @@ import type { Instalment } from '../../domain/loans/loanStatus';
 import {
   listScheduleYears,
   selectNearbyLines,
-  type ScheduleAmounts,
   type ScheduleLine,
 } from '../../domain/loans/scheduleViews';
-import { sizes } from '../../theme';
 import { ScheduleHeader, ScheduleRow } from './ScheduleRow';
+import { useScheduleLayout } from './useScheduleLayout';
 
 export type ScheduleView = 'nearby' | 'all' | 'years';
 
@@ -26,18 +25,14 @@ interface ScheduleTableProps {
   onSelect: (instalment: Instalment) => void;
 }
 
-/** In points: the margins and the first column, and one character across the four amounts. */
-const FIXED_WIDTH = 120;
-const CHARACTER_WIDTH = 26;
-
 export function ScheduleTable({ lines, view, onSelect }: ScheduleTableProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { fiscalYearStartMonth } = useLedger();
   const years = view === 'years' ? listScheduleYears(lines, fiscalYearStartMonth) : null;
-  const isStacked = useIsStacked(years ?? lines);
-  const header = !isStacked && (
-    <ScheduleHeader firstLabel={t(years ? 'loans.schedule.year' : 'common.date')} />
+  const layout = useScheduleLayout(years ?? lines);
+  const header = !layout.isStacked && (
+    <ScheduleHeader layout={layout} firstLabel={t(years ? 'loans.schedule.year' : 'common.date')} />
   );
 
   const renderLine = ({ instalment, key, ...line }: ScheduleLine): ReactElement => (
@@ -46,7 +41,7 @@ export function ScheduleTable({ lines, view, onSelect }: ScheduleTableProps): Re
       label={formatDate(line.date, 'short')}
       state={line.state}
       amounts={line}
-      isStacked={isStacked}
+      layout={layout}
       onPress={instalment ? () => onSelect(instalment) : undefined}
     />
   );
@@ -59,7 +54,7 @@ export function ScheduleTable({ lines, view, onSelect }: ScheduleTableProps): Re
         <View style={styles.fill}>
           <FlashList
             data={lines}
-            extraData={isStacked}
+            extraData={layout}
             keyExtractor={({ key }) => key}
             renderItem={({ item }) => renderLine(item)}
             ItemSeparatorComponent={LineSeparator}
@@ -78,7 +73,7 @@ export function ScheduleTable({ lines, view, onSelect }: ScheduleTableProps): Re
               label={label}
               state={state}
               amounts={amounts}
-              isStacked={isStacked}
+              layout={layout}
             />
           ))
         : selectNearbyLines(lines).map(renderLine)}
@@ -88,22 +83,6 @@ export function ScheduleTable({ lines, view, onSelect }: ScheduleTableProps): Re
 
 function LineSeparator(): ReactElement {
   return <Divider />;
-}
-
-function useIsStacked(rows: readonly ScheduleAmounts[]): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  const { formatAmount } = useFormatters();
-  const countCharacters = (field: keyof ScheduleAmounts): number => {
-    const largestCents = rows.reduce((cents, row) => Math.max(cents, row[field]), 0);
-    return formatAmount(largestCents, { hasSymbol: false }).length;
-  };
-  // The last column is one character wider than the others.
-  const characterCount = Math.max(
-    countCharacters('remainingCents'),
-    countCharacters('paymentCents') + 1,
-  );
-  const neededWidth = (FIXED_WIDTH + characterCount * CHARACTER_WIDTH) * Math.max(fontScale, 1);
-  return neededWidth > Math.min(width, sizes.readableWidth);
 }
 
 const styles = StyleSheet.create({

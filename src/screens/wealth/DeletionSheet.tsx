@@ -15,7 +15,7 @@ interface DeletionSheetProps extends Omit<SheetProps, 'title'> {
   onConfirm: () => void;
 }
 
-const COUNT_KEYS = ['unclassifiedCount', 'deletedCount', 'keptCount'] as const;
+const COUNT_KEYS = ['unclassifiedCount', 'keptCount'] as const;
 
 /** Says what deleting a loan or an asset does to its entries, before it is done. */
 export function DeletionSheet({

@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.sm,
   },
-  item: { flexGrow: 1, gap: 2 },
+  item: { flexGrow: 1, minWidth: '28%', gap: 2 },
   headerItem: { flexDirection: 'column-reverse', gap: 0 },
 });

@@ -215,9 +215,16 @@ describe('sellFixedAsset', () => {
 });
 
 describe('deleteFixedAsset', () => {
-  it('leaves no entry of a revalued and sold asset', async () => {
-    await revalueCar('2026-01-15', 15_000_00);
+  it('returns the proceeds of a sale to suspense', async () => {
     await sellCar(12_000_00);
+
+    await deleteFixedAsset(ledger, car.id);
+
+    expect(await getBalance(ledger, 'suspense')).toBe(12_000_00);
+  });
+
+  it('leaves no entry or account of a revalued asset', async () => {
+    await revalueCar('2026-01-15', 15_000_00);
 
     await deleteFixedAsset(ledger, car.id);
 

@@ -7,6 +7,7 @@ import {
   saveValuation,
 } from '../../db/fixedAssets/fixedAssets';
 import { getLedgerDates } from '../../db/ledger/fiscalYears';
+import { countOtherEntries } from '../../db/linkedAccounts/accountLinks';
 import type { Account } from '../../domain/accounts';
 import { isIsoDate, type IsoDate } from '../../domain/dates';
 import { buildLinePair } from '../../domain/entries';
@@ -35,10 +36,10 @@ import {
   unlinkAccount,
 } from '../linkedAccounts/linkedAccounts';
 import {
-  countReleasedPayments,
   findPaymentMatch,
   postPayment,
   releasePayments,
+  unclassifyPayments,
 } from '../linkedAccounts/linkedEntries';
 import { assertDateUnlocked, removeValuation } from './synchronizeFixedAssets';
 
@@ -153,15 +154,19 @@ export async function getFixedAssetDeletionEffects(
   id: number,
 ): Promise<DeletionEffects> {
   const asset = await loadFixedAsset(db, id);
-  const counts = await countReleasedPayments(db, asset.accountId, listProceedsEntryIds(asset));
-  return { isLocked: await isLocked(db, asset), ...counts };
+  const entryIds = listProceedsEntryIds(asset);
+  return {
+    isLocked: await isLocked(db, asset),
+    unclassifiedCount: entryIds.length,
+    keptCount: await countOtherEntries(db, asset.accountId, entryIds),
+  };
 }
 
 export function deleteFixedAsset(ledger: Ledger, id: number): Promise<void> {
   return runLedgerCommand(ledger, { action: 'deleteFixedAsset' }, async (db) => {
     const asset = await loadFixedAsset(db, id);
     for (const valuation of asset.valuations) await removeValuation(db, asset, valuation);
-    await releasePayments(db, asset.accountId, listProceedsEntryIds(asset));
+    await unclassifyPayments(db, asset.accountId, listProceedsEntryIds(asset));
     await deleteFixedAssetById(db, id);
     await unlinkAccount(db, asset);
   });

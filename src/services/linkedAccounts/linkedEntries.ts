@@ -1,4 +1,4 @@
-import { getSystemAccountId } from '../../db/accounts/accounts';
+import { listAccounts } from '../../db/accounts/accounts';
 import type { Db } from '../../db/Db';
 import {
   deleteEntriesById,
@@ -6,16 +6,19 @@ import {
   listEntriesById,
   replaceEntryLines,
 } from '../../db/entries/entries';
-import { countOtherEntries } from '../../db/linkedAccounts/accountLinks';
-import { listBankLines, listPaymentCandidates } from '../../db/linkedAccounts/paymentMatches';
+import {
+  listImportedEntryIds,
+  listPaymentCandidates,
+} from '../../db/linkedAccounts/paymentMatches';
+import { getSystemAccount } from '../../domain/accounts';
 import {
   assertValidEntry,
   buildLine,
   getNetCents,
+  omitZeroLines,
   sumLines,
   type EntryDraft,
 } from '../../domain/entries';
-import type { DeletionEffects } from '../../domain/linkedAccounts/deletionEffects';
 import {
   selectBestMatches,
   type ExpectedPayment,
@@ -61,34 +64,34 @@ export async function releasePayments(
   linkedAccountId: number,
   entryIds: readonly number[],
 ): Promise<void> {
-  const bankLines = await listBankLines(db, entryIds, linkedAccountId);
-  const bankLineIds = new Set(bankLines.map(({ lineId }) => lineId));
-  const importedEntryIds = new Set(bankLines.map(({ entryId }) => entryId));
-  const suspenseAccountId = await getSystemAccountId(db, 'suspense');
+  const importedIds = await listImportedEntryIds(db, entryIds);
+  await unclassifyPayments(db, linkedAccountId, importedIds);
+  await deleteEntriesById(
+    db,
+    entryIds.filter((id) => !importedIds.includes(id)),
+  );
+}
 
-  const changes = (await listEntriesById(db, [...importedEntryIds])).map((entry) => {
-    const keptLines = entry.lines.filter(({ id }) => bankLineIds.has(id));
-    const suspenseLine = buildLine(suspenseAccountId, -getNetCents(sumLines(keptLines)));
-    return { entry, lines: [...keptLines, suspenseLine] };
+/** Keeps the bank's side of each payment, against suspense, so that no bank balance changes. */
+export async function unclassifyPayments(
+  db: Db,
+  linkedAccountId: number,
+  entryIds: readonly number[],
+): Promise<void> {
+  const accounts = await listAccounts(db);
+  const suspenseAccountId = getSystemAccount(accounts, 'suspense').id;
+  const bankAccountIds = accounts
+    .filter(({ id, type }) => id !== linkedAccountId && (type === 'asset' || type === 'liability'))
+    .map(({ id }) => id);
+
+  const changes = (await listEntriesById(db, entryIds)).map((entry) => {
+    const bankLines = entry.lines.filter(({ accountId }) => bankAccountIds.includes(accountId));
+    const suspenseLine = buildLine(suspenseAccountId, -getNetCents(sumLines(bankLines)));
+    return { entry, lines: omitZeroLines([...bankLines, suspenseLine]) };
   });
   await replaceEntryLines(db, changes);
   await deleteEntriesById(
     db,
-    entryIds.filter((id) => !importedEntryIds.has(id)),
+    changes.filter(({ lines }) => lines.length === 0).map(({ entry }) => entry.id),
   );
-}
-
-/** What `releasePayments` would do with the same parameters. */
-export async function countReleasedPayments(
-  db: Db,
-  linkedAccountId: number,
-  entryIds: readonly number[],
-): Promise<Omit<DeletionEffects, 'isLocked'>> {
-  const bankLines = await listBankLines(db, entryIds, linkedAccountId);
-  const unclassifiedCount = new Set(bankLines.map(({ entryId }) => entryId)).size;
-  return {
-    unclassifiedCount,
-    deletedCount: entryIds.length - unclassifiedCount,
-    keptCount: await countOtherEntries(db, linkedAccountId, entryIds),
-  };
 }

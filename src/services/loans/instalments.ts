@@ -1,3 +1,4 @@
+import { getSystemAccountId } from '../../db/accounts/accounts';
 import type { Db } from '../../db/Db';
 import { listEntriesById, replaceEntryLines } from '../../db/entries/entries';
 import { deletePaymentLinks, insertPaymentLinks, listLoans } from '../../db/loans/loans';
@@ -9,7 +10,7 @@ import {
   buildInstalmentLines,
   getInstalmentToleranceCents,
   splitInstalment,
-  type CostAccountIds,
+  type SplitAccountIds,
   type InstalmentProposal,
 } from '../../domain/loans/instalmentSplits';
 import type { Loan } from '../../domain/loans/loans';
@@ -77,13 +78,13 @@ export async function applyInstalmentSplits(
   const proposals = (await matchInstalments(db, ledger, loans)).filter(({ entryId }) =>
     entriesById.has(entryId),
   );
-  const costAccountIds = await ensureCostAccounts(db);
+  const splitAccountIds = await ensureSplitAccounts(db);
 
   const changes = proposals.flatMap((proposal) => {
     const entry = entriesById.get(proposal.entryId);
     const loan = loansById.get(proposal.loanId);
     if (!entry || !loan) return [];
-    return { entry, lines: buildInstalmentLines(loan, proposal, costAccountIds) };
+    return { entry, lines: buildInstalmentLines(loan, proposal, splitAccountIds) };
   });
   await replaceEntryLines(db, changes);
   await insertPaymentLinks(db, proposals);
@@ -106,7 +107,7 @@ export function recordInstalment(ledger: Ledger, record: InstalmentRecord): Prom
     const debit = buildExpectedDebit(loan, date, amountCents, toleranceCents);
     const match = record.isNewEntry ? null : await findPaymentMatch({ db }, debit);
     const split = splitInstalment(loan, instalment, -(match ?? debit).netCents);
-    const lines = buildInstalmentLines(loan, split, await ensureCostAccounts(db));
+    const lines = buildInstalmentLines(loan, split, await ensureSplitAccounts(db));
     const entryId = await postPayment(db, ledger, { date, description: loan.name, lines }, match);
     await insertPaymentLinks(db, [{ loanId, period, entryId }]);
   });
@@ -168,9 +169,10 @@ async function matchInstalments(
   });
 }
 
-async function ensureCostAccounts(db: Db): Promise<CostAccountIds> {
+async function ensureSplitAccounts(db: Db): Promise<SplitAccountIds> {
   return {
     interest: await ensureSeedAccount(db, 'loanInterest'),
     insurance: await ensureSeedAccount(db, 'loanInsurance'),
+    openingBalance: await getSystemAccountId(db, 'openingBalance'),
   };
 }

@@ -177,7 +177,7 @@ describe('updateLoan', () => {
 });
 
 describe('deleteLoan', () => {
-  it('returns imported payments to suspense and deletes those recorded by hand', async () => {
+  it('returns its payments to suspense, so that the bank balance holds', async () => {
     const loan = await addLoan(ledger);
     await importInstalments('2026-06-05');
     await recordInstalment(ledger, { loanId: loan.id, period: 73 });
@@ -185,9 +185,9 @@ describe('deleteLoan', () => {
     const effects = await getLoanDeletionEffects(ledger, loan.id);
     await deleteLoan(ledger, loan.id);
 
-    expect(effects).toMatchObject({ unclassifiedCount: 1, deletedCount: 1, keptCount: 0 });
-    expect(await getBalance(ledger, 'suspense')).toBe(-995_09);
-    expect(await getBalance(ledger, 'checking')).toBe(-995_09);
+    expect(effects).toMatchObject({ unclassifiedCount: 2, keptCount: 0 });
+    expect(await getBalance(ledger, 'suspense')).toBe(-1_990_18);
+    expect(await getBalance(ledger, 'checking')).toBe(-1_990_18);
   });
 
   it('deletes the account that it created', async () => {
@@ -229,6 +229,15 @@ describe('a loan with entries in a locked year', () => {
     await updateLoan(ledger, loanId, { ...MORTGAGE, insuranceCents: 20_00 });
 
     expect((await getLoanStatus(ledger, loanId)).nextInstalment?.totalCents).toBe(985_09);
+  });
+
+  it("keeps today's debt when an instalment that counted as paid is imported", async () => {
+    await importInstalments('2026-06-05');
+
+    expect(await getLoanStatus(ledger, loanId)).toMatchObject({
+      loan: { payments: [{ period: 66 }, { period: 72 }] },
+      remainingCents: KNOWN_DEBT_CENTS,
+    });
   });
 
   it('cannot be deleted', async () => {

@@ -1,4 +1,5 @@
 import { getLastIds } from '../../db/entries/entries';
+import { countOtherEntries } from '../../db/linkedAccounts/accountLinks';
 import { deleteLoanById, insertLoan, listLoans, rewriteLoan } from '../../db/loans/loans';
 import type { Account } from '../../domain/accounts';
 import { AppError } from '../../domain/errors';
@@ -20,7 +21,7 @@ import {
   renameLinkedAccount,
   unlinkAccount,
 } from '../linkedAccounts/linkedAccounts';
-import { countReleasedPayments, releasePayments } from '../linkedAccounts/linkedEntries';
+import { unclassifyPayments } from '../linkedAccounts/linkedEntries';
 import { loadLoan } from './loadLoan';
 import { synchronizeLoan } from './synchronizeLoan';
 
@@ -81,15 +82,19 @@ export function updateLoan(ledger: Ledger, id: number, input: LoanInput): Promis
 
 export async function getLoanDeletionEffects(ledger: Ledger, id: number): Promise<DeletionEffects> {
   const loan = await loadLoan(ledger.db, id);
-  const counts = await countReleasedPayments(ledger.db, loan.accountId, listLoanEntryIds(loan));
-  return { isLocked: loan.isLocked, ...counts };
+  const entryIds = listLoanEntryIds(loan);
+  return {
+    isLocked: loan.isLocked,
+    unclassifiedCount: entryIds.length,
+    keptCount: await countOtherEntries(ledger.db, loan.accountId, entryIds),
+  };
 }
 
 export function deleteLoan(ledger: Ledger, id: number): Promise<void> {
   return runLedgerCommand(ledger, { action: 'deleteLoan' }, async (db) => {
     const loan = await loadLoan(db, id);
     await deleteLoanById(db, id);
-    await releasePayments(db, loan.accountId, listLoanEntryIds(loan));
+    await unclassifyPayments(db, loan.accountId, listLoanEntryIds(loan));
     await unlinkAccount(db, loan);
   });
 }

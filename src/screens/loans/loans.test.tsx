@@ -1,0 +1,79 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { getBalance, postEntry } from '../../../test/createTestLedger';
+import { renderProfileApp } from '../../../test/renderProfileApp';
+import { addLoan } from '../../../test/wealthFixtures';
+import { lockFiscalYear } from '../../services/yearLock/yearLock';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openLoans(arrange?) {
+  const app = await renderProfileApp(arrange);
+  await userEvent.press(screen.getByRole('tab', { name: 'Wealth' }));
+  await userEvent.press(await screen.findByRole('tab', { name: 'Loans' }));
+  return app;
+}
+
+async function typeTerms(rate, term) {
+  await pressButton('Add a loan');
+  await userEvent.paste(await screen.findByLabelText('Amount borrowed'), '200 000');
+  await userEvent.paste(screen.getByLabelText('Annual rate'), rate);
+  await userEvent.paste(screen.getByLabelText('Term in months'), term);
+}
+
+it('shows the payment as the terms are typed', async () => {
+  await openLoans(addLoan);
+
+  await typeTerms('1,5', '240');
+
+  expect(await screen.findByText('€965.09')).toBeOnTheScreen();
+});
+
+it('shows a field error for a rate and a term out of range', async () => {
+  await openLoans(addLoan);
+  await typeTerms('101', '601');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter a rate from 0 to 100')).toBeOnTheScreen();
+  expect(screen.getByText('Enter 1 to 600 months')).toBeOnTheScreen();
+});
+
+it('records the next payment from the schedule', async () => {
+  const { ledger } = await openLoans(addLoan);
+  await pressButton(/^Mortgage/);
+  await pressButton('Mark 5 July as paid');
+
+  await pressButton('Record payment');
+
+  await screen.findByText('73 of 240');
+  expect(await getBalance(ledger, 'checking')).toBe(-995_09);
+});
+
+it('applies an early repayment with the chosen effect', async () => {
+  await openLoans(addLoan);
+  await pressButton(/^Mortgage/);
+  await pressButton(/^Repay early/);
+  await userEvent.paste(await screen.findByLabelText('Amount to repay'), '20000');
+  await userEvent.press(await screen.findByRole('radio', { name: /Lower payment/ }));
+
+  await pressButton('Apply repayment');
+
+  expect(await screen.findByText('15 Jun 2026 · Lower payment')).toBeOnTheScreen();
+});
+
+it('says why a loan with locked entries cannot be deleted', async () => {
+  await openLoans(async (ledger) => {
+    await postEntry(ledger, '2025-03-01', 'groceries', 'checking', 50_00);
+    await addLoan(ledger);
+    await lockFiscalYear(ledger, 2025);
+  });
+  await pressButton(/^Mortgage/);
+  await pressButton('Edit loan');
+
+  await pressButton('Delete loan');
+
+  expect(await screen.findByText(/^It has entries in a locked year/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+});
