@@ -1,3 +1,4 @@
+import { openSettings } from '../support/profileSteps';
 import { test } from './fixtures';
 
 test('first launch', async ({ app, capture }) => {
@@ -34,4 +35,25 @@ test('fiscal year selector', async ({ app, capture }) => {
   await app.openDemo();
   await app.getButton(app.t('navigation.yearLabel', { year: 2026 })).click();
   await capture('fiscal-year-sheet');
+});
+
+test('several profiles', async ({ app, capture }) => {
+  const { t } = app;
+  const name = 'Mamie Odette et Papi Jean-Baptiste de La Rochefoucauld';
+  await app.openEmptyProfile();
+  await openSettings(app);
+  await app.getButton(t('profiles.unlock.switchProfile')).click();
+  await app.createProfile(name);
+  await app.skipTour();
+  await openSettings(app);
+  await capture('settings-long-name');
+  await app.getButton(t('profiles.unlock.switchProfile')).click();
+  await capture('profile-picker-several');
+
+  await app.getButton(t('profiles.picker.menu', { name })).click();
+  await capture('profile-menu');
+  await app.getButton(t('profiles.delete.action')).click();
+  await app.getField(t('profiles.delete.typeName', { name })).fill(name);
+  await app.failPassword(5);
+  await capture('profile-delete-lockout');
 });

@@ -64,6 +64,7 @@ export class AppDriver {
   async openEmptyProfile(name = 'Camille'): Promise<void> {
     await this.launch('/?empty');
     await this.createProfile(name);
+    await this.skipTour();
     await this.waitForTabs();
   }
 
@@ -73,6 +74,11 @@ export class AppDriver {
     await this.getField(this.t('profiles.newPassword', { minimum: 8 })).fill(DEMO_PASSWORD);
     await this.getField(this.t('profiles.confirmPassword')).fill(DEMO_PASSWORD);
     await this.getButton(this.t('profiles.submit')).click();
+  }
+
+  async skipTour(): Promise<void> {
+    await this.getButton(this.t('tour.skip')).click();
+    await this.getButton(this.t('tour.skip')).waitFor({ state: 'detached' });
   }
 
   async submitPassword(password: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
@@ -77,12 +77,15 @@ interface FilterChipRowProps {
   children: ReactNode;
   /** False when the parent has no side padding; by default the row extends over that padding. */
   isInsideGutter?: boolean;
+  /** The view that fits the chips, which can be narrower or wider than the row. */
+  chipsRef?: Ref<View>;
   style?: StyleProp<ViewStyle>;
 }
 
 export function FilterChipRow({
   children,
   isInsideGutter = true,
+  chipsRef,
   style,
 }: FilterChipRowProps): ReactElement {
   return (
@@ -93,7 +96,9 @@ export function FilterChipRow({
       style={[styles.row, isInsideGutter && styles.rowInsideGutter, style]}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <View ref={chipsRef} style={styles.chips}>
+        {children}
+      </View>
     </ScrollView>
   );
 }
@@ -125,5 +130,6 @@ const styles = StyleSheet.create({
   clear: { width: 32, alignItems: 'center', justifyContent: 'center' },
   row: { flexGrow: 0, flexShrink: 0 },
   rowInsideGutter: { marginHorizontal: -spacing.lg },
-  rowContent: { gap: 6, paddingHorizontal: spacing.lg },
+  rowContent: { paddingHorizontal: spacing.lg },
+  chips: { flexDirection: 'row', gap: 6 },
 });

@@ -14,12 +14,15 @@ export const Stack = createNativeStackNavigator<StackParams>();
 interface AppNavigationContainerProps {
   initialState?: InitialState;
   onStateChange?: (state: NavigationState | undefined) => void;
+  /** Rendered over every screen, with access to `useNavigation`. */
+  overlay?: ReactNode;
   /** `Stack.Screen` elements. */
   children: ReactNode;
 }
 
 /** A stack of screens that draw their own header. */
 export function AppNavigationContainer({
+  overlay,
   children,
   ...containerProps
 }: AppNavigationContainerProps): ReactElement {
@@ -31,6 +34,7 @@ export function AppNavigationContainer({
   return (
     <NavigationContainer {...containerProps} theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+      {overlay}
     </NavigationContainer>
   );
 }

@@ -9,6 +9,7 @@ import { Icon } from '../components/Icon';
 import { useTheme } from '../contexts/ThemeContext';
 import { useClassifiableCount } from '../hooks/dashboard/useDashboard';
 import { BrandMark } from '../screens/shared/BrandMark';
+import { useTourTarget } from '../screens/tour/tourTargets';
 import { radii, sizes, spacing } from '../theme';
 import { TAB_GROUPS, TAB_ICONS, type TabName } from './tabs';
 import { useNewEntryAction } from './useNewEntryAction';
@@ -17,6 +18,8 @@ export function NavigationRail({ state, navigation, insets }: BottomTabBarProps)
   const { t } = useTranslation();
   const { colors } = useTheme();
   const newEntry = useNewEntryAction();
+  const tabsRef = useTourTarget('tabs');
+  const journalTabRef = useTourTarget('journalTab');
   const classifiableCount = useClassifiableCount();
 
   function renderTab(tab: TabName): ReactElement {
@@ -26,6 +29,7 @@ export function NavigationRail({ state, navigation, insets }: BottomTabBarProps)
     return (
       <AppPressable
         key={tab}
+        ref={tab === 'Journal' ? journalTabRef : undefined}
         role="tab"
         accessibilityLabel={label}
         aria-selected={isSelected}
@@ -68,7 +72,7 @@ export function NavigationRail({ state, navigation, insets }: BottomTabBarProps)
           variant={newEntry.isLocked ? 'header' : 'primary'}
           onPress={newEntry.onPress}
         />
-        <View role="tablist" style={styles.tabs}>
+        <View ref={tabsRef} role="tablist" style={styles.tabs}>
           {TAB_GROUPS.map((group) => (
             <Fragment key={group.name}>
               {group.tabs.length > 1 && (
@@ -99,7 +103,7 @@ export function NavigationRail({ state, navigation, insets }: BottomTabBarProps)
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg, paddingRight: spacing.md },
   brand: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-  tabs: { flexGrow: 1, gap: 2 },
+  tabs: { gap: 2, marginBottom: 'auto' },
   group: { paddingHorizontal: spacing.md, paddingTop: spacing.xl, paddingBottom: spacing.xs },
   tab: {
     minHeight: sizes.touchTarget,

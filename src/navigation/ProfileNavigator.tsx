@@ -20,6 +20,7 @@ import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ClassifyScreen } from '../screens/classify/ClassifyScreen';
 import { RulesScreen } from '../screens/rules/RulesScreen';
+import { GuidedTour } from '../screens/tour/GuidedTour';
 import { AppNavigationContainer, Stack } from './AppNavigationContainer';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationResume } from './useNavigationResume';
@@ -29,7 +30,7 @@ export function ProfileNavigator(): ReactElement {
   const navigationResume = useNavigationResume();
   return (
     <>
-      <AppNavigationContainer {...navigationResume}>
+      <AppNavigationContainer {...navigationResume} overlay={<GuidedTour />}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="YearSummary" component={YearSummaryScreen} />
         {/* Journal */}

@@ -5,6 +5,7 @@ import { LedgerProvider } from '../contexts/LedgerProvider';
 import { useAutoLock } from '../hooks/session/useAutoLock';
 import { useRequiredOpenProfile, useSessionActions } from '../hooks/session/useProfiles';
 import { ErrorBoundary } from '../screens/shared/ErrorBoundary';
+import { TourTargetsProvider } from '../screens/tour/tourTargets';
 import { ProfileNavigator } from './ProfileNavigator';
 
 /** Everything that belongs to the open profile. Locking unmounts it. */
@@ -25,7 +26,9 @@ export function ProfileRoot(): ReactElement {
   return (
     <ErrorBoundary footer={switchButton}>
       <LedgerProvider ledger={ledger}>
-        <ProfileNavigator />
+        <TourTargetsProvider>
+          <ProfileNavigator />
+        </TourTargetsProvider>
       </LedgerProvider>
     </ErrorBoundary>
   );

@@ -7,6 +7,7 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { useTabBarBottom } from '../components/useSheetPadding';
 import { useTheme } from '../contexts/ThemeContext';
+import { useTourTarget } from '../screens/tour/tourTargets';
 import { radii, sizes, spacing } from '../theme';
 import { TAB_GROUPS, type TabGroup } from './tabs';
 import { useNewEntryAction } from './useNewEntryAction';
@@ -19,6 +20,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { colors } = useTheme();
   const bottom = useTabBarBottom();
   const newEntry = useNewEntryAction();
+  const tabsRef = useTourTarget('tabs');
+  const journalTabRef = useTourTarget('journalTab');
   const visitedTabs = state.history.map(
     ({ key }) => state.routes.find((route) => route.key === key)?.name,
   );
@@ -31,6 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     return (
       <AppPressable
         key={group.name}
+        ref={group.name === 'Journal' ? journalTabRef : undefined}
         role="tab"
         accessibilityLabel={label}
         aria-selected={isSelected}
@@ -67,6 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         ]}
       />
       <View
+        ref={tabsRef}
         role="tablist"
         style={[styles.bar, { backgroundColor: colors.tabBar, borderColor: colors.tabBarBorder }]}
       >

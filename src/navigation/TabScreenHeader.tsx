@@ -7,6 +7,7 @@ import { IconButton } from '../components/IconButton';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useProfile } from '../hooks/session/useProfiles';
 import { ProfileAvatar } from '../screens/shared/ProfileAvatar';
+import { useTourTarget } from '../screens/tour/tourTargets';
 import { spacing, useLayout } from '../theme';
 import { FiscalYearSelector } from './FiscalYearSelector';
 import { findTabGroup, type TabName } from './tabs';
@@ -19,6 +20,7 @@ export function TabScreenHeader(): ReactElement {
   const profile = useProfile();
   const { hasRail } = useLayout();
   const group = findTabGroup(tabName);
+  const settingsRef = useTourTarget('settings');
 
   return (
     <View style={styles.header}>
@@ -29,6 +31,7 @@ export function TabScreenHeader(): ReactElement {
         </AppText>
         <FiscalYearSelector />
         <IconButton
+          ref={tabName === 'Dashboard' ? settingsRef : undefined}
           variant="header"
           icon="settings-outline"
           accessibilityLabel={t('navigation.settings')}

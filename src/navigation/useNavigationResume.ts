@@ -15,7 +15,15 @@ export function useNavigationResume(): NavigationResume {
   return {
     initialState,
     onStateChange(state) {
-      latestState.current = state;
+      latestState.current = state && removeNestedParams(state);
     },
   };
+}
+
+/** The params of a nested navigator name an earlier destination, which it would open on mount. */
+function removeNestedParams(state: NavigationState): NavigationState {
+  const routes = state.routes.map((route) =>
+    route.state ? { ...route, params: undefined } : route,
+  );
+  return { ...state, routes };
 }

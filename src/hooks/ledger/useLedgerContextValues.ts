@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useLedger, type Accounts, type FiscalYears } from '../../contexts/LedgerContext';
@@ -8,6 +8,7 @@ import { getFiscalYearId } from '../../domain/fiscalYears';
 import { getAccounts } from '../../services/accounts/accounts';
 import { getFiscalCalendar } from '../../services/ledger/fiscalYears';
 import { createFiscalYearStore } from '../../stores/fiscalYearStore';
+import { useResumableState } from '../session/useResume';
 import { useLedgerQuery } from './useLedgerQuery';
 
 /** Null while it loads. A failure goes to the error boundary: no screen works without accounts. */
@@ -24,7 +25,7 @@ export function useAccountsValue(): Accounts | null {
 
 export function useFiscalYearsValue(): FiscalYears | null {
   const { fiscalYearStartMonth } = useLedger();
-  const [store] = useState(createFiscalYearStore);
+  const [store] = useResumableState('fiscalYear', createFiscalYearStore);
   const selectedId = useStore(store, (state) => state.selectedId);
   const { data: calendar, error } = useLedgerQuery(['fiscalCalendar'], getFiscalCalendar);
   if (error && !calendar) throw error;

@@ -33,7 +33,7 @@ export function useCaptureOnLock(key: string, capture: () => unknown): void {
 /** Like `useState`, but the value outlasts an automatic lock. */
 export function useResumableState<Value>(
   key: string,
-  initialValue: Value,
+  initialValue: Value | (() => Value),
 ): [Value, Dispatch<SetStateAction<Value>>] {
   const [value, setValue] = useState(useResumedValue<Value>(key) ?? initialValue);
   useCaptureOnLock(key, () => value);

@@ -4,6 +4,7 @@ import { CardSkeleton, ListSkeleton } from '../../components/Skeleton';
 import { hasCashFlow, type Dashboard } from '../../domain/reports/dashboard';
 import { useDashboard } from '../../hooks/dashboard/useDashboard';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
+import { BackupReminder } from '../backup/BackupReminder';
 import { LoanProjectionCard } from '../loans/LoanProjectionCard';
 import { LockedYearBanner } from '../shared/LockedYearBanner';
 import { QueryContent } from '../shared/QueryContent';
@@ -29,6 +30,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <ScreenLayout isTab topBar={<TabScreenHeader />} hero={<CashFigure dashboard={query.data} />}>
       <LockedYearBanner />
+      <BackupReminder />
       <QueryContent query={query} skeleton={skeleton}>
         {(dashboard) => <DashboardCards dashboard={dashboard} />}
       </QueryContent>

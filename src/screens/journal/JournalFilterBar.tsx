@@ -13,15 +13,17 @@ import { useBanks } from '../../hooks/accounts/useAccountQueries';
 import { spacing } from '../../theme';
 import { AccountPickerSheet } from '../shared/AccountPickerSheet';
 import { useSheet } from '../shared/useSheet';
+import { useTourTarget } from '../tour/tourTargets';
 import { MenuChip, type ChoicesProps } from './MenuChip';
 import { MonthChip, YearChip } from './PeriodChips';
 
 export const JournalFilterBar = memo(function JournalFilterBar(props: ChoicesProps): ReactElement {
   const { t } = useTranslation();
+  const filtersRef = useTourTarget('filters');
   const { cashFlow } = props.choices;
   const clearCashFlow = (): void => props.onChange({ cashFlow: undefined });
   return (
-    <FilterChipRow isInsideGutter={false} style={styles.row}>
+    <FilterChipRow chipsRef={filtersRef} isInsideGutter={false} style={styles.row}>
       {cashFlow && (
         <FilterChip
           isSelected

@@ -8,9 +8,11 @@ import { IconButton } from '../../components/IconButton';
 import { useFiscalYears } from '../../contexts/LedgerContext';
 import { useUndoHistory } from '../../hooks/ledger/useUndoHistory';
 import { spacing, useLayout } from '../../theme';
+import { useTourTarget } from '../tour/tourTargets';
 
 export const JournalTitleBar = memo(function JournalTitleBar(): ReactElement {
   const { t } = useTranslation();
+  const importRef = useTourTarget('import');
   const navigation = useNavigation();
   const { isNarrow } = useLayout();
   const { canUndo, canRedo, undo, redo } = useUndoHistory();
@@ -41,6 +43,7 @@ export const JournalTitleBar = memo(function JournalTitleBar(): ReactElement {
         onPress={redo}
       />
       <Button
+        ref={importRef}
         isCompact
         isOnHeader
         icon={isNarrow ? undefined : 'download-outline'}

@@ -6,10 +6,12 @@ import { CategoryIcon } from '../../components/CategoryIcon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useUnclassifiedCount } from '../../hooks/journal/useJournal';
+import { useTourTarget } from '../tour/tourTargets';
 
 /** Renders nothing when no entry waits for a category. */
 export function UnclassifiedPrompt(): ReactElement | null {
   const { t } = useTranslation();
+  const classifyRef = useTourTarget('classify');
   const navigation = useNavigation();
   const count = useUnclassifiedCount();
   if (count === 0) return null;
@@ -21,6 +23,7 @@ export function UnclassifiedPrompt(): ReactElement | null {
         leading={<CategoryIcon icon="pricetags" color="amber" />}
         action={
           <Button
+            ref={classifyRef}
             isCompact
             variant="secondary"
             label={t('journal.unclassified.action')}

@@ -13,6 +13,7 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import { useToday } from '../../hooks/useToday';
 import { PasswordSheet } from '../shared/PasswordSheet';
 import { useSheet, type SheetState } from '../shared/useSheet';
+import { useTourTarget } from '../tour/tourTargets';
 
 /** The sheet's subject is the list of the years that change, oldest first. */
 interface YearSheetProps {
@@ -22,6 +23,7 @@ interface YearSheetProps {
 /** Locks or unlocks the selected year. */
 export function YearLockButton(): ReactElement {
   const { t } = useTranslation();
+  const lockRef = useTourTarget('lock');
   const { fiscalYears, selectedYear } = useFiscalYears();
   const lockSheet = useSheet<FiscalYear[]>();
   const unlockSheet = useSheet<FiscalYear[]>();
@@ -29,6 +31,7 @@ export function YearLockButton(): ReactElement {
     <>
       {selectedYear.isLocked ? (
         <Button
+          ref={lockRef}
           variant="header"
           icon="lock-open"
           label={t('reports.unlock.button')}
@@ -36,6 +39,7 @@ export function YearLockButton(): ReactElement {
         />
       ) : (
         <Button
+          ref={lockRef}
           variant="header"
           icon="lock-closed"
           label={t('reports.lock.button')}
