@@ -23,7 +23,13 @@ export const PREFIX_TERMS = new Set(
     mobile payment, miscellaneous payments, payment, purchase, pos, pos merchandise, visa, vis,
     mastercard, maestro, contactless, recurring, authorized, authorised, preauthorized, automatic,
     on, at, to, from, ach, ach credit, bacs, bgc, dd, so, fpi, fpo, eft, eftpos, wire, transfer, tfr,
-    etransfer, interac, zelle, sent, received, withdrawal, deposit, refund, return, presentment`),
+    etransfer, interac, zelle, sent, received, withdrawal, deposit, refund, return, presentment, xfer,
+    interne, externe, internet, transaction`),
+);
+
+/** Field names that introduce the counterparty, as in "POUR: ..." or "/BEN ...". */
+export const COUNTERPARTY_FIELD_TERMS = new Set(
+  parseTerms('de, pour, vers, ben, beneficiaire, frm, from, to, payee, name, nom'),
 );
 
 /** They end a name: what follows is a reference, a period or the means of payment. */

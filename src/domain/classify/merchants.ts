@@ -3,6 +3,7 @@ import {
   CASH_WITHDRAWAL_TERMS,
   CHEQUE_TERMS,
   CONNECTOR_TERMS,
+  COUNTERPARTY_FIELD_TERMS,
   PREFIX_TERMS,
   PROCESSOR_TERMS,
   SUFFIX_TERMS,
@@ -24,11 +25,12 @@ interface LabelWord {
   term: string;
   startIndex: number;
   endIndex: number;
-  /** Followed by a colon, as in "MOTIF:" or "ID:". */
+  /** Written as "MOTIF:" or "/MOTIF". */
   isFieldName: boolean;
 }
 
 const MAX_NAME_WORD_COUNT = 6;
+const COMMON_TERM_SETS = [CONNECTOR_TERMS, TITLE_TERMS, PROCESSOR_TERMS, PREFIX_TERMS];
 const WORD_PATTERN = /[^\s*;,:/\\()|#"]+/g;
 const PUNCTUATION_PATTERN = /[!-/:-@[-`{-~°–—]/g;
 const TIME_OR_DATE_PATTERN = /^\d+(h\d*|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)$/;
@@ -39,7 +41,7 @@ const TIME_OR_DATE_PATTERN = /^\d+(h\d*|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|
  */
 export function findMerchant(description: string): Merchant | null {
   const label = collapseWhitespace(description);
-  const words = skipPrefixes(splitWords(label));
+  const words = skipPrefixes(skipToCounterpartyField(splitWords(label)));
   if (matchTerm(CHEQUE_TERMS, words, 0) || matchTerm(CASH_WITHDRAWAL_TERMS, words, 0)) return null;
 
   const nameWords = takeNameWords(words);
@@ -77,7 +79,7 @@ function splitWords(label: string): LabelWord[] {
     term: normalizeSearchText(text).replace(PUNCTUATION_PATTERN, ''),
     startIndex: index,
     endIndex: index + text.length,
-    isFieldName: label[index + text.length] === ':',
+    isFieldName: label[index + text.length] === ':' || label.endsWith(' /', index),
   })).filter((word) => word.term !== '');
 }
 
@@ -86,6 +88,13 @@ function matchTerm(terms: ReadonlySet<string>, words: LabelWord[], index: number
   const term = words[index]?.term ?? '';
   if (terms.has(`${term} ${words[index + 1]?.term}`)) return 2;
   return terms.has(term) ? 1 : 0;
+}
+
+function skipToCounterpartyField(words: LabelWord[]): LabelWord[] {
+  const fieldIndex = words.findIndex(
+    ({ isFieldName, term }) => isFieldName && COUNTERPARTY_FIELD_TERMS.has(term),
+  );
+  return words.slice(fieldIndex + 1);
 }
 
 function skipPrefixes(words: LabelWord[]): LabelWord[] {
@@ -117,7 +126,6 @@ function takeNameWords(words: LabelWord[]): LabelWord[] {
 }
 
 function isDistinctive(word: LabelWord): boolean {
-  const { term } = word;
-  const isCommon = CONNECTOR_TERMS.has(term) || TITLE_TERMS.has(term) || PROCESSOR_TERMS.has(term);
-  return term.length > 1 && !isCommon && !isReference(word);
+  const isCommon = COMMON_TERM_SETS.some((terms) => terms.has(word.term));
+  return word.term.length > 1 && !isCommon && !word.isFieldName && !isReference(word);
 }

@@ -30,6 +30,7 @@ export const classify = {
     message: 'Every entry has its category, so your reports are up to date.',
     lockedTitle: 'Nothing to classify here',
     dashboard: 'See the dashboard',
+    rules: 'Manage rules',
   },
   rules: {
     title: 'Rules',

@@ -33,6 +33,7 @@ export const classify: typeof english = {
     message: 'Chaque écriture a sa catégorie : vos rapports sont à jour.',
     lockedTitle: 'Rien à classer ici',
     dashboard: 'Voir la synthèse',
+    rules: 'Gérer les règles',
   },
   rules: {
     title: 'Règles',

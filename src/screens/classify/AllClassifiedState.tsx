@@ -25,6 +25,10 @@ export function AllClassifiedState({
         label: t('classify.done.dashboard'),
         onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Dashboard' })),
       }}
+      secondaryAction={{
+        label: t('classify.done.rules'),
+        onPress: () => navigation.navigate('Rules'),
+      }}
     />
   );
 }

@@ -26,6 +26,9 @@ interface ClassifyListProps {
   onChangeDraft: (groupKey: string, changes: GroupDraft) => void;
 }
 
+/** Each confirmation shows a snackbar: the last card must scroll clear of it. */
+const SNACKBAR_CLEARANCE = 80;
+
 export function ClassifyList({ queue, drafts, onChangeDraft }: ClassifyListProps): ReactElement {
   const { t } = useTranslation();
   const sheetPadding = useSheetPadding('footer');
@@ -72,7 +75,7 @@ export function ClassifyList({ queue, drafts, onChangeDraft }: ClassifyListProps
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={sheetPadding}
+        contentContainerStyle={{ ...sheetPadding, paddingBottom: SNACKBAR_CLEARANCE }}
         ListHeaderComponent={
           queue.instalmentEntryIds.length > 0 ? (
             <View style={styles.item}>

@@ -116,16 +116,17 @@ interface EntryRowProps {
 
 function EntryRow({ entry, onPress, onSplit }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatAmount, formatDate } = useFormatters();
   const { accountsById } = useAccounts();
   const { description, date, accountId, amountCents } = entry;
+  const details = `${formatDate(date, 'medium')} · ${accountsById.get(accountId)?.name}`;
   return (
     <>
       <Divider />
       <View style={styles.row}>
         <AppPressable
           role="button"
-          accessibilityLabel={undefined}
+          accessibilityLabel={[description, formatAmount(amountCents), details].join(', ')}
           feedback="highlight"
           onPress={onPress}
           style={styles.main}
@@ -133,7 +134,7 @@ function EntryRow({ entry, onPress, onSplit }: EntryRowProps): ReactElement {
           <AmountText kind="signed" cents={amountCents} />
           <AppText variant="footnote">{description}</AppText>
           <AppText variant="footnote" color="textMuted">
-            {formatDate(date, 'medium')} · {accountsById.get(accountId)?.name}
+            {details}
           </AppText>
         </AppPressable>
         <Button

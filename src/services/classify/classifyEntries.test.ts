@@ -6,6 +6,7 @@ import {
   getBalance,
 } from '../../../test/createTestLedger';
 import { importRows } from '../../../test/importRows';
+import { addLoan, setToday } from '../../../test/wealthFixtures';
 import { buildLine } from '../../domain/entries';
 import { archiveAccount } from '../accounts/accounts';
 import { createEntries } from '../entries/entries';
@@ -59,6 +60,18 @@ describe('classifyEntries', () => {
     expect(await acceptAll(ledger)).toBe(4);
     await undoLastStep(ledger);
     expect(await dumpTables(ledger)).toEqual(expectedTables);
+  });
+
+  it('accepts a loan instalment as a split, not as a merchant', async () => {
+    const ledger = await createTestLedger();
+    await addLoan(ledger);
+    setToday(ledger, '2026-07-20');
+    await importRows(ledger, checking, [['2026-07-05', -99509, 'ECH PRET']]);
+    expect(await listGroups(ledger)).toEqual([]);
+
+    await acceptAll(ledger);
+
+    expect(await getBalance(ledger, 'loanInterest')).toBe(18270);
   });
 
   it('skips the locked entries of a request', async () => {

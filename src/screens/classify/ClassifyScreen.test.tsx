@@ -1,0 +1,58 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { ACCOUNT_IDS, getBalance } from '../../../test/createTestLedger';
+import { importRows } from '../../../test/importRows';
+import { renderProfileApp } from '../../../test/renderProfileApp';
+import { getRules } from '../../services/classify/rules';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openClassify() {
+  const { ledger } = await renderProfileApp(async (newLedger) => {
+    await importRows(newLedger, ACCOUNT_IDS.checking, [
+      ['2026-06-02', -3000, 'CB LIDL 01/06'],
+      ['2026-06-09', -4000, 'CB LIDL 08/06'],
+      ['2026-06-10', -9000, 'VIR VERS LIVRET'],
+    ]);
+    await importRows(newLedger, ACCOUNT_IDS.savings, [['2026-06-10', 9000, 'VIR COMPTE JOINT']]);
+  });
+  await pressButton('Classify');
+  await screen.findByText('3 from Checking, 1 from Savings');
+  return ledger;
+}
+
+it('shows the finished state once every suggestion is accepted', async () => {
+  await openClassify();
+  await pressButton('Accept all suggestions');
+  expect(await screen.findByText('All classified')).toBeOnTheScreen();
+});
+
+it('creates no rule when Remember is turned off', async () => {
+  const ledger = await openClassify();
+  await userEvent.press(screen.getByRole('switch', { name: 'Remember for “LIDL”' }));
+
+  await pressButton('Classify Lidl');
+
+  await screen.findByText('2 entries classified');
+  expect(await getRules(ledger)).toEqual([]);
+});
+
+it('classifies one entry of a group on its own', async () => {
+  const ledger = await openClassify();
+  await pressButton(/^Open Lidl/);
+  await pressButton(/CB LIDL 01\/06.*Checking/);
+  await userEvent.paste(await screen.findByPlaceholderText(/^Search/), 'Pets');
+
+  await userEvent.press(await screen.findByRole('radio', { name: /^Pets/ }));
+
+  await screen.findByText('2 from Checking, 1 from Savings', { includeHiddenElements: true });
+  expect(await getBalance(ledger, 'pets')).toBe(3000);
+});
+
+it('lists both sides of a declined transfer as merchants', async () => {
+  await openClassify();
+  await pressButton('Not a transfer');
+  expect(await screen.findByText('Livret')).toBeOnTheScreen();
+  expect(screen.getByText('Compte Joint')).toBeOnTheScreen();
+});
