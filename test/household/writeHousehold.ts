@@ -77,7 +77,15 @@ export async function writeTransactions(
       .map((transaction) => toEntryDraft(transaction, accountIds));
     for (const { id } of await createEntries(ledger, drafts)) entryIds.push(id);
   }
+  await confirmTransfers(ledger, transactions, entryIds);
+}
 
+/** `entryIds` holds the entry of each of `transactions`, in order. */
+export async function confirmTransfers(
+  ledger: Ledger,
+  transactions: HouseholdTransaction[],
+  entryIds: number[],
+): Promise<void> {
   const sides = transactions.flatMap(({ transferId, amountCents }, index) =>
     transferId === null ? [] : { transferId, amountCents, entryId: entryIds[index] },
   );

@@ -45,7 +45,8 @@ export async function unlockProfileWithBiometrics(
   return completeUnlock(registry, profileId, database);
 }
 
-function completeUnlock(
+/** The part of an unlock that follows key derivation. */
+export function completeUnlock(
   registry: ProfileRegistry,
   profileId: string,
   database: DatabaseFile,
