@@ -154,9 +154,9 @@ export const imports = {
   balance: {
     matches: 'Closing balance matches',
     differs: 'Closing balance differs by {{difference}}',
-    differsHint:
-      'A period may be missing, or an entry may not have reached the bank yet. Nothing is adjusted.',
+    differsHint: 'A period may be missing, or an entry may not have reached the bank yet.',
     before: 'Before import',
+    openingChange: 'Opening balance, recalculated',
     movement: 'Imported rows',
     after: 'After import',
     statement: 'On your statement',

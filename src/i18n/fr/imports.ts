@@ -159,8 +159,9 @@ export const imports: typeof english = {
     matches: 'Le solde du relevé concorde',
     differs: 'Écart de {{difference}} avec le relevé',
     differsHint:
-      'Il manque peut-être une période, ou une écriture n’est pas encore passée en banque. Rien n’est ajusté.',
+      'Il manque peut-être une période, ou une écriture n’est pas encore passée en banque.',
     before: 'Avant l’import',
+    openingChange: 'Solde d’ouverture recalculé',
     movement: 'Lignes importées',
     after: 'Après l’import',
     statement: 'Sur votre relevé',

@@ -57,7 +57,10 @@ export function BalanceCard({ preview, confirmation }: BalanceCardProps): ReactE
       <View style={styles.figures}>
         <Figure label={t('imports.balance.before')} cents={balance.booksCents} />
         {openingChangeCents !== 0 && (
-          <Figure label={t('common.openingEntry')} cents={openingChangeCents} />
+          <Figure
+            label={t(isOpeningSet ? 'common.openingEntry' : 'imports.balance.openingChange')}
+            cents={openingChangeCents}
+          />
         )}
         <Figure label={t('imports.balance.movement')} cents={movementCents} />
         <Divider />
