@@ -112,7 +112,7 @@ export function MerchantGroupCard({
       </View>
       {rulePattern && (
         <View style={[cardStyles.row, styles.rememberRow]}>
-          <AppText aria-hidden variant="footnote" style={cardStyles.fill}>
+          <AppText aria-hidden variant="footnote" style={styles.rememberText}>
             {rememberText}
           </AppText>
           <Switch
@@ -131,4 +131,5 @@ export function MerchantGroupCard({
 const styles = StyleSheet.create({
   lastRow: { paddingBottom: spacing.md },
   rememberRow: { paddingTop: 2 },
+  rememberText: { flex: 1, paddingVertical: spacing.sm },
 });
