@@ -1,5 +1,16 @@
+import type { AppDriver } from '../support/AppDriver';
 import { fillLine, getJournalRows, openNewEntry } from '../support/entrySteps';
 import { test } from './fixtures';
+
+/** Locks `year` from the balance sheet, and opens the Journal on it. */
+async function lockYear(app: AppDriver, year: string) {
+  await app.selectYear(year);
+  await app.openTab('BalanceSheet');
+  await app.getButton(app.t('reports.lock.button')).click();
+  await app.page.getByRole('dialog').getByRole('button', { name: /\d/ }).click();
+  await app.waitForSheetsToClose();
+  await app.openTab('Journal');
+}
 
 test('empty journal', async ({ app, capture }) => {
   await app.openEmptyProfile();
@@ -44,7 +55,7 @@ test('journal', async ({ app, page, capture }) => {
   await app.chooseAccount(app.getAccountName('cashAndSavings'));
   await capture('journal-running-balance');
 
-  await app.selectYear('2022');
+  await lockYear(app, '2022');
   await capture('journal-locked-year');
   await page
     .getByRole('button', { name: `, ${t('common.debit')} ` })
@@ -56,7 +67,8 @@ test('journal', async ({ app, page, capture }) => {
 test('entry editor', async ({ app, page, capture }) => {
   const { t } = app;
   await app.openDemo();
-  await app.openTab('Journal');
+  await lockYear(app, '2022');
+  await app.selectYear('2026');
   await page
     .getByRole('button', { name: `, ${t('common.debit')} ` })
     .first()
@@ -73,7 +85,6 @@ test('entry editor', async ({ app, page, capture }) => {
   await page.getByRole('radio').first().click();
   await app.getField(t('entryEditor.description')).fill('ca');
   await capture('entry-simple');
-  await app.getField(t('entryEditor.description')).press('Enter');
 
   await app.chooseDate(t('common.date'), '2022-05-04');
   await capture('entry-locked-date');

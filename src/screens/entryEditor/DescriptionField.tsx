@@ -7,7 +7,7 @@ import { CategoryIcon } from '../../components/CategoryIcon';
 import { FilterChip, FilterChipRow } from '../../components/FilterChip';
 import { MAX_DESCRIPTION_LENGTH, type Entry } from '../../domain/entries';
 import { useEntrySuggestions } from '../../hooks/journal/useEntries';
-import { fontFamilies, sizes, spacing } from '../../theme';
+import { fontFamilies, sizes, spacing, typography } from '../../theme';
 
 interface DescriptionFieldProps {
   value: string;
@@ -30,7 +30,7 @@ export function DescriptionField({
 
   function changeText(text: string): void {
     setIsTyping(true);
-    onChange(text);
+    onChange(text.replace(/\n/g, ' '));
   }
 
   function selectSuggestion(entry: Entry): void {
@@ -47,18 +47,27 @@ export function DescriptionField({
           <AppText aria-hidden variant="caption" color={isFocused ? 'primaryText' : 'textMuted'}>
             {t('entryEditor.description')}
           </AppText>
-          <AppTextInput
-            accessibilityLabel={t('entryEditor.description')}
-            value={value}
-            onChangeText={changeText}
-            placeholder={placeholder}
-            maxLength={MAX_DESCRIPTION_LENGTH}
-            enterKeyHint="done"
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            onSubmitEditing={() => setIsTyping(false)}
-            style={[styles.input, value !== '' && styles.filledInput]}
-          />
+          <View>
+            {/* This invisible copy gives the input the height of its wrapped text. */}
+            <View aria-hidden style={styles.invisible}>
+              <AppText weight="semibold">{value || placeholder}</AppText>
+            </View>
+            <AppTextInput
+              multiline
+              scrollEnabled={false}
+              submitBehavior="blurAndSubmit"
+              accessibilityLabel={t('entryEditor.description')}
+              value={value}
+              onChangeText={changeText}
+              placeholder={placeholder}
+              maxLength={MAX_DESCRIPTION_LENGTH}
+              enterKeyHint="done"
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => setIsFocused(false)}
+              onSubmitEditing={() => setIsTyping(false)}
+              style={[styles.input, value !== '' && styles.filledInput]}
+            />
+          </View>
         </View>
       </View>
       {isTyping && suggestions.length > 0 && (
@@ -89,7 +98,16 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   // The input reaches over its label, to be a full touch target without a taller row.
-  input: { minHeight: sizes.touchTarget, marginVertical: -11 },
+  input: {
+    position: 'absolute',
+    top: -spacing.md,
+    bottom: -spacing.md,
+    width: '100%',
+    paddingVertical: spacing.md,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+  invisible: { opacity: 0 },
   filledInput: { fontFamily: fontFamilies.semibold },
   suggestions: { marginBottom: spacing.sm },
 });

@@ -9,6 +9,8 @@ export const AMOUNT_COLUMN_WIDTH = 80;
 
 interface LineAmountInputProps {
   accessibilityLabel: string;
+  /** Shown in the field when it is stacked, and so has no column heading. */
+  sideLabel: string;
   value: string;
   onChangeText: (text: string) => void;
   /** The other side of the line has the amount. */
@@ -17,6 +19,7 @@ interface LineAmountInputProps {
 }
 
 export function LineAmountInput({
+  sideLabel,
   isMuted,
   isStacked,
   ...inputProps
@@ -26,6 +29,7 @@ export function LineAmountInput({
   return (
     <AppTextInput
       {...inputProps}
+      placeholder={isStacked ? sideLabel : undefined}
       variant="footnote"
       inputMode="decimal"
       autoCorrect={false}

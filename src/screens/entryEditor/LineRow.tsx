@@ -62,6 +62,7 @@ export function LineRow({
         <View style={styles.amounts}>
           <LineAmountInput
             accessibilityLabel={t('entryEditor.lines.debitLabel', { number })}
+            sideLabel={t('common.debit')}
             value={line.debit}
             onChangeText={(debit) => onChange({ debit, credit: '' })}
             isMuted={line.credit !== ''}
@@ -69,6 +70,7 @@ export function LineRow({
           />
           <LineAmountInput
             accessibilityLabel={t('entryEditor.lines.creditLabel', { number })}
+            sideLabel={t('common.credit')}
             value={line.credit}
             onChangeText={(credit) => onChange({ credit, debit: '' })}
             isMuted={line.debit !== ''}

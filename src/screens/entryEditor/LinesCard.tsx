@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -50,24 +50,9 @@ export function LinesCard({ controls }: { controls: EntryFormControls }): ReactE
     picker.open(lines.length);
   }
 
-  const renderHeading = (
-    text: string,
-    style: StyleProp<TextStyle>,
-    align?: 'right',
-  ): ReactElement => (
-    <AppText variant="caption" weight="semibold" color="textMuted" align={align} style={style}>
-      {text}
-    </AppText>
-  );
-  const amountHeadingStyle = [styles.amountHeading, isStacked && styles.fill];
-
   return (
     <Card isPadded={false}>
-      <View aria-hidden style={styles.headings}>
-        {!isStacked && renderHeading(t('entryEditor.lines.account'), styles.fill)}
-        {renderHeading(t('common.debit'), amountHeadingStyle, 'right')}
-        {renderHeading(t('common.credit'), amountHeadingStyle, 'right')}
-      </View>
+      {!isStacked && <ColumnHeadings />}
       {lines.map((line, index) => {
         const lineErrors = errors.lines?.[index];
         return (
@@ -100,6 +85,24 @@ export function LinesCard({ controls }: { controls: EntryFormControls }): ReactE
         onSelect={(accountId) => changeLine(picker.subject, { accountId })}
       />
     </Card>
+  );
+}
+
+function ColumnHeadings(): ReactElement {
+  const { t } = useTranslation();
+  const textProps = { variant: 'caption', weight: 'semibold', color: 'textMuted' } as const;
+  return (
+    <View aria-hidden style={styles.headings}>
+      <AppText {...textProps} style={styles.fill}>
+        {t('entryEditor.lines.account')}
+      </AppText>
+      <AppText {...textProps} align="right" style={styles.amountHeading}>
+        {t('common.debit')}
+      </AppText>
+      <AppText {...textProps} align="right" style={styles.amountHeading}>
+        {t('common.credit')}
+      </AppText>
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountText } from '../../components/AmountText';
@@ -9,9 +9,10 @@ import { ListRow } from '../../components/ListRow';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAccounts, useFiscalYears } from '../../contexts/LedgerContext';
-import { isDateInRange } from '../../domain/dates';
+import { isDateInRange, type IsoDate } from '../../domain/dates';
 import { sumLines, type Entry, type EntryLine } from '../../domain/entries';
 import { getEntryTitle } from '../journal/getEntryTitle';
+import { CalculatedEntryBanner } from './CalculatedEntryBanner';
 import { DuplicateButton } from './DuplicateButton';
 import { LineTotals } from './LineTotals';
 
@@ -27,7 +28,11 @@ export function ReadOnlyEntry({ entry }: { entry: Entry }): ReactElement {
       onBack={navigation.goBack}
       hero={<LineTotals {...sumLines(entry.lines)} />}
     >
-      <ReadOnlyReason entry={entry} />
+      {entry.kind === 'standard' ? (
+        <LockedEntryBanner date={entry.date} />
+      ) : (
+        <CalculatedEntryBanner kind={entry.kind} lines={entry.lines} />
+      )}
       <ListGroup>
         <ListRow
           overline={t('entryEditor.description')}
@@ -50,38 +55,14 @@ export function ReadOnlyEntry({ entry }: { entry: Entry }): ReactElement {
   );
 }
 
-function ReadOnlyReason({ entry }: { entry: Entry }): ReactElement {
+function LockedEntryBanner({ date }: { date: IsoDate }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { accountsById } = useAccounts();
-  const { fiscalYears } = useFiscalYears();
-
-  if (entry.kind === 'standard') {
-    const year = fiscalYears.find((fiscalYear) => isDateInRange(entry.date, fiscalYear))?.label;
-    return (
-      <Banner
-        icon="lock-closed"
-        title={t('common.lockedYear', { year })}
-        message={t('entryEditor.readOnly.lockedMessage')}
-      />
-    );
-  }
-
-  const account = entry.lines
-    .map(({ accountId }) => accountsById.get(accountId))
-    .find((item) => item?.role === null);
+  const year = useFiscalYears().fiscalYears.find((item) => isDateInRange(date, item))?.label;
   return (
     <Banner
-      icon="calculator"
-      title={t('entryEditor.readOnly.calculatedTitle')}
-      message={t(`entryEditor.readOnly.${entry.kind}`)}
-      action={
-        account && {
-          label: t('entryEditor.readOnly.openAccount', { account: account.name }),
-          onPress: () =>
-            navigation.dispatch(StackActions.replace('AccountDetail', { accountId: account.id })),
-        }
-      }
+      icon="lock-closed"
+      title={t('common.lockedYear', { year })}
+      message={t('entryEditor.readOnly.lockedMessage')}
     />
   );
 }

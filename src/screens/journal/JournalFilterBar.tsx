@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { FilterChip, FilterChipRow } from '../../components/FilterChip';
@@ -10,7 +9,6 @@ import { useAccounts } from '../../contexts/LedgerContext';
 import { findAccount } from '../../domain/journal/categories';
 import type { JournalChoices } from '../../domain/journal/journalChoices';
 import { useBanks } from '../../hooks/accounts/useAccountQueries';
-import { spacing } from '../../theme';
 import { AccountPickerSheet } from '../shared/AccountPickerSheet';
 import { useSheet } from '../shared/useSheet';
 import { useTourTarget } from '../tour/tourTargets';
@@ -23,7 +21,7 @@ export const JournalFilterBar = memo(function JournalFilterBar(props: ChoicesPro
   const { cashFlow } = props.choices;
   const clearCashFlow = (): void => props.onChange({ cashFlow: undefined });
   return (
-    <FilterChipRow chipsRef={filtersRef} isInsideGutter={false} style={styles.row}>
+    <FilterChipRow chipsRef={filtersRef}>
       {cashFlow && (
         <FilterChip
           isSelected
@@ -123,7 +121,3 @@ function AccountChip({ choices, onChange }: ChoicesProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingTop: spacing.md },
-});

@@ -11,12 +11,13 @@ import { isEntryEditable } from '../../domain/journal/journal';
 import type { EntrySelection } from '../../hooks/journal/useEntrySelection';
 import { useJournalItems } from '../../hooks/journal/useJournal';
 import type { JournalFilterControls } from '../../hooks/journal/useJournalFilter';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { LockedYearBanner } from '../shared/LockedYearBanner';
 import { QueryContent } from '../shared/QueryContent';
 import { DayHeader } from './DayHeader';
 import { JournalEmptyState } from './JournalEmptyState';
 import { JournalEntryRow } from './JournalEntryRow';
+import { JournalFilterBar } from './JournalFilterBar';
 import { JournalSummaryRow } from './JournalSummaryRow';
 import { UnclassifiedPrompt } from './UnclassifiedPrompt';
 
@@ -34,6 +35,7 @@ export const JournalList = memo(function JournalList({
 }: JournalListProps): ReactElement {
   const navigation = useNavigation();
   const { lockedThroughDate } = useFiscalYears();
+  const { isNarrow } = useLayout();
   const padding = useSheetPadding('tabBar');
   const { filter } = controls;
   const query = useJournalItems(filter);
@@ -71,38 +73,46 @@ export const JournalList = memo(function JournalList({
   }
 
   const isUnfiltered = !filter.searchTerms?.length && !filter.accountIds && !filter.cashFlow;
+  const filterBar = (
+    <JournalFilterBar choices={controls.choices} onChange={controls.changeChoices} />
+  );
+  // On a small phone or with large text, the chips scroll away to leave room for the rows.
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      CellRendererComponent={ListCell}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ ...padding, paddingTop: spacing.sm }}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <LockedYearBanner />
-          {isUnfiltered && <UnclassifiedPrompt />}
-          {items?.length ? (
-            <JournalSummaryRow
-              filter={filter}
-              isPageLoaded={!query.isPlaceholderData}
-              selection={selection}
-            />
-          ) : (
-            <QueryContent query={query}>
-              {() => <JournalEmptyState controls={controls} />}
-            </QueryContent>
-          )}
-        </View>
-      }
-    />
+    <>
+      {!isNarrow && <View style={styles.fixedFilterBar}>{filterBar}</View>}
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        CellRendererComponent={ListCell}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ ...padding, paddingTop: spacing.sm }}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {isNarrow && filterBar}
+            <LockedYearBanner />
+            {isUnfiltered && <UnclassifiedPrompt />}
+            {items?.length ? (
+              <JournalSummaryRow
+                filter={filter}
+                isPageLoaded={!query.isPlaceholderData}
+                selection={selection}
+              />
+            ) : (
+              <QueryContent query={query}>
+                {() => <JournalEmptyState controls={controls} />}
+              </QueryContent>
+            )}
+          </View>
+        }
+      />
+    </>
   );
 });
 
@@ -115,5 +125,6 @@ function getItemType(item: JournalItem): string {
 }
 
 const styles = StyleSheet.create({
+  fixedFilterBar: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
   header: { gap: spacing.sm },
 });

@@ -7,7 +7,6 @@ import { useEntrySelection } from '../../hooks/journal/useEntrySelection';
 import { useJournalFilter } from '../../hooks/journal/useJournalFilter';
 import type { TabParams } from '../../navigation/routes';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
-import { JournalFilterBar } from './JournalFilterBar';
 import { JournalList } from './JournalList';
 import { JournalTitleBar } from './JournalTitleBar';
 import { SelectionBar } from './SelectionBar';
@@ -42,7 +41,6 @@ export function JournalScreen(): ReactElement {
         </>
       }
     >
-      <JournalFilterBar choices={controls.choices} onChange={controls.changeChoices} />
       <JournalList controls={controls} selection={selection} />
     </ScreenLayout>
   );

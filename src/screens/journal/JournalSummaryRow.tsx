@@ -50,7 +50,7 @@ export function JournalSummaryRow({
     return (
       <AppText variant="footnote" color="textMuted" aria-live="polite" style={styles.summary}>
         {t('common.entryCount', { count: summary.entryCount })}
-        {` · ${t(`journal.totals.${totalKind}`)} `}
+        {` · ${t(`journal.totals.${totalKind}`)}\u00a0`}
         <AppText variant="footnote" weight="semibold" isTabular>
           {formatAmount(summary.totalCents, { sign })}
         </AppText>
