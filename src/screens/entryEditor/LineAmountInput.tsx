@@ -33,7 +33,6 @@ export function LineAmountInput({
       variant="footnote"
       inputMode="decimal"
       autoCorrect={false}
-      selectTextOnFocus
       maxLength={MAX_AMOUNT_TEXT_LENGTH}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
