@@ -1,6 +1,7 @@
 import type { FixedAsset } from '../src/domain/fixedAssets/fixedAssets';
 import type { LoanStatus } from '../src/domain/loans/loanStatus';
 import { toLocalDate, type IsoDate } from '../src/domain/dates';
+import { classifyEntries } from '../src/services/classify/classifyEntries';
 import {
   createFixedAsset,
   getFixedAssets,
@@ -9,6 +10,7 @@ import {
 import type { Ledger } from '../src/services/ledger/Ledger';
 import { createLoan, getLoanStatuses, type NewLoan } from '../src/services/loans/loans';
 import { ACCOUNT_IDS } from './createTestLedger';
+import { importRows, type TestRow } from './importRows';
 
 /**
  * Pays 965.09 and 30.00 of insurance on the 5th. On the test ledger's today, 2026-06-15, 72
@@ -46,6 +48,17 @@ export async function addFixedAsset(ledger: Ledger, changes: Partial<NewFixedAss
 
 export async function getFixedAsset(ledger: Ledger, id: number): Promise<FixedAsset> {
   return (await getFixedAssets(ledger)).find((asset) => asset.id === id)!;
+}
+
+/** Imports one row into the current account, and classifies it to `accountId`. */
+export async function importAndClassify(ledger: Ledger, row: TestRow, accountId: number) {
+  await importRows(ledger, ACCOUNT_IDS.checking, [row]);
+  const entries = await ledger.db.getAll<{ id: number }>(
+    'SELECT id FROM entry WHERE import_batch_id NOTNULL',
+  );
+  await classifyEntries(ledger, {
+    choices: [{ entryIds: entries.map(({ id }) => id), accountId }],
+  });
 }
 
 export function setToday(ledger: Ledger, today: IsoDate): void {

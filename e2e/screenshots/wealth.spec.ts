@@ -20,7 +20,7 @@ test('loans', async ({ app, capture }) => {
     if (view !== 'nearby') await capture(`loan-schedule-${view}`);
   }
 
-  await getRow(app, '(Mark|Marquer) ').click();
+  await getRow(app, '(Mark|Pointer) ').click();
   await capture('loan-record-payment');
   await app.getButton(t('loans.payment.submit')).click();
   await app.waitForSheetsToClose();
@@ -98,7 +98,7 @@ test('first loan', async ({ app, capture }) => {
   await capture('loan-proposals-review');
   await app.getButton(t('common.close')).click();
   await app.waitForSheetsToClose();
-  await app.getButton(t('common.back')).click();
+  await app.getButton(t('common.close')).click();
 
   await app.page.clock.setSystemTime(new Date('2027-02-20T09:41:00'));
   await app.openTab('Loans');

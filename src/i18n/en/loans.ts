@@ -47,7 +47,6 @@ export const loans = {
     accept_one: 'Split the payment',
     accept_other: 'Split {{count, number}} payments',
     sheetTitle: 'Loan payments',
-    row: '{{name}}, {{date}}',
   },
   editor: {
     newTitle: 'New loan',

@@ -34,7 +34,7 @@ export const loans: typeof english = {
   },
   projection: {
     title: 'Projection des emprunts',
-    debtFree: 'Plus de dette en {{month}}',
+    debtFree: 'Tout est remboursé en {{month}}',
     leftToRepay: 'restant dû',
     loanEnds: '{{name}} : fin en {{month}}',
     chart: 'Dette passant de {{amount}} aujourd’hui à zéro en {{month}}',
@@ -49,7 +49,6 @@ export const loans: typeof english = {
     accept_one: 'Ventiler l’échéance',
     accept_other: 'Ventiler {{count, number}} échéances',
     sheetTitle: 'Échéances d’emprunt',
-    row: '{{name}}, {{date}}',
   },
   editor: {
     newTitle: 'Nouvel emprunt',
@@ -81,7 +80,7 @@ export const loans: typeof english = {
     paidCount: '{{paid, number}} sur {{total, number}}',
     views: {
       nearby: 'En ce moment',
-      all: 'Toutes les échéances',
+      all: 'Toutes',
       years: 'Par année',
     },
     year: 'Année',
@@ -96,7 +95,7 @@ export const loans: typeof english = {
       earlyRepayment: 'Anticipé',
     },
     insuranceNote: 'Chaque prélèvement comprend en plus {{amount}} d’assurance.',
-    markPaid: 'Marquer le {{date}} comme payé',
+    markPaid: 'Pointer l’échéance du {{date}}',
     overdueMessage:
       'Vos comptes affichent {{amount}} de dette de plus que l’échéancier. Importez le relevé ou enregistrez le paiement.',
     gapTitle: 'Les comptes diffèrent de l’échéancier',
@@ -141,7 +140,7 @@ export const loans: typeof english = {
   revisions: {
     title: 'Révisions de l’emprunt',
     earlyRepayment: '{{amount}} remboursés par anticipation',
-    rateChange: 'Taux porté à {{rate}}',
+    rateChange: 'Taux passé à {{rate}}',
     removeTitle: 'Supprimer cette révision ?',
     removeMessage: 'Les échéances suivantes sont recalculées sans elle.',
     remove: 'Supprimer',

@@ -29,7 +29,7 @@ export function ProposalCard({ proposals }: ProposalCardProps): ReactElement | n
   return (
     <Card>
       <View style={styles.heading}>
-        <CategoryIcon icon="git-branch" color="orange" />
+        <CategoryIcon icon="pie-chart" color="orange" />
         <SectionHeader
           variant="card"
           title={t('loans.proposals.title', { count })}

@@ -61,11 +61,8 @@ export function ProposalReviewSheet({
         renderItem={({ item }) => (
           <ListRow
             role="checkbox"
-            title={t('loans.proposals.row', {
-              name: item.loanName,
-              date: formatDate(item.date, 'medium'),
-            })}
-            subtitle={item.description}
+            title={item.loanName}
+            subtitle={`${formatDate(item.date, 'medium')} · ${item.description}`}
             trailing={<AmountText kind="expense" weight="semibold" cents={item.amountCents} />}
             isSelected={!excludedIds.includes(item.entryId)}
             onPress={() => toggleEntry(item.entryId)}

@@ -20,7 +20,7 @@ export interface ScheduleLayout {
 
 // In points.
 export const FIRST_COLUMN_WIDTH = 72;
-const MIN_COLUMN_WIDTH = 54;
+const MIN_COLUMN_WIDTH = 52;
 const COLUMN_GAP = 6;
 const SIDE_MARGINS = 2 * (spacing.lg + spacing.md);
 

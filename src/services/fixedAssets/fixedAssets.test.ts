@@ -6,11 +6,10 @@ import {
   postEntry,
 } from '../../../test/createTestLedger';
 import { importRows } from '../../../test/importRows';
-import { addFixedAsset, CAR, getFixedAsset } from '../../../test/wealthFixtures';
+import { addFixedAsset, CAR, getFixedAsset, importAndClassify } from '../../../test/wealthFixtures';
 import { buildLinePair } from '../../domain/entries';
 import { findSale, type FixedAsset } from '../../domain/fixedAssets/fixedAssets';
 import { deleteAccount, getAccounts } from '../accounts/accounts';
-import { classifyEntries } from '../classify/classifyEntries';
 import { deleteEntries, updateEntry } from '../entries/entries';
 import type { Ledger } from '../ledger/Ledger';
 import { undoLastStep } from '../ledger/runLedgerCommand';
@@ -82,14 +81,8 @@ describe("today's value", () => {
 
   it.each([20_000_00, 5_000_00])('is unchanged by an imported purchase of %i', async (cents) => {
     await revalueCar('2026-01-15', 15_000_00);
-    await importRows(ledger, checking, [['2024-03-12', -cents, 'GARAGE']]);
-    const entries = await ledger.db.getAll<{ id: number }>(
-      'SELECT id FROM entry WHERE import_batch_id NOTNULL',
-    );
 
-    await classifyEntries(ledger, {
-      choices: [{ entryIds: entries.map(({ id }) => id), accountId: car.accountId }],
-    });
+    await importAndClassify(ledger, ['2024-03-12', -cents, 'GARAGE'], car.accountId);
 
     expect(await getCarValue()).toBe(15_000_00);
     expect(await getBalance(ledger, 'openingBalance')).toBe(20_000_00 - cents);

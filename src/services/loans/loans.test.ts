@@ -6,7 +6,13 @@ import {
   postEntry,
 } from '../../../test/createTestLedger';
 import { importRows } from '../../../test/importRows';
-import { addLoan, getLoanStatus, MORTGAGE, setToday } from '../../../test/wealthFixtures';
+import {
+  addLoan,
+  getLoanStatus,
+  importAndClassify,
+  MORTGAGE,
+  setToday,
+} from '../../../test/wealthFixtures';
 import { archiveAccount, deleteAccount, getAccounts } from '../accounts/accounts';
 import { setOpeningBalances } from '../accounts/knownBalances';
 import type { Ledger } from '../ledger/Ledger';
@@ -114,13 +120,17 @@ describe("today's debt", () => {
   it.each([
     ['six years ago', '2020-06-05', '2020-06-05', KNOWN_DEBT_CENTS],
     ['after the loan was added', '2026-06-15', '2026-06-19', 200_000_00],
-  ])('is unchanged by a disbursement posted %s', async (_, startDate, date, expectedCents) => {
-    const loan = await addLoan(ledger, { startDate });
+  ])(
+    'is unchanged by an imported disbursement dated %s',
+    async (_, startDate, date, expectedCents) => {
+      const loan = await addLoan(ledger, { startDate });
 
-    await postEntry(ledger, date, 'checking', loan.accountId, 200_000_00);
+      await importAndClassify(ledger, [date, 200_000_00, 'DEBLOCAGE PRET'], loan.accountId);
 
-    expect(await getBalance(ledger, loan.accountId)).toBe(expectedCents);
-  });
+      expect(await getBalance(ledger, 'suspense')).toBe(0);
+      expect(await getBalance(ledger, loan.accountId)).toBe(expectedCents);
+    },
+  );
 
   it('shows an entry typed after the loan was added as a gap', async () => {
     const loan = await addLoan(ledger);
