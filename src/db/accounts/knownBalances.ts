@@ -1,7 +1,7 @@
 import type { AccountType } from '../../domain/accounts';
 import type { IsoDate } from '../../domain/dates';
 import type { Db } from '../Db';
-import { insertRow } from '../queries';
+import { findRow, insertRow } from '../queries';
 
 export interface NewKnownBalance {
   accountId: number;
@@ -30,14 +30,19 @@ export function listKnownBalanceRows(db: Db): Promise<KnownBalanceRow[]> {
   return selectKnownBalances(db, 'true');
 }
 
+export async function hasKnownBalanceRow(db: Db): Promise<boolean> {
+  return (await findRow(db, 'SELECT 1 FROM known_balance LIMIT 1')) !== null;
+}
+
+// Most statements close at a month's end, so the sum goes back from there and reads no line.
 async function selectKnownBalances(db: Db, condition: string): Promise<KnownBalanceRow[]> {
   const rows = await db.getAll<KnownBalanceRow>(
     `SELECT k.id, k.account_id AS accountId, a.type AS accountType, k.date,
        k.balance_cents AS balanceCents, k.is_opening AS isOpening,
        (${SUM_NET} FROM account_month_total
-        WHERE account_id = k.account_id AND month < substr(k.date, 1, 7))
-       + (${SUM_NET} FROM entry_line
-          WHERE account_id = k.account_id AND date BETWEEN substr(k.date, 1, 7) AND k.date)
+        WHERE account_id = k.account_id AND month <= substr(k.date, 1, 7))
+       - (${SUM_NET} FROM entry_line WHERE account_id = k.account_id
+            AND date > k.date AND date <= substr(k.date, 1, 7) || '-31')
        - (${SUM_NET} FROM entry_line AS l CROSS JOIN entry AS e ON e.id = l.entry_id
           WHERE l.account_id = k.account_id AND l.date = k.date AND l.entry_id > k.last_entry_id
             AND e.kind <> 'opening' AND e.import_batch_id IS NULL)

@@ -4,11 +4,13 @@ import type { StatementRow } from '../../domain/imports/statement';
 import type { Db } from '../Db';
 import { insertRows } from '../queries';
 
-/** Three lists in the same order. */
-interface BankRows {
+/** The three lists have the same order. */
+export interface BankRows {
   rows: readonly StatementRow[];
   lineIds: readonly number[];
   hashes: readonly string[];
+  /** The lines were in the books before the import. */
+  isLinked: boolean;
 }
 
 export function listImportedLines(
@@ -49,7 +51,7 @@ export function listUnlinkedLines(
 export function insertBankRows(
   db: Db,
   batch: { id: number; accountId: number },
-  { rows, lineIds, hashes }: BankRows,
+  { rows, lineIds, hashes, isLinked }: BankRows,
 ): Promise<void> {
   return insertRows(
     db,
@@ -63,6 +65,7 @@ export function insertBankRows(
       'description',
       'fit_id',
       'hash',
+      'is_linked',
     ],
     rows.map(({ date, amountCents, description, fitId }, index) => [
       lineIds[index] ?? null,
@@ -73,6 +76,7 @@ export function insertBankRows(
       description,
       fitId,
       hashes[index] ?? null,
+      Number(isLinked),
     ]),
   );
 }

@@ -45,15 +45,15 @@ export async function listImportBatches(
   const batches = await db.getAll<ImportBatch>(
     `SELECT b.id, b.file_name AS fileName, b.format, b.account_id AS accountId,
        b.imported_at AS importedAt, b.skipped_duplicate_count AS duplicateCount,
-       count(e.id) FILTER (WHERE e.import_batch_id IS b.id) AS entryCount,
-       count(e.id) FILTER (WHERE e.import_batch_id IS NOT b.id) AS linkedCount,
-       min(r.date) AS startDate, max(r.date) AS endDate,
-       max(e.import_batch_id IS b.id AND e.date <= ?) AS isLocked
-     FROM import_batch AS b
-     LEFT JOIN bank_row AS r ON r.import_batch_id = b.id
-     LEFT JOIN entry_line AS l ON l.id = r.id
-     LEFT JOIN entry AS e ON e.id = l.entry_id
-     GROUP BY b.id ORDER BY b.id DESC`,
+       (SELECT count(*) FROM entry WHERE import_batch_id = b.id) AS entryCount,
+       (SELECT count(*) FROM bank_row AS r
+        CROSS JOIN entry_line AS l ON l.id = r.id CROSS JOIN entry AS e ON e.id = l.entry_id
+        WHERE r.import_batch_id = b.id AND r.is_linked AND e.import_batch_id IS NOT b.id
+       ) AS linkedCount,
+       (SELECT min(date) FROM bank_row WHERE import_batch_id = b.id) AS startDate,
+       (SELECT max(date) FROM bank_row WHERE import_batch_id = b.id) AS endDate,
+       EXISTS (SELECT 1 FROM entry WHERE import_batch_id = b.id AND date <= ?) AS isLocked
+     FROM import_batch AS b ORDER BY b.id DESC`,
     [lockedThroughDate],
   );
   return batches.map((batch) => ({ ...batch, isLocked: Boolean(batch.isLocked) }));

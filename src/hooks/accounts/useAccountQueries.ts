@@ -3,7 +3,7 @@ import type { DateRange } from '../../domain/dates';
 import type { KnownBalance } from '../../domain/openingEntries';
 import { getRecentAccountIds, getTotalsByAccount } from '../../services/accounts/accounts';
 import { getBanks } from '../../services/accounts/banks';
-import { getKnownBalances } from '../../services/accounts/knownBalances';
+import { getKnownBalances, hasKnownBalance } from '../../services/accounts/knownBalances';
 import { useLedgerQuery, type LedgerQuery } from '../ledger/useLedgerQuery';
 
 export function useBanks(): LedgerQuery<Bank[]> {
@@ -24,4 +24,8 @@ export function useAccountTotals(
 
 export function useKnownBalances(): LedgerQuery<KnownBalance[]> {
   return useLedgerQuery(['knownBalances'], getKnownBalances);
+}
+
+export function useHasKnownBalance(): LedgerQuery<boolean> {
+  return useLedgerQuery(['hasKnownBalance'], hasKnownBalance);
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useKnownBalances } from '../../hooks/accounts/useAccountQueries';
+import { useHasKnownBalance } from '../../hooks/accounts/useAccountQueries';
 import { OpeningBalancesLink } from '../accounts/OpeningBalancesLink';
 
 /** Until one balance is known, the cash figure is only the sum of the entries. */
 export function OpeningBalancesPrompt(): ReactElement | null {
-  const { data: knownBalances } = useKnownBalances();
-  return knownBalances?.length === 0 ? <OpeningBalancesLink /> : null;
+  const { data: hasKnownBalance } = useHasKnownBalance();
+  return hasKnownBalance === false ? <OpeningBalancesLink /> : null;
 }

@@ -1,5 +1,6 @@
 import {
   deleteKnownBalanceById,
+  hasKnownBalanceRow,
   listKnownBalanceRows,
   saveKnownBalance,
 } from '../../db/accounts/knownBalances';
@@ -26,6 +27,10 @@ export async function getKnownBalances(ledger: Ledger): Promise<KnownBalance[]> 
     const netCents = linesNetCents + (openingEntry?.netCents ?? 0);
     return { ...knownBalance, bookBalanceCents: applyAccountSign(accountType, netCents) };
   });
+}
+
+export function hasKnownBalance(ledger: Ledger): Promise<boolean> {
+  return hasKnownBalanceRow(ledger.db);
 }
 
 export function setOpeningBalances(ledger: Ledger, inputs: readonly BalanceInput[]): Promise<void> {

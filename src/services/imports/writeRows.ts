@@ -4,7 +4,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { getSystemAccountId } from '../../db/accounts/accounts';
 import type { Db } from '../../db/Db';
 import { insertEntries, listEntriesById, replaceEntryLines } from '../../db/entries/entries';
-import { insertBankRows } from '../../db/imports/bankRows';
+import { insertBankRows, type BankRows } from '../../db/imports/bankRows';
 import { getLedgerDates } from '../../db/ledger/fiscalYears';
 import { yieldToEventLoop } from '../../domain/chunks';
 import { indexById } from '../../domain/collections';
@@ -60,7 +60,7 @@ export async function createRowEntries(
       lines.filter(({ accountId }) => accountId === batch.accountId),
     );
     const lineIds = bankLines.map(({ id }) => id);
-    await saveIdentities(db, context, batch, chunk, lineIds);
+    await saveIdentities(db, context, batch, { rows: chunk, lineIds, isLinked: false });
   }
   return rows.length - ruleAccountIds.size;
 }
@@ -92,7 +92,7 @@ export async function linkRows(
     }),
   );
   const lineIds = links.map(({ line }) => line.lineId);
-  await saveIdentities(db, context, batch, rows, lineIds);
+  await saveIdentities(db, context, batch, { rows, lineIds, isLinked: true });
 }
 
 /** `lineIds` holds the bank line of each of `rows`, in order. */
@@ -100,8 +100,7 @@ async function saveIdentities(
   db: Db,
   { crypto, onRowsWritten }: ImportContext,
   batch: Batch,
-  rows: readonly StatementRow[],
-  lineIds: readonly number[],
+  { rows, lineIds, isLinked }: Omit<BankRows, 'hashes'>,
 ): Promise<void> {
   const hashRow = async (row: StatementRow) => {
     const identity = utf8fromStringLoose(`${batch.accountId}|${buildIdentityText(row)}`);
@@ -114,5 +113,5 @@ async function saveIdentities(
     onRowsWritten(group.length);
     if (group.length === CONCURRENT_DIGEST_COUNT) await yieldToEventLoop();
   }
-  await insertBankRows(db, batch, { rows, lineIds, hashes });
+  await insertBankRows(db, batch, { rows, lineIds, hashes, isLinked });
 }

@@ -19,7 +19,8 @@ CREATE TABLE entry (
 CREATE INDEX entry_by_date ON entry (date, id, search_text, movement_cents, total_cents, line_count);
 CREATE INDEX entry_typed ON entry (id) WHERE import_batch_id IS NULL AND kind = 'standard';
 CREATE INDEX entry_opening ON entry (date) WHERE kind = 'opening';
-CREATE INDEX entry_by_import_batch ON entry (import_batch_id) WHERE import_batch_id IS NOT NULL;
+CREATE INDEX entry_by_import_batch ON entry (import_batch_id, date)
+  WHERE import_batch_id IS NOT NULL;
 
 CREATE TABLE entry_line (
   id INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -32,8 +32,11 @@ CREATE TABLE bank_row (
   amount_cents INTEGER NOT NULL,
   description TEXT NOT NULL,
   fit_id TEXT,
-  hash TEXT NOT NULL
+  hash TEXT NOT NULL,
+  -- The line was in the books before the import.
+  is_linked INTEGER NOT NULL CHECK (is_linked IN (0, 1))
 ) STRICT;
 CREATE INDEX bank_row_by_account ON bank_row (account_id, date);
-CREATE INDEX bank_row_by_import_batch ON bank_row (import_batch_id);
+CREATE INDEX bank_row_by_import_batch ON bank_row (import_batch_id, date);
+CREATE INDEX bank_row_linked ON bank_row (import_batch_id) WHERE is_linked;
 `;
