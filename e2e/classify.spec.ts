@@ -18,7 +18,9 @@ function importRows(app: AppDriver, accountName: string, rows: OfxTestStatement[
 
 test.beforeEach(({ app }) => app.openEmptyProfile());
 
-test('two statements that share a transfer end with both balances right and no income or expense from it', async ({ app }) => {
+test('two statements that share a transfer end with both balances right and no income or expense from it', async ({
+  app,
+}) => {
   await importRows(app, 'Checking', [
     ['2026-12-01', 200000, 'VIR SALAIRE FONDERIE MALBEC'],
     ['2026-12-05', -8000, 'CB LIDL 04/12'],
@@ -58,7 +60,9 @@ test('an entry opened with Split is classified in the editor', async ({ app }) =
     ['2026-12-03', -9000, 'CB AUCHAN 02/12'],
     ['2026-12-10', -4000, 'CB AUCHAN 09/12'],
   ]);
-  await getGroupCard(app, 'Auchan').getByRole('button', { name: /^Open Auchan/ }).click();
+  await getGroupCard(app, 'Auchan')
+    .getByRole('button', { name: /^Open Auchan/ })
+    .click();
   await app.getButton('Split CB AUCHAN 02/12').click();
 
   await app.getButton(/To classify/).click();
