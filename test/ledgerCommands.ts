@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { ACCOUNT_TYPES, type Account } from '../src/domain/accounts';
-import { addDays } from '../src/domain/dates';
+import { addDays, toIsoMonth } from '../src/domain/dates';
 import { buildLine, type EntryDraft } from '../src/domain/entries';
 import { AppError } from '../src/domain/errors';
 import { sumCents } from '../src/domain/money';
@@ -19,6 +19,7 @@ import {
   getKnownBalances,
   setOpeningBalances,
 } from '../src/services/accounts/knownBalances';
+import { removeBudget, saveBudgets } from '../src/services/budget/budgets';
 import {
   createEntries,
   deleteEntries,
@@ -223,6 +224,25 @@ const KNOWN_BALANCE_COMMANDS = [
   ),
 ];
 
+const BUDGET_COMMANDS = [
+  defineCommand(
+    'changeBudget',
+    fc.tuple(
+      indexArbitrary,
+      dateArbitrary.map(toIsoMonth),
+      fc.option(fc.nat(100_000), { freq: 3 }),
+    ),
+    async (ledger, [index, startMonth, amountCents]) => {
+      const expenses = (await listTargetAccounts(ledger)).filter(({ type }) => type === 'expense');
+      await applyToItem(expenses, index, ({ id: accountId }) =>
+        amountCents === null
+          ? removeBudget(ledger, { accountId, startMonth })
+          : saveBudgets(ledger, { startMonth, amounts: [{ accountId, amountCents }] }),
+      );
+    },
+  ),
+];
+
 /** Every undoable command, with undo and redo. A feature adds its own list here. */
 export const ledgerCommandArbitrary: fc.Arbitrary<LedgerCommand> = fc.oneof(
   { weight: 8, arbitrary: createEntryCommand },
@@ -232,4 +252,5 @@ export const ledgerCommandArbitrary: fc.Arbitrary<LedgerCommand> = fc.oneof(
   ...ACCOUNT_COMMANDS,
   ...BANK_COMMANDS,
   ...KNOWN_BALANCE_COMMANDS,
+  ...BUDGET_COMMANDS,
 );
