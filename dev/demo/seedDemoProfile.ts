@@ -14,6 +14,7 @@ import { DEMO_PASSWORD, DEMO_PROFILE_NAME } from '../demoLogin';
 import { generateDemoHousehold } from './generateDemoHousehold';
 import { seedBankHistory } from './seedBankHistory';
 import { seedBanks } from './seedBanks';
+import { seedBudgets } from './seedBudgets';
 import { seedRules } from './seedRules';
 import { seedLoansAndAssets } from './seedLoansAndAssets';
 import { seedWallet } from './seedWallet';
@@ -49,4 +50,5 @@ async function seedLedger(
   await seedWallet(ledger, accountIds, language);
   await seedBankHistory(ledger, crypto, accountIds, household);
   await seedLoansAndAssets(ledger, accountIds, language, household.startDate);
+  await seedBudgets(ledger, accountIds);
 }

@@ -5,6 +5,7 @@ import { BanksScreen } from '../screens/accounts/BanksScreen';
 import { OpeningBalancesScreen } from '../screens/accounts/OpeningBalancesScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
+import { BudgetScreen } from '../screens/budget/BudgetScreen';
 import { YearSummaryScreen } from '../screens/dashboard/YearSummaryScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { ImportHistoryScreen } from '../screens/import/ImportHistoryScreen';
@@ -12,6 +13,8 @@ import { ImportScreen } from '../screens/import/ImportScreen';
 import { EntryEditorScreen } from '../screens/entryEditor/EntryEditorScreen';
 import { FixedAssetDetailScreen } from '../screens/fixedAssets/FixedAssetDetailScreen';
 import { FixedAssetEditorScreen } from '../screens/fixedAssets/FixedAssetEditorScreen';
+import { ForecastScreen } from '../screens/forecast/ForecastScreen';
+import { RecurringPaymentsScreen } from '../screens/forecast/RecurringPaymentsScreen';
 import { LoanEditorScreen } from '../screens/loans/LoanEditorScreen';
 import { LoanScheduleScreen } from '../screens/loans/LoanScheduleScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
@@ -54,6 +57,9 @@ export function ProfileNavigator(): ReactElement {
         <Stack.Screen name="FixedAssetEditor" component={FixedAssetEditorScreen} />
         <Stack.Screen name="FixedAssetDetail" component={FixedAssetDetailScreen} />
         {/* Planning */}
+        <Stack.Screen name="Budget" component={BudgetScreen} />
+        <Stack.Screen name="Forecast" component={ForecastScreen} />
+        <Stack.Screen name="RecurringPayments" component={RecurringPaymentsScreen} />
         {/* Settings */}
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

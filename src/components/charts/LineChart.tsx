@@ -41,6 +41,8 @@ export interface LineSeries {
 export interface LineAnnotation extends LinePoint {
   label: string;
   color?: AccountColor;
+  /** Prefers the space under the point, which is free at a minimum. */
+  isBelow?: boolean;
 }
 
 interface LineChartProps {
@@ -93,7 +95,7 @@ export function LineChart({
     const point = labelledPoint && points.at(labelledPoint === 'first' ? 0 : -1);
     return point ? [{ ...point, label: formatAmount(point.cents, { isRounded: true }) }] : [];
   });
-  const pointLabels = [...valueLabels, ...annotations];
+  const pointLabels: LineAnnotation[] = [...valueLabels, ...annotations];
   const pointLabelBoxes = placePointLabels(
     pointLabels.map((point, index) => ({
       point: getCoordinates(point),
@@ -104,7 +106,8 @@ export function LineChart({
         ),
         plot.right - plot.left,
       ),
-      isAfterPoint: index >= valueLabels.length,
+      isAfterPoint: index >= valueLabels.length && !point.isBelow,
+      isBelow: point.isBelow,
     })),
     plot,
   );

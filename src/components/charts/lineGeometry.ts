@@ -50,11 +50,16 @@ export function doLabelsOverlap(first: LabelBox, second: LabelBox): boolean {
 }
 
 /**
- * Places each label above its point, or in the nearest free row when that position is taken.
+ * Places each label above its point (below with `isBelow`), or in the nearest free row when that position is taken.
  * A label is centred on its point, or starts at it with `isAfterPoint`.
  */
 export function placePointLabels(
-  labels: readonly { point: Coordinates; width: number; isAfterPoint?: boolean }[],
+  labels: readonly {
+    point: Coordinates;
+    width: number;
+    isAfterPoint?: boolean;
+    isBelow?: boolean;
+  }[],
   plot: Plot,
 ): LabelBox[] {
   const minTop = plot.top - LABEL_OFFSET - LABEL_HEIGHT;
@@ -63,13 +68,13 @@ export function placePointLabels(
     point: [x, y],
     width,
     isAfterPoint,
+    isBelow,
   } of labels) {
     const left = clampLabelLeft(isAfterPoint ? x + width / 2 : x, width, plot.left, plot.right);
     const above = y - LABEL_OFFSET - LABEL_HEIGHT;
     const below = y + LABEL_OFFSET;
     const candidates = [
-      above,
-      below,
+      ...(isBelow ? [below, above] : [above, below]),
       above - LABEL_HEIGHT,
       below + LABEL_HEIGHT,
       above - 2 * LABEL_HEIGHT,

@@ -1,3 +1,71 @@
 import type { budget as english } from '../en/budget';
 
-export const budget: typeof english = {};
+export const budget: typeof english = {
+  title: 'Budget',
+  add: 'Définir un budget',
+  period: 'Période',
+  periods: { month: 'Mois', yearToDate: 'Cumul annuel' },
+  previousMonth: 'Mois précédent',
+  nextMonth: 'Mois suivant',
+  remaining: 'Reste à dépenser',
+  overBudget: 'Budget dépassé de',
+  budgeted: 'Budgété',
+  spent: 'Dépensé',
+  overspent: 'Dépassements',
+  usage: '{{spent}} sur {{budget}}',
+  amountLeft: 'Reste {{amount}}',
+  amountOver: '{{amount}} de trop',
+  perMonth: '{{amount}} par mois',
+  within: 'inclus dans {{name}}',
+  unbudgeted: 'Dépenses hors budget',
+  locked: 'Ce mois appartient à un exercice verrouillé. Son budget est en lecture seule.',
+  unclassified: {
+    title_one: '{{count, number}} écriture à classer',
+    title_other: '{{count, number}} écritures à classer',
+    message_one: 'Elle peut modifier ces chiffres',
+    message_other: 'Elles peuvent modifier ces chiffres',
+  },
+  empty: {
+    title: 'Aucun budget sur cette période',
+    withHistory: 'Partez de vos dépenses habituelles. Vous pourrez ajuster chaque montant ensuite.',
+    withoutHistory:
+      'Choisissez une catégorie et un montant mensuel, puis suivez ce qu’il vous reste à dépenser.',
+  },
+  actions: {
+    entries: 'Voir les écritures',
+    edit: 'Modifier le montant',
+    remove: 'Supprimer le budget',
+    removeHint: 'Dès {{month}}. Les mois précédents gardent le leur.',
+  },
+  editor: {
+    title: 'Nouveau budget',
+    category: 'Catégorie',
+    chooseCategory: 'Choisissez une catégorie',
+    categoryHint: 'Un budget couvre aussi les sous-catégories.',
+    amount: 'Montant mensuel',
+    average_one: 'Vous avez dépensé {{amount}} le dernier mois de votre historique.',
+    average_other: 'Vous avez dépensé {{amount}} par mois sur les {{count, number}} derniers mois.',
+    startMonth: 'À partir de',
+    startHint: 'Les mois précédents gardent leur montant.',
+    untilHint: 'Il s’applique jusqu’au changement déjà prévu en {{month}}.',
+  },
+  proposals: {
+    open: 'Proposer des montants',
+    title: 'Budgets proposés',
+    source_one: 'D’après un mois de dépenses',
+    source_other: 'D’après vos {{count, number}} derniers mois de dépenses',
+    explanation_one: 'Un mois de vos dépenses, arrondi. Ces budgets s’appliquent dès {{month}}.',
+    explanation_other:
+      'Votre moyenne sur {{count, number}} mois, arrondie. Ces budgets s’appliquent dès {{month}}.',
+    current: 'Actuel : {{amount}}',
+    total: 'Total mensuel',
+    apply_one: 'Définir {{count, number}} budget',
+    apply_other: 'Définir {{count, number}} budgets',
+  },
+  card: {
+    open: 'Ouvrir le budget',
+    promptTitle: 'Tenez-vous le cap ?',
+    promptMessage: 'Définissez un budget mensuel et suivez ce qu’il reste à dépenser.',
+    failed: 'Le budget n’a pas pu être chargé. Ouvrez-le pour réessayer.',
+  },
+};

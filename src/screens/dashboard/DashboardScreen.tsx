@@ -14,6 +14,7 @@ import { ClassifyPrompt } from './ClassifyPrompt';
 import { DashboardRow } from './DashboardRow';
 import { EmptyDashboard } from './EmptyDashboard';
 import { OpeningBalancesPrompt } from './OpeningBalancesPrompt';
+import { PlanningRow } from './PlanningRow';
 import { TopExpensesCard } from './TopExpensesCard';
 import { YearFigures } from './YearFigures';
 import { YearTrendCard } from './YearTrendCard';
@@ -52,6 +53,7 @@ function DashboardCards({ dashboard }: { dashboard: Dashboard }): ReactElement {
             <CashFlowCard key={dashboard.yearRange.startDate} flows={dashboard.monthlyCashFlows} />
             <TopExpensesCard dashboard={dashboard} />
           </DashboardRow>
+          <PlanningRow />
         </>
       ) : (
         <>

@@ -1,0 +1,30 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { postEntry } from '../../../test/createTestLedger';
+import { renderProfileApp } from '../../../test/renderProfileApp';
+
+async function postGroceries(ledger) {
+  await postEntry(ledger, '2026-05-03', 'groceries', 'checking', 39_800);
+  await postEntry(ledger, '2026-06-02', 'groceries', 'checking', 4_250);
+}
+
+async function openBudget() {
+  await userEvent.press(await screen.findByRole('button', { name: /Are you on track/ }));
+}
+
+it('sets the proposed budgets and shows what is left', async () => {
+  await renderProfileApp(postGroceries);
+  await openBudget();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Suggest amounts' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Set 1 budget' }));
+
+  expect(await screen.findByRole('button', { name: /Groceries, €357\.50 left/ })).toBeOnTheScreen();
+});
+
+it('says that unclassified entries may change the figures', async () => {
+  await renderProfileApp((ledger) => postEntry(ledger, '2026-06-02', 'suspense', 'checking', 900));
+
+  await openBudget();
+
+  expect(await screen.findByText('It may change these figures')).toBeOnTheScreen();
+});
