@@ -5,7 +5,8 @@ export type Language = (typeof LANGUAGES)[number];
 export const LANGUAGE_NAMES: Record<Language, string> = { fr: 'Français', en: 'English' };
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  // A single space does not match, so most texts are not copied.
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /** Lower case without accents or ligatures: the form in which searches and rules compare text. */

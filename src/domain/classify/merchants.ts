@@ -74,13 +74,23 @@ export function getMerchantName({ text }: Merchant): string {
   });
 }
 
+// `matchAll` would copy the pattern for each of thousands of labels.
 function splitWords(label: string): LabelWord[] {
-  return Array.from(label.matchAll(WORD_PATTERN), ({ 0: text, index }) => ({
-    term: normalizeSearchText(text).replace(PUNCTUATION_PATTERN, ''),
-    startIndex: index,
-    endIndex: index + text.length,
-    isFieldName: label[index + text.length] === ':' || label.endsWith(' /', index),
-  })).filter((word) => word.term !== '');
+  const words: LabelWord[] = [];
+  for (let match = WORD_PATTERN.exec(label); match; match = WORD_PATTERN.exec(label)) {
+    const term = toTerm(match[0]);
+    if (term === '') continue;
+    const startIndex = match.index;
+    const endIndex = WORD_PATTERN.lastIndex;
+    const isFieldName = label[endIndex] === ':' || label.endsWith(' /', startIndex);
+    words.push({ term, startIndex, endIndex, isFieldName });
+  }
+  return words;
+}
+
+function toTerm(word: string): string {
+  if (!/[^A-Za-z0-9]/.test(word)) return word.toLowerCase();
+  return normalizeSearchText(word).replace(PUNCTUATION_PATTERN, '');
 }
 
 /** The number of words, from `index`, that form one of `terms`: 0, 1 or 2. */
