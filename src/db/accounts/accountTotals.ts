@@ -8,36 +8,49 @@ import {
 } from '../../domain/dates';
 import type { Db } from '../Db';
 
+const SELECT_MONTH_TOTALS = `
+  SELECT a.id AS accountId, sum(t.debit_cents) AS debitCents, sum(t.credit_cents) AS creditCents,
+    sum(t.line_count) AS lineCount
+  FROM account AS a CROSS JOIN account_month_total AS t ON t.account_id = a.id
+  WHERE t.month > ? AND t.month < ? GROUP BY a.id`;
+
+const ADD_LINE_TOTALS = `
+  UNION ALL SELECT a.id, sum(l.debit_cents), sum(l.credit_cents), count(*)
+  FROM account AS a CROSS JOIN entry_line AS l ON l.account_id = a.id
+  WHERE l.date BETWEEN ? AND ? GROUP BY a.id`;
+
 /**
  * Debit and credit totals by account id, for the accounts that have lines in `range`. A missing
  * bound is open. Whole months come from the stored totals, and only partial months from lines.
  */
 export async function getAccountTotals(
   db: Db,
-  { startDate = '1000-01-02', endDate = '9999-12-30' }: Partial<DateRange> = {},
+  { startDate = '1000-01-01', endDate = '9999-12-31' }: Partial<DateRange> = {},
 ): Promise<Map<number, AccountTotals>> {
   // The whole months lie strictly between the months of the days just outside the range.
   const monthBefore = toIsoMonth(addDays(startDate, -1));
-  const monthAfter = toIsoMonth(addDays(endDate, 1));
-  const headEndDate = getEarlierDate(`${monthBefore}-31`, endDate);
-  const tailStartDate = getLaterDate(`${monthAfter}-01`, `${monthBefore}-32`);
-  const selectLines = (firstDate: string, lastDate: string): string => `
-    SELECT a.id, sum(l.debit_cents), sum(l.credit_cents), count(*)
-    FROM account AS a CROSS JOIN entry_line AS l ON l.account_id = a.id
-    WHERE ${firstDate} <= ${lastDate} AND l.date BETWEEN ${firstDate} AND ${lastDate} GROUP BY a.id`;
+  const monthAfter = endDate === '9999-12-31' ? '9999-13' : toIsoMonth(addDays(endDate, 1));
+  const partialRanges = [
+    { startDate, endDate: getEarlierDate(`${monthBefore}-31`, endDate) },
+    { startDate: getLaterDate(`${monthAfter}-01`, `${monthBefore}-32`), endDate },
+  ].filter((range) => range.startDate <= range.endDate);
 
   const rows = await db.getAll<AccountTotals & { accountId: number }>(
-    `WITH part (id, debit_cents, credit_cents, line_count) AS (
-       SELECT a.id, sum(t.debit_cents), sum(t.credit_cents), sum(t.line_count)
-       FROM account AS a CROSS JOIN account_month_total AS t ON t.account_id = a.id
-       WHERE t.month > ?1 AND t.month < ?2 GROUP BY a.id
-       UNION ALL ${selectLines('?3', '?4')}
-       UNION ALL ${selectLines('?5', '?6')}
-     )
-     SELECT id AS accountId, sum(debit_cents) AS debitCents, sum(credit_cents) AS creditCents,
-       sum(line_count) AS lineCount
-     FROM part GROUP BY id`,
-    [monthBefore, monthAfter, startDate, headEndDate, tailStartDate, endDate],
+    SELECT_MONTH_TOTALS + ADD_LINE_TOTALS.repeat(partialRanges.length),
+    [
+      monthBefore,
+      monthAfter,
+      ...partialRanges.flatMap((range) => [range.startDate, range.endDate]),
+    ],
   );
-  return new Map(rows.map(({ accountId, ...totals }) => [accountId, totals]));
+  const totals = new Map<number, AccountTotals>();
+  for (const { accountId, debitCents, creditCents, lineCount } of rows) {
+    const earlier = totals.get(accountId) ?? { debitCents: 0, creditCents: 0, lineCount: 0 };
+    totals.set(accountId, {
+      debitCents: earlier.debitCents + debitCents,
+      creditCents: earlier.creditCents + creditCents,
+      lineCount: earlier.lineCount + lineCount,
+    });
+  }
+  return totals;
 }

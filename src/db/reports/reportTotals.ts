@@ -22,23 +22,17 @@ export function listCashMovements(db: Db): Promise<{ month: IsoMonth; netCents: 
   );
 }
 
-/** The fiscal years that have entries. Summing by account first reads each total once, unsorted. */
+/** The fiscal years that have entries. Each monthly total is read once, and none is sorted. */
 export function listYearMovements(db: Db): Promise<YearMovement[]> {
+  const sumNetCents = (accountTypes: string): string => `(
+    SELECT coalesce(sum(t.debit_cents - t.credit_cents), 0)
+    FROM account AS a CROSS JOIN account_month_total AS t ON t.account_id = a.id
+    WHERE a.type IN (${accountTypes}) AND t.month BETWEEN substr(y.start_date, 1, 7) AND y.end_date)`;
   return db.getAll(
-    `WITH account_year AS MATERIALIZED (
-       SELECT y.id, a.type, (
-         SELECT sum(debit_cents - credit_cents) FROM account_month_total
-         WHERE account_id = a.id
-           AND month BETWEEN substr(y.start_date, 1, 7) AND substr(y.end_date, 1, 7)
-       ) AS net_cents
-       FROM fiscal_year AS y CROSS JOIN account AS a WHERE a.type <> 'equity'
-     )
-     SELECT id AS fiscalYearId,
-       coalesce(sum(-net_cents) FILTER (WHERE type = 'income'), 0) AS incomeCents,
-       coalesce(sum(net_cents) FILTER (WHERE type = 'expense'), 0) AS expenseCents,
-       coalesce(sum(net_cents) FILTER (WHERE type IN ('asset', 'liability')), 0)
-         AS netWorthChangeCents
-     FROM account_year GROUP BY id`,
+    `SELECT id AS fiscalYearId, -${sumNetCents("'income'")} AS incomeCents,
+       ${sumNetCents("'expense'")} AS expenseCents,
+       ${sumNetCents("'asset', 'liability'")} AS netWorthChangeCents
+     FROM fiscal_year AS y`,
   );
 }
 
