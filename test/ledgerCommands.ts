@@ -71,7 +71,7 @@ export async function applyToItem<Item>(
 export const indexArbitrary = fc.nat(99);
 /** From 2024-01-01 to the test ledger's today, 2026-06-15. */
 export const dateArbitrary = fc.nat(896).map((dayCount) => addDays('2024-01-01', dayCount));
-export const signedCentsArbitrary = fc
+const signedCentsArbitrary = fc
   .integer({ min: -500_000, max: 500_000 })
   .filter((cents) => cents !== 0);
 

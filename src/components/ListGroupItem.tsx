@@ -37,5 +37,10 @@ export function ListGroupItem({
 const styles = StyleSheet.create({
   item: { overflow: 'hidden' },
   first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  // As high as a row with its divider: FlashList ignores a 1-point change in a recycled row.
+  last: {
+    paddingBottom: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 });

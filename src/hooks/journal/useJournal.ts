@@ -5,9 +5,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useAccounts, useFiscalYears, useLedger } from '../../contexts/LedgerContext';
-import { getSystemAccount } from '../../domain/accounts';
-import { addDays } from '../../domain/dates';
+import { useLedger } from '../../contexts/LedgerContext';
 import { buildJournalItems, type JournalItem } from '../../domain/journal/buildJournalItems';
 import type {
   JournalCursor,
@@ -57,14 +55,4 @@ export function useJournalSummary(
   return useLedgerQuery(['journalSummary', filter], (ledger) => getJournalSummary(ledger, filter), {
     isEnabled: isPageLoaded && debouncedKey === searchKey,
   });
-}
-
-/** The entries that wait in Classify, whatever their year. Locked ones cannot be classified. */
-export function useUnclassifiedCount(): number {
-  const { lockedThroughDate } = useFiscalYears();
-  const filter = {
-    accountIds: [getSystemAccount(useAccounts().accounts, 'suspense').id],
-    range: lockedThroughDate ? { startDate: addDays(lockedThroughDate, 1) } : {},
-  };
-  return useJournalSummary(filter, true).data?.entryCount ?? 0;
 }

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { getBalance, postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
 import { lockFiscalYear } from '../../services/yearLock/yearLock';
@@ -72,4 +73,18 @@ it('ends the selection when the search changes', async () => {
   await userEvent.paste(screen.getByRole('searchbox'), 'rent');
 
   expect(await screen.findByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
+});
+
+it('ends the selection on Android’s back button, and stays in the Journal', async () => {
+  await openJournal();
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await userEvent.longPress(await screen.findByRole('button', { name: /^Keys,/ }));
+  platform.restore();
+
+  const [, handleBack] = addBackListener.mock.lastCall;
+  const isHandled = await act(async () => handleBack());
+
+  expect(isHandled).toBe(true);
+  expect(screen.getByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
 });

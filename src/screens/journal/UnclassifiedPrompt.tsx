@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { useUnclassifiedCount } from '../../hooks/journal/useJournal';
+import { useClassifiableCount } from '../../hooks/dashboard/useDashboard';
 import { useTourTarget } from '../tour/tourTargets';
 
 /** Renders nothing when no entry waits for a category. */
@@ -13,7 +13,7 @@ export function UnclassifiedPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const classifyRef = useTourTarget('classify');
   const navigation = useNavigation();
-  const count = useUnclassifiedCount();
+  const count = useClassifiableCount();
   if (count === 0) return null;
   return (
     <ListGroup>

@@ -65,7 +65,7 @@ export function recategorizeEntries(
 }
 
 /** Rejects when one of `ids` does not exist or is an entry that Foyer calculates. */
-export async function getEditableEntries(db: Db, ids: readonly number[]): Promise<Entry[]> {
+async function getEditableEntries(db: Db, ids: readonly number[]): Promise<Entry[]> {
   const entries = await listEntriesById(db, ids);
   if (entries.length < ids.length) throw new AppError('entryNotFound');
   const managedEntry = entries.find((entry) => entry.kind !== 'standard');
