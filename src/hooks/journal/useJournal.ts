@@ -48,9 +48,10 @@ export function useJournalSummary(
   const searchKey = JSON.stringify(filter.searchTerms);
   const [debouncedKey, setDebouncedKey] = useState(searchKey);
   useEffect(() => {
+    if (searchKey === debouncedKey) return undefined;
     const timeout = setTimeout(() => setDebouncedKey(searchKey), SEARCH_DEBOUNCE_MS);
     return () => clearTimeout(timeout);
-  }, [searchKey]);
+  }, [searchKey, debouncedKey]);
 
   return useLedgerQuery(['journalSummary', filter], (ledger) => getJournalSummary(ledger, filter), {
     isEnabled: isPageLoaded && debouncedKey === searchKey,

@@ -72,7 +72,8 @@ it('ends the selection when the search changes', async () => {
 
   await userEvent.paste(screen.getByRole('searchbox'), 'rent');
 
-  expect(await screen.findByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
+  await screen.findByText('1 entry · Total −€400.00');
+  expect(screen.getByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
 });
 
 it('ends the selection on Android’s back button, and stays in the Journal', async () => {
