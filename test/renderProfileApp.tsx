@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { DEMO_PASSWORD } from '../dev/demoLogin';
+import type { Session } from '../src/contexts/SessionContext';
 import { createSession } from '../src/hooks/session/useLaunch';
 import { createQueryClient } from '../src/hooks/createQueryClient';
 import { SessionRoot } from '../src/navigation/SessionRoot';
@@ -24,7 +25,7 @@ const SAFE_AREA_METRICS = {
  */
 export async function renderProfileApp(
   arrange?: (ledger: Ledger) => Promise<unknown>,
-): Promise<{ ledger: Ledger; platform: FakePlatformServices }> {
+): Promise<{ ledger: Ledger; platform: FakePlatformServices; session: Session }> {
   const platform = createFakePlatformServices();
   const session = await createSession(platform);
   const openProfile = await createProfile(session.registry, {
@@ -46,5 +47,5 @@ export async function renderProfileApp(
     </SafeAreaProvider>,
   );
   await screen.findByRole('tab', { name: 'Dashboard' });
-  return { ledger: openProfile.ledger, platform };
+  return { ledger: openProfile.ledger, platform, session };
 }

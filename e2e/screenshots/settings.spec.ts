@@ -99,7 +99,7 @@ test('guided tour', async ({ app, capture }) => {
   await app.launch('/?empty');
   await app.createProfile('Camille');
   for (const step of ['tabs', 'filters', 'import', 'classify', 'lock', 'backup'] as const) {
-    await app.getText(app.t(`tour.${step}.title`)).waitFor();
+    await app.getText(app.t(`tour.${step}.message`)).waitFor();
     await capture(`tour-${step}`);
     await app.getButton(app.t(step === 'backup' ? 'tour.finish' : 'tour.next')).click();
   }

@@ -71,7 +71,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         ]}
       />
       <View
-        ref={tabsRef}
         role="tablist"
         style={[styles.bar, { backgroundColor: colors.tabBar, borderColor: colors.tabBarBorder }]}
       >
@@ -79,6 +78,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         <View style={styles.centerGap} />
         <View style={styles.half}>{TAB_GROUPS.slice(2).map(renderGroup)}</View>
       </View>
+      <View
+        ref={tabsRef}
+        style={[styles.tourTarget, { bottom, left: insets.left, right: insets.right }]}
+      />
       <View style={[styles.centerRing, { backgroundColor: colors.tabBar }]}>
         <AppPressable
           role="button"
@@ -120,6 +123,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: '0 10px 18px #00000033',
   },
+  // It spans the bar and the raised centre button.
+  tourTarget: { position: 'absolute', top: 0, marginHorizontal: spacing.lg, pointerEvents: 'none' },
   half: { flex: 1, flexDirection: 'row' },
   tab: {
     flexGrow: 1,

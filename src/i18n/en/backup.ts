@@ -50,6 +50,10 @@ export const backup = {
       message: 'Its name ends in .foyer. You see what it holds before anything changes.',
       choose: 'Choose a file',
     },
+    newDevice: {
+      title: 'Moving to a new device?',
+      message: 'On the old one, open Settings, export a backup and send the file here.',
+    },
     failed: 'This file cannot be restored',
     chooseAnother: 'Choose another file',
     password: 'Password of the backup',

@@ -40,7 +40,7 @@ export const settings = {
   hideAmounts: { title: 'Hide amounts', subtitle: 'For the train or a shared screen' },
   screenCapture: {
     title: 'Block screen capture',
-    subtitle: 'Also hides the app switcher preview',
+    subtitle: 'In the app switcher too',
     failed: 'This device refused the screen capture setting.',
   },
   links: {

@@ -59,6 +59,11 @@ export const backup: typeof english = {
       message: 'Son nom se termine par .foyer. Vous verrez son contenu avant tout changement.',
       choose: 'Choisir un fichier',
     },
+    newDevice: {
+      title: 'Vous changez d’appareil ?',
+      message:
+        'Sur l’ancien, ouvrez les réglages, exportez une sauvegarde et transférez le fichier ici.',
+    },
     failed: 'Impossible de restaurer ce fichier',
     chooseAnother: 'Choisir un autre fichier',
     password: 'Mot de passe de la sauvegarde',

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CategoryIcon } from '../../components/CategoryIcon';
@@ -59,18 +60,25 @@ function FileStep({ flow: { pickFile } }: { flow: RestoreFlow }): ReactElement {
     );
   }
   return (
-    <StateCard
-      picture={<ToneIcon icon="archive" tone="info" size={80} />}
-      title={t('backup.restore.file.title')}
-      message={t('backup.restore.file.message')}
-    >
-      <Button
-        icon="folder-open-outline"
-        label={t('backup.restore.file.choose')}
-        isLoading={pickFile.isPending}
-        onPress={() => pickFile.run()}
+    <>
+      <StateCard
+        picture={<ToneIcon icon="archive" tone="info" size={80} />}
+        title={t('backup.restore.file.title')}
+        message={t('backup.restore.file.message')}
+      >
+        <Button
+          icon="folder-open-outline"
+          label={t('backup.restore.file.choose')}
+          isLoading={pickFile.isPending}
+          onPress={() => pickFile.run()}
+        />
+      </StateCard>
+      <Banner
+        icon="phone-portrait"
+        title={t('backup.restore.newDevice.title')}
+        message={t('backup.restore.newDevice.message')}
       />
-    </StateCard>
+    </>
   );
 }
 

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { useTheme } from '../../contexts/ThemeContext';
-import { radii, sizes, spacing } from '../../theme';
+import { radii, sizes, spacing, useLayout } from '../../theme';
 import { TOUR_STEPS, type TourStep } from './tourSteps';
 
 interface TourCardProps {
@@ -17,7 +17,7 @@ interface TourCardProps {
 
 export function TourCard({ step, stepIndex, onNext, onSkip }: TourCardProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   const isLastStep = stepIndex === TOUR_STEPS.length - 1;
 
   return (
@@ -29,7 +29,7 @@ export function TourCard({ step, stepIndex, onNext, onSkip }: TourCardProps): Re
             <AppText variant="caption" weight="semibold" color="primaryText">
               {t('tour.step', { number: stepIndex + 1, total: TOUR_STEPS.length })}
             </AppText>
-            <AppText role="heading" variant="title2">
+            <AppText role="heading" variant={isNarrow ? 'headline' : 'title2'}>
               {t(`tour.${step.name}.title`)}
             </AppText>
           </View>
@@ -37,18 +37,7 @@ export function TourCard({ step, stepIndex, onNext, onSkip }: TourCardProps): Re
         <AppText color="textMuted">{t(`tour.${step.name}.message`)}</AppText>
       </View>
       <View style={styles.footer}>
-        <View aria-hidden style={styles.dots}>
-          {TOUR_STEPS.map(({ name }, index) => (
-            <View
-              key={name}
-              style={[
-                styles.dot,
-                index === stepIndex && styles.currentDot,
-                { backgroundColor: index <= stepIndex ? colors.primary : colors.outline },
-              ]}
-            />
-          ))}
-        </View>
+        {!isNarrow && <StepDots stepIndex={stepIndex} />}
         {!isLastStep && (
           <Button variant="text" label={t('tour.skip')} onPress={onSkip} style={styles.skip} />
         )}
@@ -60,6 +49,24 @@ export function TourCard({ step, stepIndex, onNext, onSkip }: TourCardProps): Re
         />
       </View>
     </ScrollView>
+  );
+}
+
+function StepDots({ stepIndex }: { stepIndex: number }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.dots}>
+      {TOUR_STEPS.map(({ name }, index) => (
+        <View
+          key={name}
+          style={[
+            styles.dot,
+            index === stepIndex && styles.currentDot,
+            { backgroundColor: index <= stepIndex ? colors.primary : colors.outline },
+          ]}
+        />
+      ))}
+    </View>
   );
 }
 

@@ -15,7 +15,7 @@ export interface CardPlacement {
 const CUTOUT_PADDING = 5;
 /** Keeps the outline of the cut-out inside the window. */
 const CUTOUT_MARGIN = 3;
-const MAX_CUTOUT_RADIUS = 38;
+const MAX_CUTOUT_RADIUS = 48;
 const MAX_TALL_CUTOUT_RADIUS = 24;
 const CARD_GAP = 18;
 /** Keeps the arrow clear of the card's rounded corners. */
