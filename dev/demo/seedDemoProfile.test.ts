@@ -1,4 +1,5 @@
 import { getTotalsByAccount } from '../../src/services/accounts/accounts';
+import { getLoanStatuses } from '../../src/services/loans/loans';
 import { openProfileRegistry } from '../../src/services/profiles/openProfileRegistry';
 import { listProfiles } from '../../src/services/profiles/profileList';
 import { unlockProfile } from '../../src/services/profiles/unlockProfile';
@@ -11,13 +12,24 @@ const platformServices = createFakePlatformServices();
 
 beforeAll(() => seedDemoProfile(platformServices));
 
+async function openDemoLedger() {
+  const registry = await openProfileRegistry(platformServices);
+  const [profile] = await listProfiles(registry);
+  return (await unlockProfile(registry, profile.id, DEMO_PASSWORD)).ledger;
+}
+
 describe('seedDemoProfile', () => {
   it('leaves 12 entries to classify', async () => {
-    const registry = await openProfileRegistry(platformServices);
-    const [profile] = await listProfiles(registry);
-    const { ledger } = await unlockProfile(registry, profile.id, DEMO_PASSWORD);
+    const ledger = await openDemoLedger();
 
     expect((await getTotalsByAccount(ledger)).get(ACCOUNT_IDS.suspense)?.lineCount).toBe(12);
+  });
+
+  it('has two loans whose books equal their schedules', async () => {
+    expect(await getLoanStatuses(await openDemoLedger())).toMatchObject([
+      { remainingCents: 159_280_58, gapCents: 0 },
+      { remainingCents: 4_960_43, gapCents: 0 },
+    ]);
   });
 
   it('creates no second profile on a relaunch', async () => {

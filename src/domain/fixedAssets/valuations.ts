@@ -62,7 +62,7 @@ function calculateBookedCostCents(asset: FixedAsset, lockedThroughDate: IsoDate 
 }
 
 /** A debit that the cost already includes. A later one is an improvement, which adds to the value. */
-export function isPurchaseLine(asset: FixedAsset, line: AssetLine): boolean {
+function isPurchaseLine(asset: FixedAsset, line: AssetLine): boolean {
   const lastDate = getLaterDate(asset.addedOn, addDays(asset.acquiredOn, PURCHASE_DAY_COUNT));
   return line.entryKind === 'standard' && line.netCents > 0 && line.date <= lastDate;
 }
