@@ -4,9 +4,10 @@ import { seedDemoProfile } from './demo/seedDemoProfile';
 import { createPreviewServices } from './preview/createPreviewServices';
 
 async function startApp(): Promise<void> {
-  const isFreshInstall = new URLSearchParams(location.search).has('empty');
-  const platformServices = await createPreviewServices(isFreshInstall ? 'empty' : 'demo');
-  if (!isFreshInstall) await seedDemoProfile(platformServices);
+  const parameters = new URLSearchParams(location.search);
+  const deviceName = (['empty', 'extreme'] as const).find((name) => parameters.has(name)) ?? 'demo';
+  const platformServices = await createPreviewServices(deviceName);
+  if (deviceName !== 'empty') await seedDemoProfile(platformServices, deviceName);
   registerRootComponent(() => <App platformServices={platformServices} />);
 }
 

@@ -15,24 +15,33 @@ import { generateDemoHousehold } from './generateDemoHousehold';
 import { seedBankHistory } from './seedBankHistory';
 import { seedBanks } from './seedBanks';
 import { seedBudgets } from './seedBudgets';
+import { seedExtremeValues } from './seedExtremeValues';
 import { seedRules } from './seedRules';
 import { seedLoansAndAssets } from './seedLoansAndAssets';
 import { seedWallet } from './seedWallet';
 
+const EXTREME_PROFILE_NAME = 'Famille de La Rochefoucauld-Montmorency';
+
+/** `extreme` adds long names, a September year start and amounts in the millions. */
+type DemoVariant = 'demo' | 'extreme';
+
 /** Creates the synthetic demo household, unless the device already has a profile. */
-export async function seedDemoProfile(platformServices: PlatformServices): Promise<void> {
+export async function seedDemoProfile(
+  platformServices: PlatformServices,
+  variant: DemoVariant = 'demo',
+): Promise<void> {
   const registry = await openProfileRegistry(platformServices);
   if ((await listProfiles(registry)).length === 0) {
     const language = platformServices.locale.languageTag.startsWith('fr') ? 'fr' : 'en';
     const openProfile = await createProfile(registry, {
-      name: DEMO_PROFILE_NAME,
+      name: variant === 'extreme' ? EXTREME_PROFILE_NAME : DEMO_PROFILE_NAME,
       password: DEMO_PASSWORD,
       language,
       currencyCode: 'EUR',
-      fiscalYearStartMonth: 1,
+      fiscalYearStartMonth: variant === 'extreme' ? 9 : 1,
     });
     await updatePreferences(registry, openProfile.profile.id, { tourDone: true });
-    await seedLedger(openProfile.ledger, platformServices.crypto, language);
+    await seedLedger(openProfile.ledger, platformServices.crypto, language, variant);
     await closeProfile(openProfile);
   }
   await closeProfileRegistry(registry);
@@ -42,6 +51,7 @@ async function seedLedger(
   ledger: Ledger,
   crypto: CryptoProvider,
   language: Language,
+  variant: DemoVariant,
 ): Promise<void> {
   const household = generateDemoHousehold(getToday(ledger));
   const accountIds = await createHouseholdAccounts(ledger, household);
@@ -51,4 +61,5 @@ async function seedLedger(
   await seedBankHistory(ledger, crypto, accountIds, household);
   await seedLoansAndAssets(ledger, accountIds, language, household.startDate);
   await seedBudgets(ledger, accountIds);
+  if (variant === 'extreme') await seedExtremeValues(ledger, accountIds);
 }

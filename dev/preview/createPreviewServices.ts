@@ -5,6 +5,7 @@ import { browserCrypto } from './browserCrypto';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserKeystore } from './browserKeystore';
 import { browserUserFiles } from './browserUserFiles';
+import { injectReadFaults } from './injectReadFaults';
 import { openIndexedDbFileStore } from './openIndexedDbFileStore';
 
 /** Each `deviceName` has its own files. */
@@ -21,7 +22,7 @@ export async function createPreviewServices(deviceName: string): Promise<Platfor
       regionCode: new Intl.Locale(navigator.language).region ?? null,
     },
     screenProtection: { setEnabled: async () => {} },
-    storage: createSqlJsStorage(await openIndexedDbFileStore(deviceName)),
+    storage: injectReadFaults(createSqlJsStorage(await openIndexedDbFileStore(deviceName))),
     userFiles: browserUserFiles,
   };
 }

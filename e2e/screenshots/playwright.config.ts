@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
 
@@ -9,18 +10,31 @@ const VIEWPORTS = {
 };
 const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
 
-/** One project per size, language and theme: `npm run screenshots -- --project phone-fr-dark`. */
+// The default differs from that of `npm run dev`, whose development bundle is much slower.
+const port = process.env.PORT ?? '8082';
+const baseURL = `http://localhost:${port}`;
+
+/** One project per size and language: `npm run screenshots -- --project phone-fr`. */
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testIgnore: [],
-  outputDir: '../../test-results',
+  outputDir: '../../test-results/screenshots',
+  fullyParallel: true,
+  workers: '75%',
+  use: { ...baseConfig.use, baseURL, contextOptions: { reducedMotion: 'reduce' } },
+  webServer: {
+    command: 'npm run dev -- --no-dev --minify',
+    cwd: join(__dirname, '../..'),
+    env: { PORT: port },
+    url: baseURL,
+    reuseExistingServer: true,
+    timeout: 180_000,
+  },
   projects: Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
-    Object.entries(LOCALES).flatMap(([language, locale]) =>
-      (['light', 'dark'] as const).map((colorScheme) => ({
-        name: `${size}-${language}-${colorScheme}`,
-        use: { viewport, locale, colorScheme },
-      })),
-    ),
+    Object.entries(LOCALES).map(([language, locale]) => ({
+      name: `${size}-${language}`,
+      use: { viewport, locale },
+    })),
   ),
 });

@@ -48,14 +48,14 @@ export class AppDriver {
     await expect(this.page.locator('[aria-modal="true"]')).toHaveCount(0);
   }
 
-  async launch(path: '/' | '/?empty'): Promise<void> {
+  async launch(path: '/' | '/?empty' | '/?extreme'): Promise<void> {
     await this.page.goto(path);
     await this.page.getByRole('button').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }
 
   /** Opens the demo household on its dashboard. */
-  async openDemo(): Promise<void> {
-    await this.launch('/');
+  async openDemo(path: '/' | '/?extreme' = '/'): Promise<void> {
+    await this.launch(path);
     await this.submitPassword(DEMO_PASSWORD);
     await this.waitForTabs();
   }

@@ -62,7 +62,6 @@ export function FilterChip({
         <AppPressable
           role="button"
           accessibilityLabel={t('components.clearFilter', { label })}
-          hitSlop={{ left: 6, right: 6 }}
           onPress={() => onClear()}
           style={styles.clear}
         >
@@ -127,7 +126,13 @@ const styles = StyleSheet.create({
   },
   mainBeforeClear: { paddingRight: 0 },
   label: { maxWidth: 220 },
-  clear: { width: 32, alignItems: 'center', justifyContent: 'center' },
+  clear: {
+    width: sizes.touchTarget,
+    marginLeft: -spacing.sm,
+    marginRight: -spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   row: { flexGrow: 0, flexShrink: 0 },
   rowInsideGutter: { marginHorizontal: -spacing.lg },
   rowContent: { paddingHorizontal: spacing.lg },
