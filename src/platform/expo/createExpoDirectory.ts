@@ -1,6 +1,7 @@
 import { mkdir } from '@dr.pogodin/react-native-fs';
 import { Directory, File } from 'expo-file-system';
 import type { StorageDirectory } from './createSqlCipherStorage';
+import { writeAppFile } from './writeAppFile';
 
 export function createExpoDirectory(path: string): StorageDirectory {
   const directoryUri = `file://${path}`;
@@ -10,7 +11,7 @@ export function createExpoDirectory(path: string): StorageDirectory {
     prepare: () => mkdir(path, { NSURLIsExcludedFromBackupKey: true }),
     listFileNames: async () => new Directory(directoryUri).list().map((file) => file.name),
     readFile: (fileName) => new File(directoryUri, fileName).bytes(),
-    writeFile: async (fileName, bytes) => new File(directoryUri, fileName).write(bytes),
+    writeFile: async (fileName, bytes) => writeAppFile(new File(directoryUri, fileName), bytes),
     deleteFile: async (fileName) => new File(directoryUri, fileName).delete(),
   };
 }

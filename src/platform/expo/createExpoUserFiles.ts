@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { OutputFile, PickedFile, UserFiles } from '../UserFiles';
+import { writeAppFile } from './writeAppFile';
 
 const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 const SHARE_DIRECTORY_NAME = 'share';
@@ -73,7 +74,7 @@ async function shareFile({ name, mimeType, bytes }: OutputFile): Promise<void> {
   directory.create({ intermediates: true });
   try {
     const file = new File(directory, name);
-    file.write(bytes);
+    writeAppFile(file, bytes);
     await shareAsync(file.uri, { mimeType });
   } finally {
     // On Android the receiving app can read the file after the share sheet has closed.
