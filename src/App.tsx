@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { PresentationProvider } from './contexts/PresentationProvider';
 import { createQueryClient } from './hooks/createQueryClient';
@@ -13,27 +13,34 @@ import { FONT_SOURCES } from './theme/fonts';
 
 interface AppProps {
   platformServices: PlatformServices;
+  /** Called once there is a screen to show. */
+  onReady?: () => void;
 }
 
-export function App({ platformServices }: AppProps): ReactElement {
+export function App(props: AppProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {/* The header is dark in both themes. */}
       <StatusBar style="light" />
       <QueryClientProvider client={queryClient}>
-        <LaunchGate platformServices={platformServices} />
+        <LaunchGate {...props} />
       </QueryClientProvider>
     </SafeAreaProvider>
   );
 }
 
-/** Renders nothing, which keeps the splash screen up, until the fonts and the profiles are ready. */
-function LaunchGate({ platformServices }: AppProps): ReactElement | null {
+/** Renders nothing until the fonts and the profiles are ready. */
+function LaunchGate({ platformServices, onReady }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const launch = useLaunch(platformServices);
+  const isReady = !launch.isPending && (areFontsLoaded || fontError !== null);
 
-  if (launch.isPending || (!areFontsLoaded && !fontError)) return null;
+  useEffect(() => {
+    if (isReady) onReady?.();
+  }, [isReady, onReady]);
+
+  if (!isReady) return null;
   if (launch.data) return <SessionRoot session={launch.data} />;
   return (
     <PresentationProvider locale={platformServices.locale}>

@@ -4,11 +4,11 @@ import { Appearance } from 'react-native';
 import { version } from '../../../package.json';
 import type { PlatformServices } from '../PlatformServices';
 import { createExpoDirectory } from './createExpoDirectory';
+import { createExpoScreenProtection } from './createExpoScreenProtection';
 import { createExpoUserFiles } from './createExpoUserFiles';
 import { createSqlCipherStorage } from './createSqlCipherStorage';
 import { expoCrypto } from './expoCrypto';
 import { expoKeystore } from './expoKeystore';
-import { expoScreenProtection } from './expoScreenProtection';
 import { NativeDatePicker } from './NativeDatePicker';
 
 export function createExpoServices(): PlatformServices {
@@ -23,7 +23,7 @@ export function createExpoServices(): PlatformServices {
     datePicker: NativeDatePicker,
     keystore: expoKeystore,
     locale: { languageTag, regionCode },
-    screenProtection: expoScreenProtection,
+    screenProtection: createExpoScreenProtection(),
     storage: createSqlCipherStorage(SQLite, createExpoDirectory(SQLite.defaultDatabaseDirectory)),
     userFiles: createExpoUserFiles(),
   };
