@@ -65,7 +65,8 @@ export function calculateSpendingAverages(
 
 /**
  * A rounded-up average for each top-level account. Where the user already budgets inside one, it
- * follows that level instead, so that no proposal is laid over an existing budget.
+ * follows that level instead, so that no proposal is laid over an existing budget. Accounts
+ * without a budget come first.
  */
 export function proposeBudgets(
   accounts: readonly Account[],
@@ -90,5 +91,9 @@ export function proposeBudgets(
 
   return buildAccountTree(accounts)
     .flatMap(proposeForNode)
-    .sort((first, second) => second.amountCents - first.amountCents);
+    .sort(
+      (first, second) =>
+        Number(hasBudget(first.accountId)) - Number(hasBudget(second.accountId)) ||
+        second.amountCents - first.amountCents,
+    );
 }

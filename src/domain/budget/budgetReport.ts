@@ -96,6 +96,13 @@ export function getSpentRatio({ budgetCents, spentCents }: BudgetFigures): numbe
   return Math.max(spentCents, 0) / Math.max(budgetCents, 1);
 }
 
+/** `lines` and their descendants, the most used budget first. */
+export function listLinesByUsage(lines: readonly BudgetLine[]): BudgetLine[] {
+  return lines
+    .flatMap((line) => [line, ...listLinesByUsage(line.children)])
+    .sort((first, second) => getSpentRatio(second) - getSpentRatio(first));
+}
+
 export function buildBudgetReport(source: BudgetSource): BudgetReport {
   const { range, changes, spending } = source;
   const accounts = source.accounts.filter(({ type }) => type === 'expense');

@@ -23,7 +23,7 @@ export interface Dismissal extends SeriesReference {
 export interface RecurringSeries extends PaymentChain {
   key: string;
   accountId: number;
-  /** Null when the labels name nobody. */
+  /** Null when the labels name nobody, and for a transfer, which its other account names. */
   name: string | null;
   /** That of the latest classified payment. */
   counterAccountId: number | null;
@@ -96,7 +96,7 @@ function describeChain(
   const kind = getKind(lastPayment, accountsById.get(counterAccountId ?? 0));
   const isAmountFixed = hasFixedAmount(chain);
   const amountCents = estimateAmountCents(chain, isAmountFixed);
-  const merchant = findMerchant(description);
+  const merchant = kind === 'transfer' ? null : findMerchant(description);
   const dismissal = dismissals.find(
     (item) =>
       item.accountId === accountId &&

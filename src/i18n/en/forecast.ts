@@ -39,7 +39,7 @@ export const forecast = {
     instalment: 'Loan payments',
     transfer: 'Transfers and cards',
     entry: 'Entries dated ahead',
-    other: 'Other spending, at your average',
+    other: 'Average other spending',
     change: 'Change in 90 days',
   },
   upcoming: {
@@ -90,7 +90,7 @@ export const forecast = {
     missedDate: 'Was due',
     priceRise: 'The price rose from {{previous}} to {{current}} on {{date}}.',
     payments: 'Latest payments',
-    dismiss: 'Dismiss: not recurring',
+    dismiss: 'Dismiss as not recurring',
     restore: 'Restore as recurring',
   },
   card: {

@@ -93,8 +93,8 @@ export const forecast: typeof english = {
     missedDate: 'Attendue le',
     priceRise: 'Le prix est passé de {{previous}} à {{current}} le {{date}}.',
     payments: 'Dernières opérations',
-    dismiss: 'Ignorer : non récurrente',
-    restore: 'Rétablir comme récurrente',
+    dismiss: 'Ignorer cette récurrence',
+    restore: 'Rétablir cette récurrence',
   },
   card: {
     subtitle: 'Estimation des 90 prochains jours',

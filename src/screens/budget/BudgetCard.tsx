@@ -9,7 +9,7 @@ import { Divider } from '../../components/Divider';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAccounts } from '../../contexts/LedgerContext';
-import { getSpentRatio, type BudgetLine } from '../../domain/budget/budgetReport';
+import { getSpentRatio, listLinesByUsage, type BudgetLine } from '../../domain/budget/budgetReport';
 import { toIsoMonth } from '../../domain/dates';
 import { useBudgetReport } from '../../hooks/budget/useBudgets';
 import { useToday } from '../../hooks/useToday';
@@ -46,9 +46,7 @@ export function BudgetCard(): ReactElement | null {
   }
 
   const isOverspent = report.remainingCents < 0;
-  const fullestLines = [...report.lines]
-    .sort((first, second) => getSpentRatio(second) - getSpentRatio(first))
-    .slice(0, SHOWN_LINE_COUNT);
+  const fullestLines = listLinesByUsage(report.lines).slice(0, SHOWN_LINE_COUNT);
   return (
     <Card style={cellStyle}>
       <SectionHeader

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.xs,
-    marginBottom: -spacing.sm,
+    marginBottom: -spacing.xs,
   },
   month: { flex: 1 },
   totals: { gap: spacing.md, paddingTop: spacing.sm },

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { CategoryIcon } from '../../components/CategoryIcon';
+import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAccounts } from '../../contexts/LedgerContext';
@@ -50,6 +51,7 @@ export function BudgetProposalSheet({
       title={t('budget.proposals.title')}
       footer={
         <>
+          <Divider />
           <ErrorBanner message={saveBudgets.errorMessage} />
           <View accessible style={styles.total}>
             <AppText color="textMuted" style={styles.texts}>

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { lockFiscalYear } from '../../services/yearLock/yearLock';
 
 async function postGroceries(ledger) {
   await postEntry(ledger, '2026-05-03', 'groceries', 'checking', 39_800);
@@ -27,4 +28,16 @@ it('says that unclassified entries may change the figures', async () => {
   await openBudget();
 
   expect(await screen.findByText('It may change these figures')).toBeOnTheScreen();
+});
+
+it('disables editing in a locked year', async () => {
+  await renderProfileApp(async (ledger) => {
+    await postGroceries(ledger);
+    await lockFiscalYear(ledger, 2026);
+  });
+
+  await openBudget();
+
+  await screen.findByText(/Its budget is read-only/);
+  expect(screen.getAllByRole('button', { name: 'Set a budget' })[0]).toBeDisabled();
 });

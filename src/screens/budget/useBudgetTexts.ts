@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
 import type { BudgetFigures } from '../../domain/budget/budgetReport';
-import { toIsoMonth, type DateRange } from '../../domain/dates';
+import { splitDate, toIsoMonth, type DateRange } from '../../domain/dates';
 import type { AmountOptions } from '../../i18n/formatAmounts';
 
 interface BudgetTexts {
@@ -29,7 +29,9 @@ export function useBudgetTexts(): BudgetTexts {
     formatMonths({ startDate, endDate }) {
       const [startMonth, endMonth] = [toIsoMonth(startDate), toIsoMonth(endDate)];
       if (startMonth === endMonth) return formatMonth(endMonth, 'long');
-      return `${formatMonth(startMonth, 'medium')} – ${formatMonth(endMonth, 'medium')}`;
+      const isSameYear = splitDate(startDate).year === splitDate(endDate).year;
+      const start = formatMonth(startMonth, isSameYear ? 'shortName' : 'medium');
+      return `${start} – ${formatMonth(endMonth, 'medium')}`;
     },
   };
 }

@@ -9,7 +9,7 @@ import { Divider } from '../../components/Divider';
 import { SectionHeader } from '../../components/SectionHeader';
 import { FORECAST_PARTS, type Projection } from '../../domain/forecast/cashForecast';
 import { sumCents } from '../../domain/money';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 
 const PART_ICONS = {
   income: { icon: 'arrow-down', color: 'green' },
@@ -23,6 +23,7 @@ const PART_ICONS = {
 /** What takes the balance from today's to the one in 90 days. */
 export function ForecastBreakdown({ projection }: { projection: Projection }): ReactElement | null {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const { partsCents } = projection;
   const parts = FORECAST_PARTS.filter((part) => partsCents[part] !== 0);
   if (parts.length === 0) return null;
@@ -32,7 +33,7 @@ export function ForecastBreakdown({ projection }: { projection: Projection }): R
       <SectionHeader variant="card" title={t('forecast.breakdown.title')} />
       {parts.map((part) => (
         <View key={part} accessible style={styles.row}>
-          <CategoryIcon {...PART_ICONS[part]} size={30} />
+          {!isNarrow && <CategoryIcon {...PART_ICONS[part]} size={30} />}
           <AppText style={styles.label}>{t(`forecast.breakdown.${part}`)}</AppText>
           <AmountText cents={partsCents[part]} kind="signed" />
         </View>

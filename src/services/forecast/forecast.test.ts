@@ -5,7 +5,9 @@ import {
   postEntry,
 } from '../../../test/createTestLedger';
 import { importRows } from '../../../test/importRows';
+import { buildLinePair } from '../../domain/entries';
 import { setOpeningBalances } from '../accounts/knownBalances';
+import { createEntries } from '../entries/entries';
 import { acceptInstalmentSplits, getInstalmentMatches } from '../loans/instalments';
 import { createLoan } from '../loans/loans';
 import { dismissSeries, getCashOutlook, restoreSeries } from './forecast';
@@ -53,6 +55,21 @@ describe('history', () => {
     const { forecast } = await getCashOutlook(ledger);
 
     expect(forecast).toEqual({ status: 'outdated', lastDate: '2026-06-01' });
+  });
+
+  it('still yields an old yearly bill when the books are too busy to read in full', async () => {
+    const ledger = await createTestLedger();
+    await postEntry(ledger, '2024-10-15', 'taxes', 'checking', 120_000, 'Taxe fonciere');
+    await postEntry(ledger, '2025-10-15', 'taxes', 'checking', 124_000, 'Taxe fonciere');
+    const lines = buildLinePair(ACCOUNT_IDS.groceries, checking, 100);
+    await createEntries(
+      ledger,
+      Array(5_001).fill({ date: '2026-06-01', description: 'Lidl', lines }),
+    );
+
+    const { seriesList } = await getCashOutlook(ledger);
+
+    expect(seriesList).toMatchObject([{ interval: 'yearly', amountCents: -124_000 }]);
   });
 });
 

@@ -1,4 +1,5 @@
 import { deleteDismissal, insertDismissal } from '../../db/forecast/dismissals';
+import { yieldToEventLoop } from '../../domain/chunks';
 import { addDays } from '../../domain/dates';
 import {
   buildCashForecast,
@@ -22,6 +23,8 @@ export interface CashOutlook {
 export async function getCashOutlook(ledger: Ledger): Promise<CashOutlook> {
   const history = await loadCashHistory(ledger);
   if (!history) return { seriesList: [], forecast: { status: 'shortHistory', progress: 0 } };
+  // Detection and projection each take a while on busy books, so they run as two tasks.
+  await yieldToEventLoop();
   const instalments = await listUpcomingInstalments(ledger, {
     startDate: addDays(history.lastDate, -MAX_HISTORY_AGE_IN_DAYS),
     endDate: addDays(history.today, FORECAST_DAY_COUNT),
