@@ -1,6 +1,7 @@
 import { useFormatters } from '../../contexts/FormattersContext';
 import type { LedgerSummary } from '../../domain/backups';
 import type { IsoDate } from '../../domain/dates';
+import { useLayout } from '../../theme';
 
 export const SUMMARY_FIELDS = [
   'entryCount',
@@ -11,8 +12,9 @@ export const SUMMARY_FIELDS = [
 
 export function useSummaryValues(summary: LedgerSummary): Record<keyof LedgerSummary, string> {
   const { formatCount, formatDate } = useFormatters();
+  const dateStyle = useLayout().isNarrow ? 'short' : 'medium';
   const formatEntryDate = (date: IsoDate | null): string =>
-    date ? formatDate(date, 'medium') : '—';
+    date ? formatDate(date, dateStyle) : '—';
   return {
     entryCount: formatCount(summary.entryCount),
     firstEntryDate: formatEntryDate(summary.firstEntryDate),

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet, type SheetOption } from '../../components/OptionSheet';
+import { useLayout } from '../../theme';
 import { useSheet } from '../shared/useSheet';
 
 interface OptionRowProps<Value> {
@@ -18,11 +19,14 @@ export function OptionRow<Value extends string | number>({
 }: OptionRowProps<Value>): ReactElement {
   const sheet = useSheet();
   const { title, options, value } = sheetProps;
+  const { isNarrow } = useLayout();
+  const valueLabel = options.find((option) => option.value === value)?.label;
   return (
     <>
       <ListRow
         title={title}
-        value={options.find((option) => option.value === value)?.label}
+        subtitle={isNarrow ? valueLabel : undefined}
+        value={isNarrow ? undefined : valueLabel}
         leading={leading}
         onPress={sheet.open}
       />
