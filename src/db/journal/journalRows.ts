@@ -72,16 +72,26 @@ export function sumJournalRows(
   query: JournalQuery,
 ): Promise<{ entryCount: number; amountCents: number }> {
   const { params, bind } = createParameters();
-  const accountIds = findSoleAccountGroup(query);
-  const sql = accountIds
-    ? `SELECT count(DISTINCT entry_id) AS entryCount,
-         coalesce(sum(debit_cents - credit_cents), 0) AS amountCents
-       FROM entry_line
-       WHERE account_id IN (SELECT value FROM json_each(${bind(JSON.stringify(accountIds))}))
-         AND ${buildRangeCondition(['date', 'entry_id'], query.range, null, bind)}`
-    : `SELECT count(*) AS entryCount,
-         coalesce(sum(${buildAmountExpression(query, bind)}), 0) AS amountCents
-       FROM entry AS e WHERE ${buildEntryCondition(query, null, bind)}`;
+  const [accountIds, ...otherGroups] = query.accountGroups;
+  if (!accountIds) {
+    const sql = `SELECT count(*) AS entryCount,
+        coalesce(sum(${buildAmountExpression(query, bind)}), 0) AS amountCents
+      FROM entry AS e WHERE ${buildEntryCondition(query, null, bind)}`;
+    return getRow(db, sql, params);
+  }
+
+  // Starting from the accounts' lines reads two covering indexes, and no table.
+  const entryCondition = findSoleAccountGroup(query)
+    ? 'true'
+    : `EXISTS (
+        SELECT 1 FROM entry AS e INDEXED BY entry_by_date WHERE e.date = l.date AND e.id = l.entry_id
+          AND ${buildEntryCondition({ ...query, accountGroups: otherGroups }, null, bind)})`;
+  const sql = `SELECT count(DISTINCT entry_id) AS entryCount,
+      coalesce(sum(debit_cents - credit_cents), 0) AS amountCents
+    FROM entry_line AS l
+    WHERE account_id IN (SELECT value FROM json_each(${bind(JSON.stringify(accountIds))}))
+      AND ${buildRangeCondition(['l.date', 'l.entry_id'], query.range, null, bind)}
+      AND ${entryCondition}`;
   return getRow(db, sql, params);
 }
 
