@@ -87,7 +87,9 @@ export async function listEntriesById(db: Db, ids: readonly number[]): Promise<E
   const linesByEntryId = groupByKey(lines, (line) => line.entryId);
   return entries.map((entry) => ({
     ...entry,
-    lines: (linesByEntryId.get(entry.id) ?? []).map(({ entryId, ...line }) => line),
+    lines: (linesByEntryId.get(entry.id) ?? []).map(
+      ({ id, accountId, debitCents, creditCents }) => ({ id, accountId, debitCents, creditCents }),
+    ),
   }));
 }
 

@@ -1,5 +1,6 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { listAccounts } from '../../db/accounts/accounts';
+import { withSmallPageCache } from '../../db/ledger/settings';
 import { readEntryPages } from '../../db/reports/entryPages';
 import { nameAccounts } from '../../domain/accountNames';
 import { indexById } from '../../domain/collections';
@@ -134,8 +135,10 @@ async function encodeEntries(
 ): Promise<Uint8Array> {
   const writer = createByteWriter(utf8fromStringLoose(header));
   await ledger.db.transaction((db) =>
-    readEntryPages(db, range, (entries, progress) =>
-      writer.append(utf8fromStringLoose(formatPage(entries)), progress),
+    withSmallPageCache(db, () =>
+      readEntryPages(db, range, (entries, progress) =>
+        writer.append(utf8fromStringLoose(formatPage(entries)), progress),
+      ),
     ),
   );
   return writer.getBytes();
