@@ -1,5 +1,6 @@
 import { addDays, getEarlierDate, getLaterDate, type IsoDate } from './dates';
 import { isDateLocked } from './fiscalYears';
+import { sumCents } from './money';
 
 /** The opening entry that an account needs. */
 export interface OpeningTarget {
@@ -32,6 +33,11 @@ export interface OpeningEntry {
   accountId: number;
   date: IsoDate;
   netCents: number;
+}
+
+/** Debit minus credit of the account's entries among `entries`. */
+export function sumOpeningCents(entries: readonly OpeningEntry[], accountId: number): number {
+  return sumCents(entries, (entry) => (entry.accountId === accountId ? entry.netCents : 0));
 }
 
 interface OpeningState {

@@ -1,15 +1,17 @@
-import type { DateRange } from '../../domain/dates';
+import type { DateRange, IsoDate } from '../../domain/dates';
 import type { ImportedLine, UnlinkedLine } from '../../domain/imports/matchRows';
 import type { StatementRow } from '../../domain/imports/statement';
 import type { Db } from '../Db';
 import { insertRows } from '../queries';
 
-/** The three lists have the same order. */
-export interface BankRows {
-  rows: readonly StatementRow[];
-  lineIds: readonly number[];
-  hashes: readonly string[];
-  /** The lines were in the books before the import. */
+/** A statement row, as the identity of the line that stands for it. */
+export interface BankRow extends Omit<StatementRow, 'rowNumber'> {
+  lineId: number;
+  lineDate: IsoDate;
+  importBatchId: number;
+  accountId: number;
+  hash: string;
+  /** The line was in the books before the import. */
   isLinked: boolean;
 }
 
@@ -48,16 +50,36 @@ export function listUnlinkedLines(
   );
 }
 
-export function insertBankRows(
-  db: Db,
-  batch: { id: number; accountId: number },
-  { rows, lineIds, hashes, isLinked }: BankRows,
-): Promise<void> {
+export function listEntryBankRows(db: Db, entryId: number): Promise<BankRow[]> {
+  return selectBankRows(db, 'e.id = ?', entryId);
+}
+
+/** The rows of other imports that are linked to the entries of this one. */
+export function listSharedBankRows(db: Db, batchId: number): Promise<BankRow[]> {
+  return selectBankRows(db, 'e.import_batch_id = ?1 AND r.import_batch_id <> ?1', batchId);
+}
+
+async function selectBankRows(db: Db, condition: string, id: number): Promise<BankRow[]> {
+  const rows = await db.getAll<BankRow>(
+    `SELECT r.id AS lineId, r.line_date AS lineDate, r.import_batch_id AS importBatchId,
+       r.account_id AS accountId, r.date, r.amount_cents AS amountCents, r.description,
+       r.fit_id AS fitId, r.hash, r.is_linked AS isLinked
+     FROM entry AS e
+     CROSS JOIN entry_line AS l ON l.entry_id = e.id
+     CROSS JOIN bank_row AS r ON r.id = l.id
+     WHERE ${condition}`,
+    [id],
+  );
+  return rows.map((row) => ({ ...row, isLinked: Boolean(row.isLinked) }));
+}
+
+export function insertBankRows(db: Db, rows: readonly BankRow[]): Promise<void> {
   return insertRows(
     db,
     'bank_row',
     [
       'id',
+      'line_date',
       'import_batch_id',
       'account_id',
       'date',
@@ -67,16 +89,23 @@ export function insertBankRows(
       'hash',
       'is_linked',
     ],
-    rows.map(({ date, amountCents, description, fitId }, index) => [
-      lineIds[index] ?? null,
-      batch.id,
-      batch.accountId,
-      date,
-      amountCents,
-      description,
-      fitId,
-      hashes[index] ?? null,
-      Number(isLinked),
+    rows.map((row) => [
+      row.lineId,
+      row.lineDate,
+      row.importBatchId,
+      row.accountId,
+      row.date,
+      row.amountCents,
+      row.description,
+      row.fitId,
+      row.hash,
+      Number(row.isLinked),
     ]),
   );
+}
+
+export function deleteBankRows(db: Db, rows: readonly BankRow[]): Promise<void> {
+  return db.run('DELETE FROM bank_row WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(rows.map(({ lineId }) => lineId)),
+  ]);
 }

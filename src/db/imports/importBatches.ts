@@ -2,7 +2,7 @@ import type { IsoDate } from '../../domain/dates';
 import type { ImportBatch } from '../../domain/imports/importBatch';
 import type { StatementFormat } from '../../domain/imports/statement';
 import type { Db } from '../Db';
-import { findRow, insertRow } from '../queries';
+import { findRow, insertRow, updateRow } from '../queries';
 
 interface NewImportBatch {
   fileName: string;
@@ -12,15 +12,6 @@ interface NewImportBatch {
   importedAt: Date;
   rowCount: number;
   duplicateCount: number;
-  balanceDate: IsoDate | null;
-  isOpeningBalance: boolean;
-}
-
-/** An entry of one import with a line that another import has linked since. */
-export interface SharedLine {
-  entryId: number;
-  lineId: number;
-  importBatchId: number;
 }
 
 export function insertImportBatch(db: Db, batch: NewImportBatch): Promise<number> {
@@ -32,8 +23,6 @@ export function insertImportBatch(db: Db, batch: NewImportBatch): Promise<number
     imported_at: batch.importedAt.toISOString(),
     row_count: batch.rowCount,
     skipped_duplicate_count: batch.duplicateCount,
-    balance_date: batch.balanceDate,
-    is_opening_balance: Number(batch.isOpeningBalance),
   });
 }
 
@@ -46,10 +35,7 @@ export async function listImportBatches(
     `SELECT b.id, b.file_name AS fileName, b.format, b.account_id AS accountId,
        b.imported_at AS importedAt, b.skipped_duplicate_count AS duplicateCount,
        (SELECT count(*) FROM entry WHERE import_batch_id = b.id) AS entryCount,
-       (SELECT count(*) FROM bank_row AS r
-        CROSS JOIN entry_line AS l ON l.id = r.id CROSS JOIN entry AS e ON e.id = l.entry_id
-        WHERE r.import_batch_id = b.id AND r.is_linked AND e.import_batch_id IS NOT b.id
-       ) AS linkedCount,
+       (SELECT count(*) FROM bank_row WHERE import_batch_id = b.id AND is_linked) AS linkedCount,
        (SELECT min(date) FROM bank_row WHERE import_batch_id = b.id) AS startDate,
        (SELECT max(date) FROM bank_row WHERE import_batch_id = b.id) AS endDate,
        EXISTS (SELECT 1 FROM entry WHERE import_batch_id = b.id AND date <= ?) AS isLocked
@@ -59,14 +45,17 @@ export async function listImportBatches(
   return batches.map((batch) => ({ ...batch, isLocked: Boolean(batch.isLocked) }));
 }
 
-export async function hasImportBatch(
-  db: Db,
-  column: 'id' | 'account_id',
-  id: number,
-): Promise<boolean> {
-  return (
-    (await findRow(db, `SELECT 1 FROM import_batch WHERE ${column} = ? LIMIT 1`, [id])) !== null
+export async function hasImportBatch(db: Db, id: number): Promise<boolean> {
+  return (await findRow(db, 'SELECT 1 FROM import_batch WHERE id = ?', [id])) !== null;
+}
+
+export async function findFirstBatchId(db: Db, accountId: number): Promise<number | null> {
+  const batch = await findRow<{ id: number }>(
+    db,
+    'SELECT id FROM import_batch WHERE account_id = ? ORDER BY id LIMIT 1',
+    [accountId],
   );
+  return batch?.id ?? null;
 }
 
 /** The unarchived account that last received each bank account number. */
@@ -86,39 +75,12 @@ export async function listBatchEntryIds(db: Db, batchId: number): Promise<number
   return rows.map(({ id }) => id);
 }
 
-export function listSharedLines(db: Db, batchId: number): Promise<SharedLine[]> {
-  return db.getAll(
-    `SELECT e.id AS entryId, l.id AS lineId, r.import_batch_id AS importBatchId
-     FROM entry AS e
-     CROSS JOIN entry_line AS l ON l.entry_id = e.id
-     CROSS JOIN bank_row AS r ON r.id = l.id
-     WHERE e.import_batch_id = ?1 AND r.import_batch_id <> ?1`,
-    [batchId],
-  );
+export function detachEntryFromBatch(db: Db, entryId: number): Promise<void> {
+  return updateRow(db, 'entry', entryId, { import_batch_id: null });
 }
 
-export function moveEntriesToBatches(db: Db, lines: readonly SharedLine[]): Promise<void> {
-  return db.run(
-    `UPDATE entry SET import_batch_id = moved.value ->> 1
-     FROM json_each(?) AS moved WHERE entry.id = moved.value ->> 0`,
-    [JSON.stringify(lines.map(({ entryId, importBatchId }) => [entryId, importBatchId]))],
-  );
-}
-
-/**
- * Deletes the batch with its bank identities and the known balance that it recorded. An opening
- * balance stays while the account has other imports, whose balances rest on it.
- */
+/** Deletes the batch with its bank identities. */
 export async function deleteImportBatchById(db: Db, batchId: number): Promise<void> {
-  await db.run(
-    `DELETE FROM known_balance
-     WHERE (account_id, date) = (SELECT account_id, balance_date FROM import_batch WHERE id = ?1)
-       AND EXISTS (
-         SELECT 1 FROM import_batch WHERE id = ?1 AND is_opening_balance = known_balance.is_opening)
-       AND NOT (is_opening AND EXISTS (
-         SELECT 1 FROM import_batch WHERE account_id = known_balance.account_id AND id <> ?1))`,
-    [batchId],
-  );
   await db.run('DELETE FROM bank_row WHERE import_batch_id = ?', [batchId]);
   await db.run('DELETE FROM import_batch WHERE id = ?', [batchId]);
 }

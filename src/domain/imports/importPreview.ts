@@ -34,10 +34,12 @@ export interface PreviewRow extends StatementRow {
 export interface BalancePreview {
   date: IsoDate;
   statementCents: number;
-  /** The account's balance on `date`, before the import. */
+  /** The account's balance on `date` by the bank's dates, before the import. */
   booksCents: number;
   /** The date of the known balance that the account's unlocked opening entry follows. */
   openingBalanceDate: IsoDate | null;
+  /** The lines of that day that were typed after that balance. */
+  laterTypedLineIds: readonly number[];
   canSetOpeningBalance: boolean;
   isFirstImport: boolean;
 }
@@ -126,8 +128,6 @@ export interface BalanceProjection {
   movementCents: number;
   /** How far the opening entry moves so that the known balance still holds. */
   openingChangeCents: number;
-  /** Linked rows that the bank dates on one side of the balance's date, and the books on the other. */
-  timingCents: number;
   /**
    * New rows of the known balance's own day, when the statement shows that the bank posted them
    * after it. The known balance then moves by this amount, instead of the opening entry.
@@ -145,24 +145,24 @@ export function projectBalance(
   decisions?: RowDecisions,
   isOpeningSet = false,
 ): BalanceProjection {
-  const sumChangesThrough = (endDate: IsoDate) =>
+  // A linked line counts on the bank's date from then on.
+  const sumChangesThrough = (endDate: IsoDate, laterLineIds: readonly number[] = []) =>
     sumCents(rows, (row) => {
       const action = getRowAction(row, decisions);
-      if (action === 'create') return row.date <= endDate ? row.amountCents : 0;
-      if (action === 'skip' || !('line' in row.flag) || row.flag.line.date > endDate) return 0;
-      return row.amountCents - row.flag.line.amountCents;
+      const rowCents = row.date <= endDate ? row.amountCents : 0;
+      if (action === 'create') return rowCents;
+      if (action === 'skip' || !('line' in row.flag)) return 0;
+      const { lineId, date, amountCents } = row.flag.line;
+      if (laterLineIds.includes(lineId)) return row.date === date ? 0 : rowCents;
+      return rowCents - (date <= endDate ? amountCents : 0);
     });
-  const timingCents = sumCents(rows, (row) => {
-    if (row.flag.kind !== 'similarEntry' || getRowAction(row, decisions) !== 'link') return 0;
-    const sideDifference =
-      Number(row.date <= balance.date) - Number(row.flag.line.date <= balance.date);
-    return sideDifference * row.amountCents;
-  });
 
-  const movementCents = sumChangesThrough(balance.date) + timingCents;
+  const movementCents = sumChangesThrough(balance.date);
   const gapCents = balance.statementCents - balance.booksCents - movementCents;
-  const { openingBalanceDate } = balance;
-  const throughDayCents = openingBalanceDate ? sumChangesThrough(openingBalanceDate) : 0;
+  const { openingBalanceDate, laterTypedLineIds } = balance;
+  const throughDayCents = openingBalanceDate
+    ? sumChangesThrough(openingBalanceDate, laterTypedLineIds)
+    : 0;
   const beforeDayCents = openingBalanceDate
     ? sumChangesThrough(addDays(openingBalanceDate, -1))
     : 0;
@@ -170,5 +170,5 @@ export function projectBalance(
   const openingChangeCents = isOpeningSet ? gapCents : lateCents - throughDayCents;
   const afterCents = balance.booksCents + movementCents + openingChangeCents;
   const differenceCents = balance.statementCents - afterCents;
-  return { movementCents, openingChangeCents, timingCents, lateCents, afterCents, differenceCents };
+  return { movementCents, openingChangeCents, lateCents, afterCents, differenceCents };
 }

@@ -11,7 +11,7 @@ import { getLedgerDates } from '../../db/ledger/fiscalYears';
 import { applyAccountSign } from '../../domain/accounts';
 import { AppError } from '../../domain/errors';
 import { isDateLocked } from '../../domain/fiscalYears';
-import type { KnownBalance } from '../../domain/openingEntries';
+import { type KnownBalance, sumOpeningCents } from '../../domain/openingEntries';
 import { getToday, type Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
 import { assertAccountUnlinked } from '../linkedAccounts/linkedAccounts';
@@ -22,9 +22,8 @@ export type BalanceInput = Pick<KnownBalance, 'accountId' | 'date' | 'balanceCen
 export async function getKnownBalances(ledger: Ledger): Promise<KnownBalance[]> {
   const rows = await listKnownBalanceRows(ledger.db);
   const openingEntries = await listOpeningEntries(ledger.db);
-  return rows.map(({ accountType, linesNetCents, ...knownBalance }) => {
-    const openingEntry = openingEntries.find((entry) => entry.accountId === knownBalance.accountId);
-    const netCents = linesNetCents + (openingEntry?.netCents ?? 0);
+  return rows.map(({ accountType, linesNetCents, importBatchId, ...knownBalance }) => {
+    const netCents = linesNetCents + sumOpeningCents(openingEntries, knownBalance.accountId);
     return { ...knownBalance, bookBalanceCents: applyAccountSign(accountType, netCents) };
   });
 }
@@ -67,11 +66,16 @@ async function saveTypedBalance(
   const today = getToday(ledger);
   if (input.date > today) throw new AppError('balanceDateInFuture', { balanceDate: input.date });
   const lastEntryId = input.date === today ? (await getLastIds(db)).lastEntryId : null;
-  await saveKnownBalance(db, { ...input, lastEntryId, isOpening });
+  await saveKnownBalance(db, { ...input, lastEntryId, importBatchId: null, isOpening });
+}
+
+export async function isOpeningEntryLocked(db: Db, accountId: number): Promise<boolean> {
+  const { lockedThroughDate } = await getLedgerDates(db);
+  return (await listOpeningEntries(db)).some(
+    (entry) => entry.accountId === accountId && isDateLocked(entry.date, lockedThroughDate),
+  );
 }
 
 async function assertOpeningEntryUnlocked(db: Db, accountId: number): Promise<void> {
-  const { lockedThroughDate } = await getLedgerDates(db);
-  const entry = (await listOpeningEntries(db)).find((item) => item.accountId === accountId);
-  if (entry && isDateLocked(entry.date, lockedThroughDate)) throw new AppError('yearLocked');
+  if (await isOpeningEntryLocked(db, accountId)) throw new AppError('yearLocked');
 }

@@ -7,10 +7,12 @@ import {
   replaceEntryLines,
   rewriteEntry,
 } from '../../db/entries/entries';
+import { listEntryBankRows } from '../../db/imports/bankRows';
 import { indexById } from '../../domain/collections';
 import { assertValidEntry, type Entry, type EntryDraft } from '../../domain/entries';
 import { AppError } from '../../domain/errors';
 import { listCategoryLines } from '../../domain/journal/categories';
+import { releaseMovedBankRows } from '../imports/releaseBankRows';
 import type { Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
 
@@ -29,7 +31,9 @@ export function createEntries(ledger: Ledger, drafts: readonly EntryDraft[]): Pr
 export function updateEntry(ledger: Ledger, id: number, draft: EntryDraft): Promise<void> {
   return runLedgerCommand(ledger, { action: 'updateEntry' }, async (db) => {
     assertValidEntry(draft);
+    const bankRows = await listEntryBankRows(db, id);
     for (const entry of await getEditableEntries(db, [id])) await rewriteEntry(db, entry, draft);
+    await releaseMovedBankRows(db, ledger, id, bankRows);
   });
 }
 

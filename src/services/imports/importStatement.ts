@@ -3,10 +3,8 @@ import type { Db } from '../../db/Db';
 import { getLastIds } from '../../db/entries/entries';
 import { saveCsvMapping } from '../../db/imports/csvMappings';
 import { insertImportBatch } from '../../db/imports/importBatches';
-import { type Account, applyAccountSign } from '../../domain/accounts';
+import { applyAccountSign } from '../../domain/accounts';
 import {
-  type BalancePreview,
-  type BalanceProjection,
   countRowActions,
   getRowAction,
   type ImportRequest,
@@ -77,44 +75,26 @@ async function importAccount(
     importedAt: ledger.clock.getNow(),
     rowCount: writtenRows.length,
     duplicateCount: counts.duplicateCount,
-    balanceDate: balance?.date ?? null,
-    isOpeningBalance: isOpening,
   });
   await linkRows(db, context, { id, accountId }, linkedRows);
   const unclassifiedCount = await createRowEntries(db, context, { id, accountId }, createdRows);
 
   if (csvMapping) await saveCsvMapping(db, accountId, csvMapping);
   if (balance) {
-    const projection = projectBalance(rows, balance, decisions);
-    await recordClosingBalance(db, ledger, accountStatement.account, {
-      balance,
-      projection,
+    const { lateCents } = projectBalance(rows, balance, decisions);
+    const { type } = accountStatement.account;
+    if (lateCents !== 0)
+      await addToOpeningBalance(db, accountId, applyAccountSign(type, lateCents));
+    await saveKnownBalance(db, {
+      accountId,
+      date: balance.date,
+      balanceCents: applyAccountSign(type, balance.statementCents),
+      lastEntryId: balance.date === getToday(ledger) ? (await getLastIds(db)).lastEntryId : null,
+      importBatchId: id,
       isOpening,
     });
   }
   return { ...counts, unclassifiedCount, lastDate: findLastDate(writtenRows) };
-}
-
-async function recordClosingBalance(
-  db: Db,
-  ledger: Ledger,
-  { id: accountId, type }: Account,
-  {
-    balance,
-    projection,
-    isOpening,
-  }: { balance: BalancePreview; projection: BalanceProjection; isOpening: boolean },
-): Promise<void> {
-  if (projection.lateCents !== 0) {
-    await addToOpeningBalance(db, accountId, applyAccountSign(type, projection.lateCents));
-  }
-  await saveKnownBalance(db, {
-    accountId,
-    date: balance.date,
-    balanceCents: applyAccountSign(type, balance.statementCents - projection.timingCents),
-    lastEntryId: balance.date === getToday(ledger) ? (await getLastIds(db)).lastEntryId : null,
-    isOpening,
-  });
 }
 
 function addResults(results: readonly ImportResult[]): ImportResult {

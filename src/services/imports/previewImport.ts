@@ -1,17 +1,20 @@
 import { listAccounts } from '../../db/accounts/accounts';
 import { getAccountTotals } from '../../db/accounts/accountTotals';
-import { listOpeningBalanceRows } from '../../db/accounts/knownBalances';
+import {
+  getTimingCents,
+  listLaterTypedLineIds,
+  listOpeningBalanceRows,
+} from '../../db/accounts/knownBalances';
 import type { Db } from '../../db/Db';
 import { listOpeningEntries } from '../../db/entries/openingEntries';
 import { listImportedLines, listUnlinkedLines } from '../../db/imports/bankRows';
-import { hasImportBatch } from '../../db/imports/importBatches';
+import { findFirstBatchId } from '../../db/imports/importBatches';
 import { getLedgerDates } from '../../db/ledger/fiscalYears';
 import type { Account } from '../../domain/accounts';
 import { groupByKey } from '../../domain/collections';
 import { getEarlierDate, getLaterDate, type IsoDate } from '../../domain/dates';
 import { getNetCents } from '../../domain/entries';
 import { AppError } from '../../domain/errors';
-import { isDateLocked } from '../../domain/fiscalYears';
 import { canReceiveStatement } from '../../domain/imports/importBatch';
 import {
   type AccountPreview,
@@ -27,6 +30,8 @@ import {
   type Statement,
   type StatementFormat,
 } from '../../domain/imports/statement';
+import { sumOpeningCents } from '../../domain/openingEntries';
+import { isOpeningEntryLocked } from '../accounts/knownBalances';
 import { getToday, type Ledger } from '../ledger/Ledger';
 
 export interface AccountStatement {
@@ -89,7 +94,7 @@ export async function previewAccount(
     accountNumber: statement.accountNumber,
     rows,
     skippedRows: statement.skippedRows.concat(skippedRows),
-    balance: await previewBalance(db, account.id, statement, { today, lockedThroughDate }),
+    balance: await previewBalance(db, account.id, statement, today),
   };
 }
 
@@ -97,7 +102,7 @@ async function previewBalance(
   db: Db,
   accountId: number,
   { closingBalance, rows }: Statement,
-  { today, lockedThroughDate }: { today: IsoDate; lockedThroughDate: IsoDate | null },
+  today: IsoDate,
 ): Promise<BalancePreview | null> {
   if (!closingBalance) return null;
   const lastRowDate = findLastDate(rows) ?? today;
@@ -106,17 +111,21 @@ async function previewBalance(
 
   const totals = (await getAccountTotals(db, { endDate: date })).get(accountId);
   const isOwn = (item: { accountId: number }) => item.accountId === accountId;
-  const openingEntry = (await listOpeningEntries(db)).find(isOwn);
+  const openingEntries = (await listOpeningEntries(db)).filter(isOwn);
   const openingBalance = (await listOpeningBalanceRows(db)).find(isOwn);
-  const isOpeningLocked = openingEntry ? isDateLocked(openingEntry.date, lockedThroughDate) : false;
+  const isOpeningLocked = await isOpeningEntryLocked(db, accountId);
   // The opening entry precedes every other entry, whatever date it has until older rows arrive.
-  const laterOpeningCents = openingEntry && openingEntry.date > date ? openingEntry.netCents : 0;
+  const laterOpeningEntries = openingEntries.filter((entry) => entry.date > date);
   return {
     date,
     statementCents: closingBalance.amountCents,
-    booksCents: (totals ? getNetCents(totals) : 0) + laterOpeningCents,
+    booksCents:
+      (totals ? getNetCents(totals) : 0) +
+      sumOpeningCents(laterOpeningEntries, accountId) +
+      (await getTimingCents(db, accountId, date)),
     openingBalanceDate: openingBalance && !isOpeningLocked ? openingBalance.date : null,
-    canSetOpeningBalance: !openingBalance && !openingEntry,
-    isFirstImport: !(await hasImportBatch(db, 'account_id', accountId)),
+    laterTypedLineIds: await listLaterTypedLineIds(db, accountId),
+    canSetOpeningBalance: !openingBalance && openingEntries.length === 0,
+    isFirstImport: (await findFirstBatchId(db, accountId)) === null,
   };
 }

@@ -4,15 +4,15 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { getSystemAccountId } from '../../db/accounts/accounts';
 import type { Db } from '../../db/Db';
 import { insertEntries, listEntriesById, replaceEntryLines } from '../../db/entries/entries';
-import { insertBankRows, type BankRows } from '../../db/imports/bankRows';
+import { type BankRow, insertBankRows } from '../../db/imports/bankRows';
 import { getLedgerDates } from '../../db/ledger/fiscalYears';
 import { yieldToEventLoop } from '../../domain/chunks';
 import { indexById } from '../../domain/collections';
-import { buildLinePair, MAX_DESCRIPTION_LENGTH } from '../../domain/entries';
 import { isDateLocked } from '../../domain/fiscalYears';
 import { adjustInstalmentLines } from '../../domain/imports/adjustInstalmentLines';
 import type { PreviewRow } from '../../domain/imports/importPreview';
 import { buildIdentityText } from '../../domain/imports/matchRows';
+import { assignBankLines, buildRowEntry } from '../../domain/imports/rowEntries';
 import type { StatementRow } from '../../domain/imports/statement';
 import type { CryptoProvider } from '../../platform/CryptoProvider';
 import type { Ledger } from '../ledger/Ledger';
@@ -47,20 +47,11 @@ export async function createRowEntries(
 
   for (let start = 0; start < rows.length; start += INSERT_ROW_COUNT) {
     const chunk = rows.slice(start, start + INSERT_ROW_COUNT);
-    const drafts = chunk.map(({ rowNumber, date, description, amountCents }) => {
-      const otherAccountId = ruleAccountIds.get(rowNumber) ?? suspenseAccountId;
-      return {
-        date,
-        description: description.slice(0, MAX_DESCRIPTION_LENGTH),
-        lines: buildLinePair(batch.accountId, otherAccountId, amountCents),
-      };
-    });
-    const entries = await insertEntries(db, drafts, origin);
-    const bankLines = entries.flatMap(({ lines }) =>
-      lines.filter(({ accountId }) => accountId === batch.accountId),
+    const drafts = chunk.map((row) =>
+      buildRowEntry(row, batch.accountId, ruleAccountIds.get(row.rowNumber) ?? suspenseAccountId),
     );
-    const lineIds = bankLines.map(({ id }) => id);
-    await saveIdentities(db, context, batch, { rows: chunk, lineIds, isLinked: false });
+    const entries = await insertEntries(db, drafts, origin);
+    await saveIdentities(db, context, batch, assignBankLines(chunk, entries));
   }
   return rows.length - ruleAccountIds.size;
 }
@@ -91,27 +82,35 @@ export async function linkRows(
       return entry ? { entry, lines: adjustInstalmentLines(entry, line, row.amountCents) } : [];
     }),
   );
-  const lineIds = links.map(({ line }) => line.lineId);
-  await saveIdentities(db, context, batch, { rows, lineIds, isLinked: true });
+  await saveIdentities(
+    db,
+    context,
+    batch,
+    links.map(({ row, line }) => ({
+      ...row,
+      lineId: line.lineId,
+      lineDate: line.date,
+      isLinked: true,
+    })),
+  );
 }
 
-/** `lineIds` holds the bank line of each of `rows`, in order. */
 async function saveIdentities(
   db: Db,
   { crypto, onRowsWritten }: ImportContext,
-  batch: Batch,
-  { rows, lineIds, isLinked }: Omit<BankRows, 'hashes'>,
+  { id: importBatchId, accountId }: Batch,
+  rows: readonly Omit<BankRow, 'importBatchId' | 'accountId' | 'hash'>[],
 ): Promise<void> {
-  const hashRow = async (row: StatementRow) => {
-    const identity = utf8fromStringLoose(`${batch.accountId}|${buildIdentityText(row)}`);
-    return toHex(await crypto.computeSha256(identity));
-  };
-  const hashes: string[] = [];
+  const bankRows: BankRow[] = [];
   for (let start = 0; start < rows.length; start += CONCURRENT_DIGEST_COUNT) {
-    const group = rows.slice(start, start + CONCURRENT_DIGEST_COUNT);
-    hashes.push(...(await Promise.all(group.map(hashRow))));
+    const group = rows.slice(start, start + CONCURRENT_DIGEST_COUNT).map(async (row) => {
+      const identity = utf8fromStringLoose(`${accountId}|${buildIdentityText(row)}`);
+      const hash = toHex(await crypto.computeSha256(identity));
+      return { ...row, importBatchId, accountId, hash };
+    });
+    bankRows.push(...(await Promise.all(group)));
     onRowsWritten(group.length);
     if (group.length === CONCURRENT_DIGEST_COUNT) await yieldToEventLoop();
   }
-  await insertBankRows(db, batch, { rows, lineIds, hashes, isLinked });
+  await insertBankRows(db, bankRows);
 }

@@ -38,6 +38,8 @@ CREATE TABLE known_balance (
   balance_cents INTEGER NOT NULL,
   -- Set for a balance typed for the current day: later entries typed on that day come after it.
   last_entry_id INTEGER,
+  -- Set for a balance that goes when this import is deleted.
+  import_batch_id INTEGER REFERENCES import_batch,
   is_opening INTEGER NOT NULL CHECK (is_opening IN (0, 1))
 ) STRICT;
 CREATE UNIQUE INDEX known_balance_opening ON known_balance (account_id) WHERE is_opening;

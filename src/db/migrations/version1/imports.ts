@@ -8,10 +8,7 @@ CREATE TABLE import_batch (
   row_count INTEGER NOT NULL,
   skipped_duplicate_count INTEGER NOT NULL,
   -- The bank's own number, by which a later statement finds its account.
-  account_number TEXT,
-  -- The date of the known balance that this import recorded.
-  balance_date TEXT,
-  is_opening_balance INTEGER NOT NULL DEFAULT 0 CHECK (is_opening_balance IN (0, 1))
+  account_number TEXT
 ) STRICT;
 
 CREATE TABLE csv_mapping (
@@ -34,9 +31,17 @@ CREATE TABLE bank_row (
   fit_id TEXT,
   hash TEXT NOT NULL,
   -- The line was in the books before the import.
-  is_linked INTEGER NOT NULL CHECK (is_linked IN (0, 1))
+  is_linked INTEGER NOT NULL CHECK (is_linked IN (0, 1)),
+  -- A copy of the line's date, so that an index finds the lines that the bank dates differently.
+  line_date TEXT NOT NULL
 ) STRICT;
 CREATE INDEX bank_row_by_account ON bank_row (account_id, date);
 CREATE INDEX bank_row_by_import_batch ON bank_row (import_batch_id, date);
 CREATE INDEX bank_row_linked ON bank_row (import_batch_id) WHERE is_linked;
+CREATE INDEX bank_row_redated ON bank_row (account_id, date, line_date) WHERE line_date <> date;
+
+CREATE TRIGGER entry_line_update_bank_row AFTER UPDATE OF date ON entry_line
+WHEN OLD.date <> NEW.date BEGIN
+  UPDATE bank_row SET line_date = NEW.date WHERE id = NEW.id;
+END;
 `;
