@@ -48,6 +48,11 @@ export class AppDriver {
     await expect(this.page.locator('[aria-modal="true"]')).toHaveCount(0);
   }
 
+  async closeSheet(): Promise<void> {
+    await this.getButton(this.t('common.close')).click();
+    await this.waitForSheetsToClose();
+  }
+
   async launch(path: '/' | '/?empty' | '/?extreme'): Promise<void> {
     await this.page.goto(path);
     await this.page.getByRole('button').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
