@@ -4,7 +4,8 @@ import type { Db } from '../Db';
 import { listEntriesById } from '../entries/entries';
 import { getRow } from '../queries';
 
-const PAGE_SIZE = 1000;
+/** Small enough that a page is garbage before the collector promotes it. */
+const PAGE_SIZE = 250;
 
 /**
  * Passes the entries of `range` to `handlePage`, oldest first, holding one page at a time.
