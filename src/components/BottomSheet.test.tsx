@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
+import { mockAppState } from '../../test/mockAppState';
 import { renderComponent } from '../../test/renderComponent';
 import { ActionSheet } from './ActionSheet';
 import { BottomSheet } from './BottomSheet';
 import { OptionSheet } from './OptionSheet';
+import { runAfterNestedSheetRemoval, SHEET_EXIT_MS } from './sheetPresentation';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -21,6 +23,16 @@ function SiblingSheets({ visibleTitles }: { visibleTitles: string[] }) {
       onClose={jest.fn()}
     />
   ));
+}
+
+function NestedSheets({ visibleCount }: { visibleCount: number }) {
+  return (
+    <BottomSheet title="Rule" isVisible={visibleCount >= 1} onClose={jest.fn()}>
+      <BottomSheet title="Picker" isVisible={visibleCount >= 2} onClose={jest.fn()}>
+        <BottomSheet title="Editor" isVisible={visibleCount >= 3} onClose={jest.fn()} />
+      </BottomSheet>
+    </BottomSheet>
+  );
 }
 
 describe('BottomSheet', () => {
@@ -63,12 +75,59 @@ describe('BottomSheet', () => {
   });
 
   it('presents a nested sheet over its parent', () => {
-    renderComponent(
-      <BottomSheet title="Parent" isVisible onClose={jest.fn()}>
+    renderComponent(<NestedSheets visibleCount={2} />);
+    expect(getModalTitles()).toEqual(['Rule', 'Picker']);
+  });
+
+  it('dismisses the inner of two nested sheets first', () => {
+    renderComponent(<NestedSheets visibleCount={3} />);
+
+    screen.rerender(<NestedSheets visibleCount={1} />);
+    act(() => jest.advanceTimersByTime(SHEET_EXIT_MS));
+    expect(getModalTitles()).toEqual(['Rule', 'Picker']);
+
+    finishDismissal();
+    expect(getModalTitles()).toEqual(['Rule']);
+  });
+
+  it('dismisses a nested sheet before the parent that closes under it', () => {
+    const createSheets = (isParentVisible: boolean) => (
+      <BottomSheet title="Parent" isVisible={isParentVisible} onClose={jest.fn()}>
         <BottomSheet title="Child" isVisible onClose={jest.fn()} />
-      </BottomSheet>,
+      </BottomSheet>
     );
-    expect(getModalTitles()).toEqual(['Parent', 'Child']);
+    renderComponent(createSheets(true));
+
+    screen.rerender(createSheets(false));
+    act(() => jest.advanceTimersByTime(SHEET_EXIT_MS));
+
+    expect(getModalTitles()).toEqual(['Parent']);
+  });
+
+  it('leaves one modal on iOS for a lock to unmount', () => {
+    const recordModals = jest.fn(getModalTitles);
+    renderComponent(<NestedSheets visibleCount={3} />);
+
+    act(() => runAfterNestedSheetRemoval(recordModals));
+    act(() => jest.advanceTimersToNextTimer());
+    finishDismissal();
+
+    expect(recordModals).toHaveLastReturnedWith(
+      Platform.OS === 'ios' ? ['Rule'] : ['Rule', 'Picker', 'Editor'],
+    );
+  });
+
+  it.each([
+    ['inactive', Platform.OS === 'ios'],
+    ['active', false],
+  ] as const)('with the app %s, isCovered=%s', async (state, isCovered) => {
+    const setAppState = mockAppState();
+    renderComponent(<NestedSheets visibleCount={1} />);
+
+    await setAppState('background');
+    await setAppState(state);
+
+    expect(screen.queryByTestId('app-switcher-cover') !== null).toBe(isCovered);
   });
 });
 

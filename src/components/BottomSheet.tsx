@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../contexts/ThemeContext';
 import { radii, spacing, useLayout } from '../theme';
+import { AppSwitcherCover } from './AppSwitcherCover';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SHEET_EXIT_MS, ParentSheetContext, useSheetPresentation } from './sheetPresentation';
@@ -153,6 +154,7 @@ function SheetPanel({
                 {footer}
               </View>
             ) : null}
+            <AppSwitcherCover />
           </Animated.View>
         </View>
       </KeyboardAvoidingView>

@@ -1,15 +1,17 @@
 import { createContext, use, useEffect, useId } from 'react';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 /*
  * An iOS view controller presents one modal at a time, and ignores a request that arrives while
- * another modal is dismissing. This module orders the modals of all sheets accordingly.
+ * another modal is dismissing. A modal that leaves together with its nested one stays on screen,
+ * empty, and blocks every touch. This module orders the modals of all sheets accordingly.
  */
 
 export const SHEET_EXIT_MS = 140;
 /** Time for the native modal, which has no animation of its own, to leave the screen. */
 const NATIVE_DISMISSAL_MS = 60;
-/** The exit transition, the dismissals of a nested sheet and its parent, and one more as a margin. */
+/** The exit transition, and the dismissals of three sheets that close together. */
 const SHEET_DISMISSAL_MS = SHEET_EXIT_MS + 3 * NATIVE_DISMISSAL_MS;
 
 interface SheetRequest {
@@ -20,6 +22,7 @@ interface SheetRequest {
 interface PresentationState {
   /** Sheets whose `isVisible` is true, oldest first. */
   requests: SheetRequest[];
+  /** Each sheet is nested in the previous one. */
   mountedIds: string[];
   dismissingIds: string[];
 }
@@ -40,16 +43,19 @@ interface SheetPresentation {
   isOpen: boolean;
 }
 
-/** Of several visible sheets with the same parent, only the newest is open. */
+/** A sheet is open while its parent is, and while it is the newest visible one of its siblings. */
 export function useSheetPresentation(isVisible: boolean): SheetPresentation {
   const id = useId();
   const parentId = use(ParentSheetContext);
   const isNewest = usePresentationStore(
     ({ requests }) => requests.filter((request) => request.parentId === parentId).at(-1)?.id === id,
   );
+  const isParentVisible = usePresentationStore(
+    ({ requests }) => parentId === null || requests.some((request) => request.id === parentId),
+  );
   const isMounted = usePresentationStore(({ mountedIds }) => mountedIds.includes(id));
   const isBlocked = usePresentationStore(({ dismissingIds }) => dismissingIds.length > 0);
-  const isOpen = isVisible && isNewest;
+  const isOpen = isVisible && isNewest && isParentVisible;
 
   useEffect(() => {
     if (!isVisible) return;
@@ -60,8 +66,8 @@ export function useSheetPresentation(isVisible: boolean): SheetPresentation {
 
   useEffect(() => {
     if (!isOpen) return;
-    return () => dismissSheet({ id, parentId });
-  }, [id, parentId, isOpen]);
+    return () => dismissSheet(id);
+  }, [id, isOpen]);
 
   useEffect(() => {
     // Reads the store again, because a dismissal may have started in this same commit.
@@ -73,11 +79,12 @@ export function useSheetPresentation(isVisible: boolean): SheetPresentation {
   return { id, isMounted, isOpen };
 }
 
-function dismissSheet({ id, parentId }: SheetRequest): void {
-  if (!getState().mountedIds.includes(id)) return;
+function dismissSheet(id: string): void {
+  const mountedIndex = getState().mountedIds.indexOf(id);
+  if (mountedIndex === -1) return;
   const removeId = (ids: string[]): string[] => ids.filter((otherId) => otherId !== id);
-  // When a sheet and its nested sheet close together, iOS needs the nested one to leave first.
-  const unmountDelayMs = SHEET_EXIT_MS + (parentId === null ? NATIVE_DISMISSAL_MS : 0);
+  const nestedSheetCount = getState().mountedIds.length - 1 - mountedIndex;
+  const unmountDelayMs = SHEET_EXIT_MS + nestedSheetCount * NATIVE_DISMISSAL_MS;
 
   setState(({ dismissingIds }) => ({ dismissingIds: [...dismissingIds, id] }));
   setTimeout(
@@ -92,4 +99,16 @@ function dismissSheet({ id, parentId }: SheetRequest): void {
 /** Call it right after closing a sheet, to open a system picker, a share sheet or a modal screen. */
 export function runAfterSheetDismissal(callback: () => void): void {
   setTimeout(callback, SHEET_DISMISSAL_MS);
+}
+
+/** Call it to unmount screens under open sheets. On iOS, nested sheets leave first, one by one. */
+export function runAfterNestedSheetRemoval(callback: () => void): void {
+  const { requests, mountedIds } = getState();
+  if (Platform.OS !== 'ios' || mountedIds.length < 2) return callback();
+
+  setState({
+    requests: requests.filter(({ id }) => id !== mountedIds.at(-1)),
+    mountedIds: mountedIds.slice(0, -1),
+  });
+  setTimeout(() => runAfterNestedSheetRemoval(callback), NATIVE_DISMISSAL_MS);
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
+import { runAfterNestedSheetRemoval } from '../components/sheetPresentation';
 import { LedgerProvider } from '../contexts/LedgerProvider';
 import { useAutoLock } from '../hooks/session/useAutoLock';
 import { useRequiredOpenProfile, useSessionActions } from '../hooks/session/useProfiles';
@@ -13,7 +14,7 @@ export function ProfileRoot(): ReactElement {
   const { t } = useTranslation();
   const { ledger } = useRequiredOpenProfile();
   const { lockProfile } = useSessionActions();
-  useAutoLock();
+  useAutoLock(() => runAfterNestedSheetRemoval(() => void lockProfile('timeout')));
 
   const switchButton = (
     <Button
