@@ -5,6 +5,7 @@ import { radii, spacing, TONES, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { type IconName, Icon } from './Icon';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -36,6 +37,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  useIosAnnouncement(tone === 'error' ? (title ?? message) : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <View

@@ -5,6 +5,7 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { StateCard } from './StateCard';
 import { ToneIcon } from './ToneIcon';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 interface ErrorStateProps {
   title?: string;
@@ -24,11 +25,13 @@ export function ErrorState({
   retryIcon = 'refresh',
 }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
+  const shownTitle = title ?? t('components.errorTitle');
+  useIosAnnouncement(shownTitle);
   return (
     <View role="alert" aria-live="polite">
       <StateCard
         picture={<ToneIcon icon={icon} tone="error" size={80} />}
-        title={title ?? t('components.errorTitle')}
+        title={shownTitle}
         message={message ?? t('components.errorMessage')}
       >
         {onRetry && (

@@ -4,6 +4,7 @@ import { useTheme } from '../contexts/ThemeContext';
 import { radii, sizes } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -38,6 +39,7 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useIosAnnouncement(message);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon name="alert-circle" size={16} color="error" />

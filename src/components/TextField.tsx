@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { type AppTextInputProps, AppTextInput } from './AppTextInput';
@@ -26,6 +26,9 @@ const PASSWORD_INPUT_PROPS = {
   autoCorrect: false,
   spellCheck: false,
 } as const;
+
+/** Android's keyboards learn a revealed password unless the field still declares it as one. */
+const REVEALED_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : undefined;
 
 export function TextField({
   label,
@@ -54,6 +57,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           readOnly={isDisabled}
           secureTextEntry={isPassword && !isRevealed}
+          keyboardType={isRevealed ? REVEALED_KEYBOARD_TYPE : undefined}
           {...(isPassword && PASSWORD_INPUT_PROPS)}
           {...inputProps}
           onFocus={(event) => {

@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { renderComponent } from '../../test/renderComponent';
 import { AmountText } from './AmountText';
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { FormAmountField } from './FormAmountField';
 import { ListRow } from './ListRow';
@@ -51,6 +53,29 @@ it('reveals a password on request', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+it('keeps the password keyboard of Android for a revealed password', () => {
+  renderComponent(<TextField label="Password" isPassword />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
+
+  expect(screen.getByLabelText('Password').props.keyboardType).toBe(
+    Platform.OS === 'android' ? 'visible-password' : undefined,
+  );
+});
+
+it.each([
+  ['field', <TextField key="field" label="Name" error="Not saved" />],
+  ['banner', <Banner key="banner" tone="error" message="Not saved" />],
+])('announces the error of a %s on iOS, which has no live regions', (_name, element) => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+
+  renderComponent(element);
+
+  expect(announce.mock.calls.map(([message]) => message)).toEqual(
+    Platform.OS === 'ios' ? ['Not saved'] : [],
+  );
 });
 
 it.each([

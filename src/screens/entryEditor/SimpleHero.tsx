@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useIosAnnouncement } from '../../components/useIosAnnouncement';
 import { SIMPLE_KINDS } from '../../domain/journal/entryForm';
 import { HeroAmountInput } from './HeroAmountInput';
 import type { EntryFormControls } from './useEntryForm';
@@ -16,6 +17,7 @@ export function SimpleHero({ controls, hasAutoFocus }: SimpleHeroProps): ReactEl
   const { kind, amount, isInflow } = controls.values.simple;
   const error = controls.errors.simple?.amount?.message;
   const sign = isInflow ? '+' : '−';
+  useIosAnnouncement(error);
   return (
     <>
       <SegmentedControl

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CategoryIcon } from '../../components/CategoryIcon';
+import { useIosAnnouncement } from '../../components/useIosAnnouncement';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, sizes, spacing, useLayout } from '../../theme';
 import { TOUR_STEPS, type TourStep } from './tourSteps';
@@ -19,6 +20,7 @@ export function TourCard({ step, stepIndex, onNext, onSkip }: TourCardProps): Re
   const { t } = useTranslation();
   const { isNarrow } = useLayout();
   const isLastStep = stepIndex === TOUR_STEPS.length - 1;
+  useIosAnnouncement(`${t(`tour.${step.name}.title`)}. ${t(`tour.${step.name}.message`)}`);
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
