@@ -1,5 +1,4 @@
 import { TextDecoder } from 'node:util';
-import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { Animated } from 'react-native';
 import { usePresentationStore } from '../src/components/sheetPresentation';
@@ -35,8 +34,14 @@ beforeEach(() => {
 // A sheet that the previous test left open would delay the first sheet of this one.
 beforeEach(() => usePresentationStore.setState(usePresentationStore.getInitialState()));
 
-// A query resolves on its own timer, outside the act() scope of the event that started it.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// Queries, sheets and lists update on timers, outside the act() scope of the event that set them.
+for (const name of ['setTimeout', 'setInterval'] as const) {
+  const setTimer = globalThis[name];
+  Object.assign(globalThis, {
+    [name]: (callback: (...args: unknown[]) => void, delayMs?: number, ...args: unknown[]) =>
+      setTimer(() => act(() => void callback(...args)), delayMs),
+  });
+}
 
 // The first render of a screen also loads its modules, which can exceed the default second.
 configure({ asyncUtilTimeout: 20_000 });
