@@ -11,6 +11,8 @@ interface HeaderFigureProps {
   label: string;
   /** Undefined shows a skeleton. */
   cents: number | undefined;
+  /** The read failed: a dash replaces the skeleton. */
+  isError?: boolean;
   sign?: AmountOptions['sign'];
   variant?: 'display' | 'displaySmall';
   /** Beside the figure: a button, a sparkline or a comparison. */
@@ -22,6 +24,7 @@ interface HeaderFigureProps {
 export function HeaderFigure({
   label,
   cents,
+  isError = false,
   sign,
   variant = 'displaySmall',
   accessory,
@@ -37,10 +40,10 @@ export function HeaderFigure({
           <AppText variant="footnote" weight="medium" color="onHeaderMuted">
             {label}
           </AppText>
-          {parts ? (
+          {parts || isError ? (
             <FittedText
-              text={parts.major}
-              minorText={parts.minor}
+              text={parts?.major ?? '—'}
+              minorText={parts?.minor}
               variant={variant}
               color="onHeader"
               minorColor="onHeaderMuted"

@@ -45,7 +45,8 @@ export function Skeleton({
   );
 }
 
-function LoadingRegion({
+/** Announces its skeletons to a screen reader as one progress indicator. */
+export function LoadingRegion({
   style,
   children,
 }: {

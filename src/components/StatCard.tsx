@@ -33,6 +33,7 @@ export function StatCard({
   style,
 }: StatCardProps): ReactElement {
   const { isNarrow, hasRail } = useLayout();
+  const captionVariant = hasRail ? 'footnote' : 'caption2';
   const accessibilityLabel = [label, value, change?.text, caption].filter(Boolean).join(', ');
   return (
     <Card
@@ -53,20 +54,22 @@ export function StatCard({
         </AppText>
       </View>
       <FittedText text={value} variant={hasRail ? 'title1' : 'title2'} />
-      {change || caption ? (
-        <AppText variant={hasRail ? 'footnote' : 'caption2'} weight="regular" color="textMuted">
-          {change && (
-            <AppText
-              variant={hasRail ? 'footnote' : 'caption2'}
-              weight="semibold"
-              color={change.isFavorable ? 'positive' : 'text'}
-            >
-              {change.text}{' '}
-            </AppText>
-          )}
-          {caption}
-        </AppText>
-      ) : null}
+      <View style={styles.comparison}>
+        {change && (
+          <AppText
+            variant={captionVariant}
+            weight="semibold"
+            color={change.isFavorable ? 'positive' : 'text'}
+          >
+            {change.text}
+          </AppText>
+        )}
+        {caption ? (
+          <AppText variant={captionVariant} weight="regular" color="textMuted" style={styles.label}>
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
     </Card>
   );
 }
@@ -75,5 +78,6 @@ const styles = StyleSheet.create({
   card: { flex: 1, gap: 2 },
   phoneCard: { padding: spacing.md, paddingRight: 6 },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 5, marginBottom: 6 },
+  comparison: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
   label: { flexShrink: 1, letterSpacing: -0.1 },
 });

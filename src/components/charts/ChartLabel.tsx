@@ -4,7 +4,11 @@ import { type AppTextProps, AppText } from '../AppText';
 import { type LabelBox, LABEL_HEIGHT } from './lineGeometry';
 
 /** Text at a fixed position. It does not scale, because the chart's label is the text alternative. */
-export function ChartLabel({ box, ...textProps }: AppTextProps & { box: LabelBox }): ReactElement {
+export function ChartLabel({
+  box,
+  style,
+  ...textProps
+}: AppTextProps & { box: LabelBox }): ReactElement {
   const { left, top, width } = box;
   return (
     <AppText
@@ -13,7 +17,7 @@ export function ChartLabel({ box, ...textProps }: AppTextProps & { box: LabelBox
       align="center"
       allowFontScaling={false}
       {...textProps}
-      style={[styles.label, { left, top, width }]}
+      style={[styles.label, { left, top, width }, style]}
     />
   );
 }

@@ -3,24 +3,14 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { sizes, spacing, useLayout } from '../../theme';
-import { AmountText } from '../AmountText';
-import { AppPressable } from '../AppPressable';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { FittedText } from '../FittedText';
 import { ChartCanvas } from './ChartCanvas';
-import { LegendMarker } from './ChartLegend';
-import { type ChartColor, getChartColor } from './chartColors';
-import { createDonutPaths, calculatePercentages, findSliceIndex } from './shareGeometry';
+import { getChartColor } from './chartColors';
+import { DonutLegend, useLegendGridWidth, type DonutSlice } from './DonutLegend';
+import { createDonutPaths, findSliceIndex } from './shareGeometry';
 import { useMeasuredWidth } from '../useMeasuredWidth';
-
-export interface DonutSlice {
-  label: string;
-  /** A slice of 0 or less is in the legend but not in the ring. */
-  cents: number;
-  color: ChartColor;
-  onPress?: () => void;
-}
 
 interface DonutChartProps {
   slices: readonly DonutSlice[];
@@ -30,12 +20,8 @@ interface DonutChartProps {
   accessibilityLabel: string;
 }
 
-const SIZE = 124;
+const SIZE = 120;
 const THICKNESS = 15;
-/** Below this width, at a font scale of 1, the legend goes under the ring. */
-const MIN_ROW_WIDTH = 310;
-/** Below this legend width, a percentage goes under its amount. */
-const MIN_INLINE_LEGEND_WIDTH = 240;
 
 /** A ring with its legend of rounded amounts and percentages. */
 export function DonutChart({
@@ -46,14 +32,12 @@ export function DonutChart({
 }: DonutChartProps): ReactElement {
   const { colors, palette } = useTheme();
   const { formatAmount } = useFormatters();
-  const { fontScale } = useLayout();
   const [width, handleLayout] = useMeasuredWidth();
-  const isStacked = width > 0 && width < MIN_ROW_WIDTH * fontScale;
-  const legendWidth = isStacked ? width : width - SIZE - spacing.lg;
-  const isInline = legendWidth >= MIN_INLINE_LEGEND_WIDTH * fontScale;
+  const besideWidth = width - SIZE - spacing.md;
+  const gridWidth = useLegendGridWidth(slices);
+  const isStacked = width > 0 && besideWidth < gridWidth;
   const values = slices.map(({ cents }) => cents);
   const paths = createDonutPaths(values, SIZE / 2, THICKNESS);
-  const percentages = calculatePercentages(values);
 
   function handleRingPress({ nativeEvent }: GestureResponderEvent): void {
     const index = findSliceIndex(
@@ -106,66 +90,13 @@ export function DonutChart({
           onResponderRelease={handleRingPress}
         />
       </ChartCanvas>
-      <View style={isStacked ? styles.stackedLegend : styles.legend}>
-        {slices.map((slice, index) => (
-          <LegendRow
-            key={index}
-            slice={slice}
-            percentage={percentages[index] ?? 0}
-            isInline={isInline}
-          />
-        ))}
-      </View>
+      <DonutLegend slices={slices} width={isStacked ? width : besideWidth} />
     </View>
   );
 }
 
-interface LegendRowProps {
-  slice: DonutSlice;
-  percentage: number;
-  isInline: boolean;
-}
-
-function LegendRow({ slice, percentage, isInline }: LegendRowProps): ReactElement {
-  const { formatAmount, formatPercent } = useFormatters();
-  const { label, cents, color, onPress } = slice;
-  const percentText = formatPercent(percentage / 100, { decimalCount: 0 });
-  const accessibilityLabel = `${label}, ${formatAmount(cents, { isRounded: true })}, ${percentText}`;
-  const content = (
-    <>
-      <LegendMarker color={color} />
-      <AppText variant="footnote" style={styles.name}>
-        {label}
-      </AppText>
-      <View style={isInline ? styles.inlineFigures : styles.figures}>
-        <AmountText cents={cents} isRounded variant="footnote" />
-        <AppText variant="caption" color="textMuted" align="right" style={styles.percentage}>
-          {percentText}
-        </AppText>
-      </View>
-    </>
-  );
-
-  if (!onPress)
-    return (
-      <View accessible aria-label={accessibilityLabel} style={styles.legendRow}>
-        {content}
-      </View>
-    );
-  return (
-    <AppPressable
-      role="button"
-      accessibilityLabel={accessibilityLabel}
-      onPress={() => onPress()}
-      style={styles.legendRow}
-    >
-      {content}
-    </AppPressable>
-  );
-}
-
 const styles = StyleSheet.create({
-  chart: { alignItems: 'center', gap: spacing.lg },
+  chart: { alignItems: 'center', gap: spacing.md },
   row: { flexDirection: 'row' },
   ring: { width: SIZE },
   center: {
@@ -176,16 +107,4 @@ const styles = StyleSheet.create({
     right: THICKNESS + 6,
     justifyContent: 'center',
   },
-  legend: { flex: 1 },
-  stackedLegend: { alignSelf: 'stretch' },
-  legendRow: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  name: { flex: 1 },
-  inlineFigures: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  percentage: { minWidth: 34 },
-  figures: { alignItems: 'flex-end' },
 });

@@ -65,6 +65,7 @@ export function LineChart({
   accessibilityLabel,
   height = 150,
 }: LineChartProps): ReactElement {
+  const { colors } = useTheme();
   const { formatAmount } = useFormatters();
   const [width, handleLayout] = useMeasuredWidth();
   const allPoints = series.flatMap(({ points }) => points);
@@ -144,6 +145,9 @@ export function LineChart({
               key={index}
               box={box}
               {...(index < valueLabels.length ? VALUE_LABEL_PROPS : ANNOTATION_PROPS)}
+              style={
+                index < valueLabels.length && [styles.value, { backgroundColor: colors.surface }]
+              }
             >
               {pointLabels[index]?.label}
             </ChartLabel>
@@ -219,5 +223,7 @@ function Marker({
 }
 
 const styles = StyleSheet.create({
+  // The background keeps an amount readable where a line passes behind it.
+  value: { borderRadius: 4, overflow: 'hidden' },
   lines: { position: 'absolute' },
 });

@@ -109,7 +109,7 @@ function AccountRow({ row, bankName, isCollapsed, onToggle }: AccountRowProps): 
             >
               {account.name}
             </AppText>
-            <AppText variant="caption" color="textMuted">
+            <AppText variant="caption" color="textMuted" numberOfLines={2}>
               {details.filter(Boolean).join(' · ')}
             </AppText>
           </View>

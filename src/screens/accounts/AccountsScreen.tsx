@@ -87,7 +87,7 @@ export function AccountsScreen(): ReactElement {
           )
         }
       </QueryContent>
-      {!isSearching && (
+      {outline.data && !isSearching && (
         <>
           <AppText variant="caption" color="textMuted" align="center">
             {t('accounts.tree.period', { year: selectedYear.label })}

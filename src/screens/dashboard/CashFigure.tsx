@@ -5,13 +5,19 @@ import { AppText } from '../../components/AppText';
 import { Sparkline } from '../../components/charts/Sparkline';
 import { HeaderFigure } from '../../components/HeaderFigure';
 import { Icon } from '../../components/Icon';
+import { Skeleton } from '../../components/Skeleton';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useFiscalYears } from '../../contexts/LedgerContext';
 import type { Dashboard } from '../../domain/reports/dashboard';
 import { useToday } from '../../hooks/useToday';
 import { useLayout } from '../../theme';
 
-export function CashFigure({ dashboard }: { dashboard: Dashboard | undefined }): ReactElement {
+interface CashFigureProps {
+  dashboard: Dashboard | undefined;
+  isError: boolean;
+}
+
+export function CashFigure({ dashboard, isError }: CashFigureProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { hasRail, isNarrow } = useLayout();
@@ -28,6 +34,7 @@ export function CashFigure({ dashboard }: { dashboard: Dashboard | undefined }):
           : t('dashboard.cash.label')
       }
       cents={dashboard?.cash.balanceCents}
+      isError={isError}
       accessory={
         balances.length > 1 &&
         !isNarrow && (
@@ -39,7 +46,10 @@ export function CashFigure({ dashboard }: { dashboard: Dashboard | undefined }):
         )
       }
     >
-      <View style={styles.change}>{dashboard && <CashChange dashboard={dashboard} />}</View>
+      <View style={styles.change}>
+        {dashboard && <CashChange dashboard={dashboard} />}
+        {!dashboard && !isError && <Skeleton isOnHeader width={160} />}
+      </View>
     </HeaderFigure>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { CardSkeleton, ListSkeleton } from '../../components/Skeleton';
 import { hasCashFlow, type Dashboard } from '../../domain/reports/dashboard';
 import { useDashboard } from '../../hooks/dashboard/useDashboard';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
@@ -12,6 +11,7 @@ import { CashFigure } from './CashFigure';
 import { CashFlowCard } from './CashFlowCard';
 import { ClassifyPrompt } from './ClassifyPrompt';
 import { DashboardRow } from './DashboardRow';
+import { DashboardSkeleton } from './DashboardSkeleton';
 import { EmptyDashboard } from './EmptyDashboard';
 import { OpeningBalancesPrompt } from './OpeningBalancesPrompt';
 import { PlanningRow } from './PlanningRow';
@@ -21,18 +21,15 @@ import { YearTrendCard } from './YearTrendCard';
 
 export function DashboardScreen(): ReactElement {
   const query = useDashboard();
-  const skeleton = (
-    <>
-      <ListSkeleton rowCount={1} />
-      <CardSkeleton />
-      <ListSkeleton rowCount={3} />
-    </>
-  );
   return (
-    <ScreenLayout isTab topBar={<TabScreenHeader />} hero={<CashFigure dashboard={query.data} />}>
+    <ScreenLayout
+      isTab
+      topBar={<TabScreenHeader />}
+      hero={<CashFigure dashboard={query.data} isError={query.isError} />}
+    >
       <LockedYearBanner />
       <BackupReminder />
-      <QueryContent query={query} skeleton={skeleton}>
+      <QueryContent query={query} skeleton={<DashboardSkeleton />}>
         {(dashboard) => <DashboardCards dashboard={dashboard} />}
       </QueryContent>
     </ScreenLayout>

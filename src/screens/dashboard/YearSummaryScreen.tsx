@@ -32,7 +32,13 @@ export function YearSummaryScreen({ navigation }: StackScreenProps<'YearSummary'
     <StackScreenLayout
       title={t('dashboard.years.title')}
       onBack={navigation.goBack}
-      hero={<HeaderFigure label={t('dashboard.years.netWorth')} cents={netWorthCents} />}
+      hero={
+        <HeaderFigure
+          label={t('dashboard.years.netWorth')}
+          cents={netWorthCents}
+          isError={query.isError}
+        />
+      }
     >
       <QueryContent query={query} skeleton={<CardSkeleton />}>
         {(summaries) =>

@@ -62,6 +62,12 @@ export function EntrySides({
 const styles = StyleSheet.create({
   sides: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 3 },
   side: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  tag: { paddingHorizontal: 5, paddingVertical: 1, borderRadius: 5, overflow: 'hidden' },
+  tag: {
+    flexShrink: 0,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: 5,
+    overflow: 'hidden',
+  },
   name: { flexShrink: 1 },
 });

@@ -6,7 +6,7 @@ import { Banner } from '../../components/Banner';
 import { HeaderFigure } from '../../components/HeaderFigure';
 import { Icon } from '../../components/Icon';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { CardSkeleton } from '../../components/Skeleton';
+import { ListSkeleton } from '../../components/Skeleton';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAccounts, useFiscalYears } from '../../contexts/LedgerContext';
 import type { BalanceSheet } from '../../domain/reports/balanceSheet';
@@ -32,22 +32,27 @@ export function BalanceSheetScreen(): ReactElement {
     <HeaderFigure
       label={t('reports.balanceSheet.netWorth', { date: formatDate(endDate, 'medium') })}
       cents={query.data?.netWorthCents}
+      isError={query.isError}
       accessory={<YearLockButton />}
     />
   );
   const skeleton = (
     <>
-      <CardSkeleton height={240} />
-      <CardSkeleton height={240} />
+      <ListSkeleton rowCount={3} />
+      <ListSkeleton rowCount={4} />
     </>
   );
 
   return (
     <ScreenLayout isTab topBar={<TabScreenHeader />} hero={hero}>
       <LockedYearBanner />
-      <UnclassifiedNotice range={{ endDate }} />
       <QueryContent query={query} skeleton={skeleton}>
-        {(report) => <BalanceSheetContent report={report} />}
+        {(report) => (
+          <>
+            <UnclassifiedNotice range={{ endDate }} />
+            <BalanceSheetContent report={report} />
+          </>
+        )}
       </QueryContent>
     </ScreenLayout>
   );

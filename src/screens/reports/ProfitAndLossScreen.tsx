@@ -48,6 +48,7 @@ export function ProfitAndLossScreen(): ReactElement {
     <HeaderFigure
       label={t(isDeficit ? 'reports.deficit' : 'reports.surplus', { year: selectedYear.label })}
       cents={report?.surplus.amountCents}
+      isError={query.isError}
       sign="always"
       accessory={report && <SurplusComparison surplus={report.surplus} />}
     />
@@ -75,8 +76,14 @@ export function ProfitAndLossScreen(): ReactElement {
           })}
         </AppText>
       )}
-      <UnclassifiedNotice range={report?.range ?? selectedYear} />
-      <QueryContent query={query}>{(data) => <ProfitAndLossTable report={data} />}</QueryContent>
+      <QueryContent query={query}>
+        {(data) => (
+          <>
+            <UnclassifiedNotice range={data.range} />
+            <ProfitAndLossTable report={data} />
+          </>
+        )}
+      </QueryContent>
     </ScreenLayout>
   );
 }

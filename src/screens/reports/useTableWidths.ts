@@ -2,7 +2,7 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { estimateTextWidth } from '../../components/estimateTextWidth';
 import { useMeasuredWidth } from '../../components/useMeasuredWidth';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { MAX_FONT_SCALE, spacing, typography } from '../../theme';
+import { MAX_FONT_SCALE, spacing, typography, useLayout } from '../../theme';
 
 export const COLUMN_GAP = spacing.sm;
 
@@ -21,7 +21,8 @@ export interface TableWidths {
 /** Sizes a table from its amounts, in points, so that it can pick a layout that cuts no digit. */
 export function useTableWidths(amountsCents: readonly number[]): TableWidths {
   const { formatAmount } = useFormatters();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const [measuredWidth, handleLayout] = useMeasuredWidth();
   const textWidth = amountsCents.reduce((width, cents) => {
     const text = formatAmount(cents, { hasSymbol: false });
