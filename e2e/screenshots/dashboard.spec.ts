@@ -1,13 +1,9 @@
 import { test } from './fixtures';
 
-test('dashboard', async ({ app, capture }) => {
+test('dashboard', async ({ app, capture, captureScrolled }) => {
   const { t } = app;
   await app.openDemo();
-  await capture('dashboard');
-  await app.scrollToTop(app.getText(t('dashboard.topExpenses.title')));
-  await capture('dashboard-scrolled');
-  await app.scrollToTop(app.getText(t('dashboard.years.title')));
-  await capture('dashboard-bottom');
+  await captureScrolled('dashboard', 6);
 
   await app.getButton(t('dashboard.years.open')).click();
   await capture('year-summary');

@@ -44,6 +44,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
   const { isNarrow } = useLayout();
   const tokens = VARIANT_COLORS[variant];
   const isTabList = variant === 'header';
+  const isBalanced = isTabList && options.length === 3 && !isNarrow;
 
   return (
     <View
@@ -67,7 +68,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
             aria-checked={isTabList ? undefined : isSelected}
             isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isBalanced && styles.balancedTarget]}
           >
             <View
               style={[
@@ -103,6 +104,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
+  // A short label gets nearly a third of the track, and a long one can still take more.
+  balancedTarget: { minWidth: '29%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -13,7 +13,7 @@ import type { NamedAccount } from '../../domain/accounts';
 import { sumLines, type Entry } from '../../domain/entries';
 import { findMainAccount, listSideAccounts } from '../../domain/journal/categories';
 import type { JournalRow } from '../../domain/journal/journal';
-import { DISABLED_OPACITY, sizes, spacing } from '../../theme';
+import { DISABLED_OPACITY, sizes, spacing, useLayout } from '../../theme';
 import { EntrySides } from './EntrySides';
 import { getEntryTitle } from './getEntryTitle';
 
@@ -41,6 +41,7 @@ export const JournalEntryRow = memo(function JournalEntryRow({
 }: JournalEntryRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   const { formatAmount } = useFormatters();
   const { accountsById } = useAccounts();
   const { amountCents, balanceCents, lines } = row;
@@ -94,7 +95,7 @@ export const JournalEntryRow = memo(function JournalEntryRow({
         )}
         <View style={styles.texts}>
           <View style={styles.line}>
-            <AppText weight="semibold" numberOfLines={2} style={styles.fill}>
+            <AppText weight="semibold" numberOfLines={isNarrow ? 2 : 1} style={styles.fill}>
               {title}
             </AppText>
             <AppText weight="semibold" isTabular color={isMoneyReceived ? 'positive' : 'text'}>

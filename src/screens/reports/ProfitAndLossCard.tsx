@@ -16,7 +16,7 @@ import type { DisplayRow } from './useDisplayRows';
 import { COLUMN_GAP } from './useTableWidths';
 import { useYearLabels } from './useYearLabels';
 
-const ICON_SIZE = 28;
+const ICON_SIZE = 32;
 
 export interface ProfitAndLossLayout {
   /**
@@ -25,8 +25,8 @@ export interface ProfitAndLossLayout {
    */
   mode: 'inline' | 'stacked' | 'compact';
   columnWidth: number;
-  /** The currency fits beside the column titles. */
-  hasCurrencyLabel: boolean;
+  /** There is room left of the columns, for a row's icon and the currency beside the titles. */
+  hasGutter: boolean;
 }
 
 interface ProfitAndLossCardProps {
@@ -42,7 +42,7 @@ export function ProfitAndLossCard({ total, ...rowProps }: ProfitAndLossCardProps
   const { formatAmount, formatPercent, currency } = useFormatters();
   const openJournal = useOpenJournal();
   const { year, priorYear } = useYearLabels();
-  const { mode, columnWidth, hasCurrencyLabel } = rowProps.layout;
+  const { mode, columnWidth, hasGutter } = rowProps.layout;
   const titles = [
     year,
     priorYear,
@@ -68,9 +68,7 @@ export function ProfitAndLossCard({ total, ...rowProps }: ProfitAndLossCardProps
     <View style={styles.section}>
       <View aria-hidden style={styles.titles}>
         <FigureLine
-          label={
-            hasCurrencyLabel ? t('reports.inCurrency', { currency: currency.code }) : undefined
-          }
+          label={hasGutter ? t('reports.inCurrency', { currency: currency.code }) : undefined}
           columnWidth={columnWidth}
           figures={titles.map((text) => ({
             text,
@@ -113,7 +111,7 @@ interface RowContentProps extends Omit<ProfitAndLossCardProps, 'total'> {
 function RowContent({ row, state, favorableChange, layout }: RowContentProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatPercent } = useFormatters();
-  const { mode, columnWidth } = layout;
+  const { mode, columnWidth, hasGutter } = layout;
   const { changeCents, changeRatio } = calculateChange(row);
   const isFavorable = Math.sign(changeCents ?? 0) === (favorableChange === 'increase' ? 1 : -1);
   const changeColor = isFavorable ? 'positive' : 'text';
@@ -131,16 +129,18 @@ function RowContent({ row, state, favorableChange, layout }: RowContentProps): R
   };
   const percent: Figure = {
     text: changeRatio === null ? NO_FIGURE : formatPercent(changeRatio, { sign: 'always' }),
-    color: changeRatio === null ? 'textMuted' : changeColor,
-    weight: 'semibold',
+    color: isFavorable && changeRatio !== null ? 'positive' : 'textMuted',
+    variant: 'caption',
   };
+  const icon =
+    row.icon && !isSubAccount ? (
+      <CategoryIcon icon={row.icon} color={row.color} size={ICON_SIZE} />
+    ) : null;
   const name = (
     <View style={[styles.name, { paddingLeft: state?.indent }]}>
-      {row.icon && !isSubAccount ? (
-        <CategoryIcon icon={row.icon} color={row.color} size={ICON_SIZE} />
-      ) : null}
+      {!hasGutter && icon}
       <AppText
-        variant={state ? 'footnote' : 'headline'}
+        variant={state ? 'body' : 'headline'}
         weight={isSubAccount ? 'regular' : 'semibold'}
         style={styles.nameText}
       >
@@ -153,28 +153,32 @@ function RowContent({ row, state, favorableChange, layout }: RowContentProps): R
   if (mode === 'inline') {
     return (
       <View style={styles.line}>
+        {icon}
         {name}
         <FigureLine figures={[...years, change, percent]} columnWidth={columnWidth} />
       </View>
     );
   }
   return (
-    <View>
-      <View style={styles.line}>
-        {name}
-        <FigureLine figures={[percent]} columnWidth={0} />
-      </View>
-      <FigureLine
-        figures={mode === 'stacked' ? [...years, change] : years}
-        columnWidth={columnWidth}
-      />
-      {mode === 'compact' && (
+    <View style={styles.line}>
+      {hasGutter && icon}
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          {name}
+          <FigureLine figures={[percent]} columnWidth={0} />
+        </View>
         <FigureLine
-          label={t('reports.profitAndLoss.change')}
-          figures={[change]}
+          figures={mode === 'stacked' ? [...years, change] : years}
           columnWidth={columnWidth}
         />
-      )}
+        {mode === 'compact' && (
+          <FigureLine
+            label={t('reports.profitAndLoss.change')}
+            figures={[change]}
+            columnWidth={columnWidth}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -184,6 +188,7 @@ const styles = StyleSheet.create({
   titles: { paddingHorizontal: spacing.lg },
   total: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
   line: { flexDirection: 'row', alignItems: 'center', gap: COLUMN_GAP },
+  lines: { flex: 1, gap: 2 },
   name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   nameText: { flexShrink: 1 },
 });

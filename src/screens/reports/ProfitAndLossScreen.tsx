@@ -31,7 +31,7 @@ import { useYearLabels } from './useYearLabels';
 const MIN_INLINE_NAME_WIDTH = 170;
 const MAX_INLINE_COLUMN_WIDTH = 120;
 /** The width of "In EUR" relative to a column's, which follows the font scale too. */
-const CURRENCY_LABEL_RATIO = 0.8;
+const GUTTER_RATIO = 0.8;
 
 export function ProfitAndLossScreen(): ReactElement {
   const { t } = useTranslation();
@@ -160,11 +160,15 @@ function chooseLayout({ contentWidth, columnWidth }: TableWidths): ProfitAndLoss
   const inlineWidth = (contentWidth - MIN_INLINE_NAME_WIDTH) / 4 - COLUMN_GAP;
   if (inlineWidth >= columnWidth) {
     const width = Math.max(columnWidth, Math.min(inlineWidth, MAX_INLINE_COLUMN_WIDTH));
-    return { mode: 'inline', columnWidth: width, hasCurrencyLabel: true };
+    return { mode: 'inline', columnWidth: width, hasGutter: true };
   }
   const spareWidth = contentWidth - 3 * columnWidth - 2 * COLUMN_GAP;
-  const mode = spareWidth >= 0 ? 'stacked' : 'compact';
-  return { mode, columnWidth, hasCurrencyLabel: spareWidth >= columnWidth * CURRENCY_LABEL_RATIO };
+  const excessWidth = spareWidth - columnWidth * GUTTER_RATIO;
+  return {
+    mode: spareWidth >= 0 ? 'stacked' : 'compact',
+    columnWidth: columnWidth + Math.max(excessWidth, 0) / 3,
+    hasGutter: excessWidth >= 0,
+  };
 }
 
 const styles = StyleSheet.create({
