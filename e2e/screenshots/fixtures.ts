@@ -7,6 +7,7 @@ import { measurePage } from './measurePage';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
 const SETTLE_MS = 400;
+const AUDIT_TIMEOUT_MS = 5000;
 
 interface ScreenshotFixtures {
   /** Writes `screenshots/<project>-<theme>/<name>.png` in both themes, and audits the layout. */
@@ -27,9 +28,16 @@ interface ScreenshotFixtures {
 export const test = appTest.extend<ScreenshotFixtures>({
   capture: async ({ app: { page } }, provide, { project }) => {
     await provide(async (name) => {
+      await waitForData(page);
       await page.waitForTimeout(SETTLE_MS);
-      const problems = findLayoutProblems(await page.evaluate(measurePage));
-      expect.soft(problems, `Layout problems in ${name}`).toEqual([]);
+      // Figures and charts take their size one render after they are measured, hence the retries.
+      await expect
+        .configure({ soft: true, timeout: AUDIT_TIMEOUT_MS })
+        .poll(
+          async () => findLayoutProblems(await page.evaluate(measurePage)),
+          `Layout problems in ${name}`,
+        )
+        .toEqual([]);
       // Light comes last, so that the scenario continues in it.
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
@@ -67,6 +75,12 @@ export const test = appTest.extend<ScreenshotFixtures>({
 
 async function setReadFault(page: Page, fault: ReadFault | undefined): Promise<void> {
   await page.evaluate((value) => void (globalThis.readFault = value), fault);
+}
+
+async function waitForData(page: Page): Promise<void> {
+  await page.waitForFunction(
+    () => globalThis.readFault ?? !document.querySelector('[role=progressbar][aria-busy=true]'),
+  );
 }
 
 /** Two frames: media query listeners run in the first, and React commits before the second. */

@@ -11,6 +11,7 @@ import { splitDate, toDayNumber, toIsoMonth } from '../../domain/dates';
 import { buildLoanProjection, type DebtPoint } from '../../domain/loans/loanProjection';
 import { useLoanStatuses } from '../../hooks/loans/useLoanQueries';
 import { useToday } from '../../hooks/useToday';
+import { useCellStyle } from '../dashboard/DashboardRow';
 
 const MAX_ANNOTATION_COUNT = 2;
 
@@ -21,12 +22,13 @@ export function LoanProjectionCard(): ReactElement | null {
   const today = useToday();
   const { data: statuses } = useLoanStatuses();
   const projection = useMemo(() => buildLoanProjection(statuses ?? [], today), [statuses, today]);
+  const cellStyle = useCellStyle('main');
   if (!projection) return null;
 
   const { remainingCents, debtFreeDate, points, loanEnds, tickDates } = projection;
   const month = formatMonth(toIsoMonth(debtFreeDate), 'long');
   return (
-    <Card>
+    <Card style={cellStyle}>
       <SectionHeader
         variant="card"
         title={t('loans.projection.title')}
