@@ -9,6 +9,11 @@ export interface OpeningTarget {
   netCents: number;
   /** A loan's start date or an asset's acquisition date: the entry is never earlier. */
   earliestDate?: IsoDate;
+  /**
+   * For a loan's debt or an asset's cost: once the entry is locked, a second one takes any change.
+   * A bank's balance becomes an assertion instead.
+   */
+  holdsWhenLocked?: boolean;
 }
 
 export interface KnownBalance {
@@ -57,17 +62,21 @@ export function planOpeningEntries(state: OpeningState): {
   newEntries: NewOpeningEntry[];
 } {
   const isLocked = ({ date }: OpeningEntry): boolean => isDateLocked(date, state.lockedThroughDate);
-  const lockedAccountIds = state.storedEntries.filter(isLocked).map(({ accountId }) => accountId);
+  const lockedEntries = state.storedEntries.filter(isLocked);
+  const lockedAccountIds = lockedEntries.map(({ accountId }) => accountId);
   const unlockedEntries = state.storedEntries.filter((entry) => !isLocked(entry));
 
   const openingDate = getOpeningDate(state);
   const expectedEntries = state.targets
-    .filter(({ accountId, netCents }) => netCents !== 0 && !lockedAccountIds.includes(accountId))
+    .filter(
+      ({ accountId, holdsWhenLocked }) => holdsWhenLocked || !lockedAccountIds.includes(accountId),
+    )
     .map(({ accountId, netCents, earliestDate = openingDate }) => ({
       accountId,
-      netCents,
+      netCents: netCents - sumOpeningCents(lockedEntries, accountId),
       date: getLaterDate(openingDate, earliestDate),
-    }));
+    }))
+    .filter(({ netCents }) => netCents !== 0);
 
   return {
     staleEntries: unlockedEntries.filter((entry) => !includesEntry(expectedEntries, entry)),

@@ -4,6 +4,7 @@ import {
   type ExpectedPayment,
   type PaymentMatch,
 } from '../../domain/linkedAccounts/matchPayments';
+import { LOCKED_THROUGH_DATE } from '../classify/unclassifiedEntries';
 import type { Db } from '../Db';
 
 /**
@@ -33,14 +34,14 @@ export async function listPaymentCandidates(
      )
      SELECT w.payment_index AS paymentIndex, e.id AS entryId, e.date, e.description,
        l.debit_cents - l.credit_cents AS netCents,
-       EXISTS (SELECT 1 FROM ${otherLines} AND a.role = 'suspense') AS isUnclassified
+       EXISTS (SELECT 1 FROM ${otherLines} AND a.role = 'suspense') AS isUnclassified,
+       e.date <= ${LOCKED_THROUGH_DATE} AS isLocked
      FROM w
      CROSS JOIN entry_line AS l
        ON l.account_id = w.bank_id AND l.date BETWEEN w.start_date AND w.end_date
        AND l.debit_cents - l.credit_cents BETWEEN w.min_cents AND w.max_cents
      CROSS JOIN entry AS e ON e.id = l.entry_id
      WHERE e.kind = 'standard'
-       AND e.date > (SELECT coalesce(max(end_date), '') FROM fiscal_year WHERE locked_at NOTNULL)
        AND NOT EXISTS (SELECT 1 FROM loan_payment WHERE entry_id = e.id)
        AND NOT EXISTS (SELECT 1 FROM loan_revision WHERE entry_id = e.id)
        AND (SELECT count(*) = 1 OR max(a.id = w.linked_id) FROM ${otherLines})
@@ -53,7 +54,11 @@ export async function listPaymentCandidates(
      ORDER BY w.payment_index, e.id`,
     [JSON.stringify(windows)],
   );
-  return rows.map((row) => ({ ...row, isUnclassified: Boolean(row.isUnclassified) }));
+  return rows.map((row) => ({
+    ...row,
+    isUnclassified: Boolean(row.isUnclassified),
+    isLocked: Boolean(row.isLocked),
+  }));
 }
 
 /** Those of `entryIds` that have a line with a statement row's identity. */

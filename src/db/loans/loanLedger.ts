@@ -49,7 +49,7 @@ export function listStaleLinks(db: Db): Promise<StaleLink[]> {
      WHERE p.entry_id IN (SELECT id FROM changed_entry) AND NOT EXISTS (
        SELECT 1 FROM entry_line AS l CROSS JOIN account AS a ON a.id = l.account_id
        WHERE l.entry_id = p.entry_id AND l.debit_cents > 0
-         AND (a.id = loan.account_id OR a.seed_key IN ('loanInterest', 'openingBalance'))
+         AND (a.id = loan.account_id OR a.seed_key = 'loanInterest')
      )
      UNION ALL
      SELECT loan.id, r.entry_id, r.id, l.date,

@@ -37,7 +37,8 @@ export function listValuationChanges(
   );
 
   const changes: ValuationChange[] = [];
-  let valuedCents = calculateBookedCostCents(asset, lockedThroughDate);
+  // The opening entries and the purchase lines add up to the cost.
+  let valuedCents = asset.costCents;
   for (const valuation of asset.valuations) {
     const { date, entryId, valueCents, isSale } = valuation;
     const storedCents = sumNetCents(asset.lines.filter((line) => line.entryId === entryId));
@@ -50,15 +51,6 @@ export function listValuationChanges(
     valuedCents += netCents;
   }
   return changes;
-}
-
-/** The opening entry and the purchase lines add up to the cost, unless that entry is locked. */
-function calculateBookedCostCents(asset: FixedAsset, lockedThroughDate: IsoDate | null): number {
-  const openingLine = asset.lines.find(({ entryKind }) => entryKind === 'opening');
-  if (!openingLine || !isDateLocked(openingLine.date, lockedThroughDate)) return asset.costCents;
-  return (
-    openingLine.netCents + sumNetCents(asset.lines.filter((line) => isPurchaseLine(asset, line)))
-  );
 }
 
 /** A debit that the cost already includes. A later one is an improvement, which adds to the value. */

@@ -1,4 +1,5 @@
 import { countDaysBetween, type IsoDate } from '../dates';
+import type { StatementRow } from '../imports/statement';
 
 export const MATCH_DAY_COUNT = 7;
 
@@ -13,7 +14,7 @@ export interface ExpectedPayment {
   toleranceCents: number;
 }
 
-/** An unlocked entry whose bank line is close to an expected payment in date and amount. */
+/** An entry whose bank line is close to an expected payment in date and amount. */
 export interface PaymentMatch {
   /** The index of that payment. */
   paymentIndex: number;
@@ -22,16 +23,17 @@ export interface PaymentMatch {
   description: string;
   netCents: number;
   isUnclassified: boolean;
+  isLocked: boolean;
 }
 
 /**
  * Pairs payments and entries one to one: the closest amounts first, then unclassified entries,
  * then the closest dates. The result is in date order.
  */
-export function selectBestMatches(
+export function selectBestMatches<Match extends Omit<PaymentMatch, 'isLocked'>>(
   payments: readonly ExpectedPayment[],
-  candidates: readonly PaymentMatch[],
-): PaymentMatch[] {
+  candidates: readonly Match[],
+): Match[] {
   const rankedCandidates = candidates
     .flatMap((match) => {
       const payment = payments[match.paymentIndex];
@@ -47,7 +49,7 @@ export function selectBestMatches(
         first.dateDistance - second.dateDistance,
     );
 
-  const matchesByPaymentIndex = new Map<number, PaymentMatch>();
+  const matchesByPaymentIndex = new Map<number, Match>();
   const matchedEntryIds = new Set<number>();
   for (const { match } of rankedCandidates) {
     if (matchesByPaymentIndex.has(match.paymentIndex) || matchedEntryIds.has(match.entryId)) {
@@ -59,4 +61,24 @@ export function selectBestMatches(
   return [...matchesByPaymentIndex.values()].sort((first, second) =>
     countDaysBetween(second.date, first.date),
   );
+}
+
+/** The numbers of the rows, at most one a payment, that would match `payments` once imported. */
+export function matchPaymentRows(
+  payments: readonly ExpectedPayment[],
+  rows: readonly StatementRow[],
+): number[] {
+  const candidates = payments.flatMap(({ date, netCents, toleranceCents }, paymentIndex) =>
+    rows
+      .filter((row) => Math.abs(row.amountCents - netCents) <= toleranceCents)
+      .filter((row) => Math.abs(countDaysBetween(row.date, date)) <= MATCH_DAY_COUNT)
+      .map((row) => ({
+        ...row,
+        paymentIndex,
+        entryId: row.rowNumber,
+        netCents: row.amountCents,
+        isUnclassified: true,
+      })),
+  );
+  return selectBestMatches(payments, candidates).map(({ entryId }) => entryId);
 }

@@ -29,7 +29,6 @@ export interface InstalmentProposal extends InstalmentSplit {
 export interface SplitAccountIds {
   interest: number;
   insurance: number;
-  openingBalance: number;
 }
 
 /** One unit of the currency. */
@@ -62,19 +61,13 @@ export function splitInstalment(
   return { dueDate, amountCents, principalCents, interestCents, insuranceCents };
 }
 
-/**
- * The opening entry already includes the principal of an instalment due by `addedOn`. Once that
- * entry is locked it cannot make room for it, so that principal goes against opening balances.
- */
 export function buildInstalmentLines(
   loan: Loan,
   split: InstalmentSplit,
   accountIds: SplitAccountIds,
 ): LineDraft[] {
-  const isInLockedOpeningEntry = loan.isLocked && split.dueDate <= loan.addedOn;
-  const principalAccountId = isInLockedOpeningEntry ? accountIds.openingBalance : loan.accountId;
   return omitZeroLines([
-    buildLine(principalAccountId, split.principalCents),
+    buildLine(loan.accountId, split.principalCents),
     buildLine(accountIds.interest, split.interestCents),
     buildLine(accountIds.insurance, split.insuranceCents),
     buildLine(loan.payingAccountId, -split.amountCents),

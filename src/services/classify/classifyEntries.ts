@@ -28,7 +28,7 @@ export function classifyEntries(ledger: Ledger, request: ClassifyRequest): Promi
     const ruleDrafts = choices.flatMap(({ rulePattern, accountId }) =>
       rulePattern ? { pattern: rulePattern, accountId, isMerchantOnly: true } : [],
     );
-    label.count += await saveAndRunRules(db, ruleDrafts);
+    label.count += await saveAndRunRules(db, ledger, ruleDrafts);
     return label.count;
   });
 }

@@ -18,6 +18,7 @@ import { collapseWhitespace, normalizeSearchText } from '../../domain/text';
 import type { UndoLabel } from '../../domain/undo';
 import type { Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
+import { getInstalmentMatches } from '../loans/instalments';
 import { assertAssignableAccounts, assignAccounts } from './assignAccounts';
 
 export function getRules(ledger: Ledger): Promise<ClassifyRule[]> {
@@ -39,7 +40,7 @@ export function saveRule(ledger: Ledger, rule: RuleDraft & { id?: number }): Pro
     await assertAssignableAccounts(db, [rule.accountId]);
 
     if (rule.id !== undefined) await deleteRulesById(db, [rule.id]);
-    const count = await saveAndRunRules(db, [{ ...rule, pattern }]);
+    const count = await saveAndRunRules(db, ledger, [{ ...rule, pattern }]);
     // The step reads its label after the command, so the snackbar can say what the rule did.
     if (count > 0) Object.assign(label, { action: 'saveAndRunRule', count });
     return count;
@@ -53,9 +54,13 @@ export function deleteRule(ledger: Ledger, id: number): Promise<void> {
 
 /**
  * Saves `drafts` over the rules with the same pattern, then runs them on the unclassified entries
- * that no longer pattern matches. Returns how many entries they classified.
+ * that no longer pattern matches, except loan instalments. Returns how many entries they classified.
  */
-export async function saveAndRunRules(db: Db, drafts: readonly RuleDraft[]): Promise<number> {
+export async function saveAndRunRules(
+  db: Db,
+  ledger: Ledger,
+  drafts: readonly RuleDraft[],
+): Promise<number> {
   if (drafts.length === 0) return 0;
   const draftsByText = new Map(drafts.map((draft) => [normalizeSearchText(draft.pattern), draft]));
   const hasDraftPattern = ({ pattern }: { pattern: string }): boolean =>
@@ -69,7 +74,11 @@ export async function saveAndRunRules(db: Db, drafts: readonly RuleDraft[]): Pro
 
   const findDraft = createRuleMatcher(drafts);
   const findRule = createRuleMatcher(await listActiveRules(db));
+  const instalmentIds = new Set(
+    (await getInstalmentMatches(ledger, db)).map(({ entryId }) => entryId),
+  );
   const assignments = await mapInChunks(await listUnclassifiedEntries(db), (entry) => {
+    if (instalmentIds.has(entry.entryId)) return [];
     const rule = findDraft(entry.description) && findRule(entry.description);
     return rule && hasDraftPattern(rule) ? { ...entry, targetAccountId: rule.accountId } : [];
   });

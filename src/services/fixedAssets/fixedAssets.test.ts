@@ -256,3 +256,13 @@ describe('an asset with entries in a locked year', () => {
     await expect(changeAsset()).rejects.toMatchObject({ code: 'yearLocked' });
   });
 });
+
+it('counts once a purchase that the bank posts after its year is locked', async () => {
+  const boat = await addFixedAsset(ledger, { acquiredOn: '2025-12-28', costCents: 8_000_00 });
+  await postEntry(ledger, '2025-05-01', 'groceries', 'checking', 500);
+  await lockFiscalYear(ledger, 2025);
+
+  await importAndClassify(ledger, ['2026-01-03', -8_000_00, 'CHEQUE 1042'], boat.accountId);
+
+  expect(await getBalance(ledger, boat.accountId)).toBe(8_000_00);
+});

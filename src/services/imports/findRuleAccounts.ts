@@ -6,14 +6,19 @@ import { mapInChunks } from '../../domain/chunks';
 import { canReceiveStatement } from '../../domain/imports/importBatch';
 import { findOppositeRows, getMatchRange } from '../../domain/imports/matchRows';
 import type { StatementRow } from '../../domain/imports/statement';
+import { matchPaymentRows } from '../../domain/linkedAccounts/matchPayments';
 import { createRuleMatcher } from '../../domain/rules';
+import type { Ledger } from '../ledger/Ledger';
+import { listExpectedDebits } from '../loans/instalments';
 
 /**
  * The account that a rule gives each row, by row number. A transfer whose other side is already
  * imported gets none: posting it would count it twice there, so Classify pairs the two instead.
+ * Nor does a loan instalment, which Classify splits.
  */
 export async function findRuleAccounts(
   db: Db,
+  ledger: Ledger,
   accountId: number,
   rows: readonly StatementRow[],
 ): Promise<Map<number, number>> {
@@ -26,6 +31,11 @@ export async function findRuleAccounts(
     const rule = findRule(description);
     if (rule) ruleAccountIds.set(rowNumber, rule.accountId);
   });
+
+  const debits = (await listExpectedDebits(db, ledger)).filter(
+    ({ bankAccountId }) => bankAccountId === accountId,
+  );
+  for (const rowNumber of matchPaymentRows(debits, rows)) ruleAccountIds.delete(rowNumber);
 
   for (const { id } of (await listAccounts(db)).filter(canReceiveStatement)) {
     const transferRows = rows.filter(({ rowNumber }) => ruleAccountIds.get(rowNumber) === id);

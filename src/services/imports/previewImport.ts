@@ -30,6 +30,7 @@ import {
   type Statement,
   type StatementFormat,
 } from '../../domain/imports/statement';
+import { getInstalmentToleranceCents } from '../../domain/loans/instalmentSplits';
 import { sumOpeningCents } from '../../domain/openingEntries';
 import { isOpeningEntryLocked } from '../accounts/knownBalances';
 import { getToday, type Ledger } from '../ledger/Ledger';
@@ -83,7 +84,7 @@ export async function previewAccount(
     format,
     importedLines: range ? await listImportedLines(db, account.id, range) : [],
     unlinkedLines: range ? await listUnlinkedLines(db, account.id, range) : [],
-    instalmentToleranceCents: 10 ** ledger.currency.exponent,
+    instalmentToleranceCents: getInstalmentToleranceCents(ledger.currency),
   });
   const { rows, skippedRows } = await flagRows(statement.rows, matches, {
     today,

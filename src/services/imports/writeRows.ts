@@ -42,7 +42,7 @@ export async function createRowEntries(
   rows: readonly StatementRow[],
 ): Promise<number> {
   const suspenseAccountId = await getSystemAccountId(db, 'suspense');
-  const ruleAccountIds = await findRuleAccounts(db, batch.accountId, rows);
+  const ruleAccountIds = await findRuleAccounts(db, context.ledger, batch.accountId, rows);
   const origin = { createdAt: context.ledger.clock.getNow(), importBatchId: batch.id };
 
   for (let start = 0; start < rows.length; start += INSERT_ROW_COUNT) {

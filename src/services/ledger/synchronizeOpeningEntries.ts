@@ -37,10 +37,13 @@ export async function synchronizeOpeningEntries(db: Db, ledger: Ledger): Promise
 
 /** One target an account: that of its loan or asset replaces that of a statement's balance. */
 async function listOpeningTargets(db: Db): Promise<OpeningTarget[]> {
-  const targets = [
-    ...(await listKnownBalanceTargets(db)),
+  const linkedTargets = [
     ...(await listLoanOpeningTargets(db)),
     ...(await listAssetOpeningTargets(db)),
+  ];
+  const targets = [
+    ...(await listKnownBalanceTargets(db)),
+    ...linkedTargets.map((target) => ({ ...target, holdsWhenLocked: true })),
   ];
   return [...new Map(targets.map((target) => [target.accountId, target])).values()];
 }

@@ -26,19 +26,32 @@ import {
 } from '../../domain/linkedAccounts/matchPayments';
 import type { Ledger } from '../ledger/Ledger';
 
+/** Matches unlocked entries only. */
 export async function matchPayments(
   db: Db,
   payments: readonly ExpectedPayment[],
 ): Promise<PaymentMatch[]> {
-  return selectBestMatches(payments, await listPaymentCandidates(db, payments));
+  const candidates = await listPaymentCandidates(db, payments);
+  return selectBestMatches(
+    payments,
+    candidates.filter(({ isLocked }) => !isLocked),
+  );
 }
 
-/** The entry that recording `payment` would reuse, so that the money moves only once. */
+/**
+ * The entry that recording `payment` would reuse, so that the money moves only once. Without an
+ * unlocked one it is a locked one, which makes the recording fail rather than post a second.
+ */
 export async function findPaymentMatch(
   { db }: { db: Db },
   payment: ExpectedPayment,
 ): Promise<PaymentMatch | null> {
-  const [match] = await matchPayments(db, [payment]);
+  const candidates = await listPaymentCandidates(db, [payment]);
+  const unlockedCandidates = candidates.filter(({ isLocked }) => !isLocked);
+  const [match] = selectBestMatches(
+    [payment],
+    unlockedCandidates.length > 0 ? unlockedCandidates : candidates,
+  );
   return match ?? null;
 }
 

@@ -1,10 +1,10 @@
-import { getSystemAccountId } from '../../db/accounts/accounts';
 import type { Db } from '../../db/Db';
 import { listEntriesById, replaceEntryLines } from '../../db/entries/entries';
 import { deletePaymentLinks, insertPaymentLinks, listLoans } from '../../db/loans/loans';
 import { indexById } from '../../domain/collections';
 import { isDateInRange, type DateRange, type IsoDate } from '../../domain/dates';
 import { AppError } from '../../domain/errors';
+import type { ExpectedPayment } from '../../domain/linkedAccounts/matchPayments';
 import {
   buildExpectedDebit,
   buildInstalmentLines,
@@ -14,7 +14,11 @@ import {
   type InstalmentProposal,
 } from '../../domain/loans/instalmentSplits';
 import type { Loan } from '../../domain/loans/loans';
-import { buildInstalments, listUnlinkedInstalments } from '../../domain/loans/loanStatus';
+import {
+  buildInstalments,
+  type Instalment,
+  listUnlinkedInstalments,
+} from '../../domain/loans/loanStatus';
 import { getToday, type Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
 import { ensureSeedAccount } from '../linkedAccounts/linkedAccounts';
@@ -48,8 +52,16 @@ export interface UpcomingInstalment {
 }
 
 /** The debits in the books that match an instalment, classified or not, oldest first. */
-export async function getInstalmentMatches(ledger: Ledger): Promise<InstalmentProposal[]> {
-  return matchInstalments(ledger.db, ledger, await listLoans(ledger.db));
+export async function getInstalmentMatches(
+  ledger: Ledger,
+  db: Db = ledger.db,
+): Promise<InstalmentProposal[]> {
+  return matchInstalments(db, ledger, await listLoans(db));
+}
+
+/** The debits of the instalments that have no entry yet. */
+export async function listExpectedDebits(db: Db, ledger: Ledger): Promise<ExpectedPayment[]> {
+  return listOpenInstalments(ledger, await listLoans(db)).map(({ debit }) => debit);
 }
 
 /** The splits for unclassified entries only: a category that the user chose is never replaced. */
@@ -148,31 +160,47 @@ export async function listUpcomingInstalments(
   );
 }
 
+function listOpenInstalments(
+  ledger: Ledger,
+  loans: readonly Loan[],
+): { loan: Loan; instalment: Instalment; debit: ExpectedPayment }[] {
+  const toleranceCents = getInstalmentToleranceCents(ledger.currency);
+  return loans.flatMap((loan) =>
+    listUnlinkedInstalments(loan, getToday(ledger)).map((instalment) => ({
+      loan,
+      instalment,
+      debit: buildExpectedDebit(loan, instalment.dueDate, instalment.totalCents, toleranceCents),
+    })),
+  );
+}
+
 async function matchInstalments(
   db: Db,
   ledger: Ledger,
   loans: readonly Loan[],
 ): Promise<InstalmentProposal[]> {
-  const toleranceCents = getInstalmentToleranceCents(ledger.currency);
-  const unlinked = loans.flatMap((loan) =>
-    listUnlinkedInstalments(loan, getToday(ledger)).map((instalment) => ({ loan, instalment })),
+  const openInstalments = listOpenInstalments(ledger, loans);
+  const debits = openInstalments.map(({ debit }) => debit);
+  return (await matchPayments(db, debits)).flatMap(
+    ({ paymentIndex, netCents, isLocked, ...entry }) => {
+      const item = openInstalments[paymentIndex];
+      if (!item || netCents > 0) return [];
+      const { loan, instalment } = item;
+      const split = splitInstalment(loan, instalment, -netCents);
+      return {
+        loanId: loan.id,
+        loanName: loan.name,
+        period: instalment.period,
+        ...entry,
+        ...split,
+      };
+    },
   );
-  const debits = unlinked.map(({ loan, instalment }) =>
-    buildExpectedDebit(loan, instalment.dueDate, instalment.totalCents, toleranceCents),
-  );
-  return (await matchPayments(db, debits)).flatMap(({ paymentIndex, netCents, ...entry }) => {
-    const item = unlinked[paymentIndex];
-    if (!item || netCents > 0) return [];
-    const { loan, instalment } = item;
-    const split = splitInstalment(loan, instalment, -netCents);
-    return { loanId: loan.id, loanName: loan.name, period: instalment.period, ...entry, ...split };
-  });
 }
 
 async function ensureSplitAccounts(db: Db): Promise<SplitAccountIds> {
   return {
     interest: await ensureSeedAccount(db, 'loanInterest'),
     insurance: await ensureSeedAccount(db, 'loanInsurance'),
-    openingBalance: await getSystemAccountId(db, 'openingBalance'),
   };
 }

@@ -74,7 +74,9 @@ async function postRepayment(
 ): Promise<number | null> {
   const debit = buildExpectedDebit(loan, date, amountCents + feeCents);
   const match = isNewEntry ? null : await findPaymentMatch({ db }, debit);
-  if (!match && date < loan.addedOn && (await isBeforeOpenBooks(db, ledger, date))) return null;
+  const hasUnlockedMatch = match !== null && !match.isLocked;
+  if (!hasUnlockedMatch && date < loan.addedOn && (await isBeforeOpenBooks(db, ledger, date)))
+    return null;
 
   const lines = omitZeroLines([
     buildLine(loan.accountId, amountCents),
