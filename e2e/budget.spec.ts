@@ -1,17 +1,18 @@
-import { addExpense, setBudget } from './support/planningSteps';
+import { addEntry } from './support/entrySteps';
 import { expect, test } from './support/fixtures';
+import { setBudget } from './support/planningSteps';
 
 test('a budget shows what remains after an expense', async ({ app }) => {
   const { t } = app;
   await app.openEmptyProfile();
-  await addExpense(app, 'restaurants', '18');
+  await addEntry(app, { amount: '18', category: 'restaurants' });
 
   await app.getButton(new RegExp(`^${t('budget.card.promptTitle')}`)).click();
   await setBudget(app, 'groceries', '400');
   await expect(app.getText('€400.00 left')).toBeVisible();
 
   await app.getButton(t('common.back')).click();
-  await addExpense(app, 'groceries', '42.50');
+  await addEntry(app, { amount: '42.50', category: 'groceries' });
   await app.getButton(t('budget.card.open')).click();
 
   await expect(app.getText('€357.50 left')).toBeVisible();

@@ -102,6 +102,11 @@ export function summarizeSchedule(input: ScheduleInput, date: IsoDate): Schedule
   };
 }
 
+/** The payment and its insurance; zero once no instalment is left. */
+export function calculateDebitCents(summary: ScheduleSummary, insuranceCents: number): number {
+  return summary.paymentCents > 0 ? summary.paymentCents + insuranceCents : 0;
+}
+
 function getYearState(lines: readonly ScheduleLine[]): ScheduleYear['state'] {
   const states = lines.map(({ state }) => state);
   if (states.includes('overdue')) return 'overdue';

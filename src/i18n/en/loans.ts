@@ -23,7 +23,7 @@ export const loans = {
     terms: '{{rate}} over {{term}}',
     ofPrincipal: 'of {{amount}}',
     repaid: '{{percent}} repaid',
-    due: '{{amount}} due {{date}}',
+    due: 'due {{date}}',
     overdue_one: '{{count, number}} payment overdue',
     overdue_other: '{{count, number}} payments overdue',
     ended: 'Ended {{month}}',

@@ -25,7 +25,7 @@ export const loans: typeof english = {
     terms: '{{rate}} sur {{term}}',
     ofPrincipal: 'sur {{amount}}',
     repaid: '{{percent}} remboursés',
-    due: '{{amount}} le {{date}}',
+    due: 'le {{date}}',
     overdue_one: '{{count, number}} échéance en retard',
     overdue_other: '{{count, number}} échéances en retard',
     ended: 'Soldé en {{month}}',

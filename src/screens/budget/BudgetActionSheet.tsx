@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import type { SheetProps } from '../../components/BottomSheet';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAccounts } from '../../contexts/LedgerContext';
 import type { DateRange, IsoMonth } from '../../domain/dates';
@@ -15,9 +16,7 @@ export interface BudgetSubject {
   excludesDescendants?: boolean;
 }
 
-interface BudgetActionSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
+interface BudgetActionSheetProps extends Omit<SheetProps, 'title'> {
   subject: BudgetSubject;
   month: IsoMonth;
   /** The account's own budget in `month`. */

@@ -16,7 +16,7 @@ import { useToday } from '../../hooks/useToday';
 import { capitalize } from '../../i18n/formatDates';
 import { spacing } from '../../theme';
 import { useCellStyle } from '../dashboard/DashboardRow';
-import { PlanningPrompt } from './PlanningPrompt';
+import { PlanningPrompt } from '../shared/PlanningPrompt';
 import { useBudgetTexts } from './useBudgetTexts';
 
 const SHOWN_LINE_COUNT = 3;
@@ -46,7 +46,7 @@ export function BudgetCard(): ReactElement | null {
   }
 
   const isOverspent = report.remainingCents < 0;
-  const fullestLines = listLinesByUsage(report.lines).slice(0, SHOWN_LINE_COUNT);
+  const mostUsedLines = listLinesByUsage(report.lines).slice(0, SHOWN_LINE_COUNT);
   return (
     <Card style={cellStyle}>
       <SectionHeader
@@ -73,7 +73,7 @@ export function BudgetCard(): ReactElement | null {
         accessibilityLabel={formatUsage(report, ROUNDED)}
       />
       <Divider />
-      {fullestLines.map((line) => (
+      {mostUsedLines.map((line) => (
         <LineSummary key={line.accountId} line={line} />
       ))}
     </Card>

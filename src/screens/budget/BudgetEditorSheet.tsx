@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { number, object, string } from 'yup';
+import type { SheetProps } from '../../components/BottomSheet';
 import { FormAmountField } from '../../components/FormAmountField';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAccounts, useFiscalYears } from '../../contexts/LedgerContext';
@@ -19,9 +20,7 @@ import { useFieldSchemas } from '../shared/useFieldSchemas';
 /** From the next month back over a whole fiscal year. */
 const START_MONTH_OFFSETS = Array.from({ length: 13 }, (_, index) => 1 - index);
 
-interface BudgetEditorSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
+interface BudgetEditorSheetProps extends Omit<SheetProps, 'title'> {
   /** Null lets the user choose it. */
   accountId: number | null;
   month: IsoMonth;
@@ -42,7 +41,8 @@ export function BudgetEditorSheet({
   const { accountsById } = useAccounts();
   const { lockedThroughDate } = useFiscalYears();
   const saveBudgets = useSaveBudgets();
-  const currentCents = fixedAccountId && findBudgetCents(changes, fixedAccountId, month);
+  const fixedAccount = fixedAccountId === null ? undefined : accountsById.get(fixedAccountId);
+  const currentCents = fixedAccount ? findBudgetCents(changes, fixedAccount.id, month) : null;
   const form = useForm<{ accountId: number; amount: string; startMonth: IsoMonth }>({
     defaultValues: {
       accountId: fixedAccountId ?? undefined,
@@ -78,7 +78,7 @@ export function BudgetEditorSheet({
   return (
     <FormSheet
       {...sheetProps}
-      title={accountsById.get(fixedAccountId ?? 0)?.name ?? t('budget.editor.title')}
+      title={fixedAccount?.name ?? t('budget.editor.title')}
       isDirty={form.formState.isDirty}
       action={saveBudgets}
       onSubmit={submitForm}

@@ -17,7 +17,7 @@ import { shiftMonth, toIsoMonth, type IsoMonth } from '../../domain/dates';
 import { useToday } from '../../hooks/useToday';
 import { capitalize } from '../../i18n/formatDates';
 import { spacing } from '../../theme';
-import { Statistics } from '../wealth/Statistics';
+import { Statistics } from '../shared/Statistics';
 import { useBudgetTexts } from './useBudgetTexts';
 
 const PERIODS = ['month', 'yearToDate'] as const;
@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.xs,
   },
   month: { flex: 1 },
-  totals: { gap: spacing.md, paddingTop: spacing.sm },
+  totals: { gap: spacing.xs, paddingTop: spacing.sm },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
-import { BottomSheet } from '../../components/BottomSheet';
+import { BottomSheet, type SheetProps } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { Divider } from '../../components/Divider';
@@ -17,10 +17,9 @@ import { sumCents } from '../../domain/money';
 import { useSaveBudgets, type BudgetPlan } from '../../hooks/budget/useBudgets';
 import { spacing } from '../../theme';
 import { ErrorBanner } from '../shared/ErrorBanner';
+import { useToggleSet } from '../shared/useToggleSet';
 
-interface BudgetProposalSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
+interface BudgetProposalSheetProps extends Omit<SheetProps, 'title'> {
   month: IsoMonth;
   plan: BudgetPlan;
 }
@@ -36,14 +35,10 @@ export function BudgetProposalSheet({
   // Saving empties the plan's proposals while the sheet is still closing.
   const [proposals] = useState(plan.proposals);
   // An amount that the user has chosen is replaced only on request.
-  const [selection, setSelection] = useState(
+  const [selectedProposals, toggleProposal] = useToggleSet(
     proposals.filter(({ currentCents }) => currentCents === null),
   );
-
-  function toggleProposal(proposal: BudgetProposal): void {
-    const others = selection.filter((item) => item !== proposal);
-    setSelection(others.length < selection.length ? others : [...selection, proposal]);
-  }
+  const selection = proposals.filter((proposal) => selectedProposals.has(proposal));
 
   return (
     <BottomSheet
@@ -84,7 +79,7 @@ export function BudgetProposalSheet({
           <ProposalRow
             key={proposal.accountId}
             proposal={proposal}
-            isSelected={selection.includes(proposal)}
+            isSelected={selectedProposals.has(proposal)}
             onPress={() => toggleProposal(proposal)}
           />
         ))}

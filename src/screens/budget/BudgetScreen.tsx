@@ -32,7 +32,7 @@ export function BudgetScreen({ navigation }: StackScreenProps<'Budget'>): ReactE
   const planQuery = useBudgetPlan(month);
   const isLocked = isDateLocked(`${month}-01`, useFiscalYears().lockedThroughDate);
   const actionSheet = useSheet<BudgetSubject>();
-  const editor = useSheet<number | null>();
+  const editorSheet = useSheet<number | null>();
   const proposalSheet = useSheet();
 
   const plan = planQuery.data;
@@ -41,7 +41,7 @@ export function BudgetScreen({ navigation }: StackScreenProps<'Budget'>): ReactE
     label: t('budget.add'),
     icon: 'add',
     isDisabled: isLocked,
-    onPress: () => editor.open(null),
+    onPress: () => editorSheet.open(null),
   } as const;
   const proposeAction = {
     label: t('budget.proposals.open'),
@@ -113,15 +113,15 @@ export function BudgetScreen({ navigation }: StackScreenProps<'Budget'>): ReactE
           month={month}
           budgetCents={findBudgetCents(plan.changes, actionSheet.subject.accountId, month)}
           isLocked={isLocked}
-          onEdit={editor.open}
+          onEdit={editorSheet.open}
         />
       )}
-      {plan && editor.subject !== undefined && (
+      {plan && editorSheet.subject !== undefined && (
         <BudgetEditorSheet
-          key={`editor-${editor.key}`}
-          isVisible={editor.isVisible}
-          onClose={editor.close}
-          accountId={editor.subject}
+          key={`editor-${editorSheet.key}`}
+          isVisible={editorSheet.isVisible}
+          onClose={editorSheet.close}
+          accountId={editorSheet.subject}
           month={month}
           plan={plan}
           onSaved={(startMonth) => setMonth(startMonth > month ? startMonth : month)}

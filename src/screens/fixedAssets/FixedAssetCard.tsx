@@ -7,8 +7,8 @@ import { Icon } from '../../components/Icon';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { toIsoMonth } from '../../domain/dates';
 import { findSale, getLastValueCents, type FixedAsset } from '../../domain/fixedAssets/fixedAssets';
+import { Statistics } from '../shared/Statistics';
 import { CardHeading } from '../wealth/CardHeading';
-import { Statistics } from '../wealth/Statistics';
 import { ChangeBadge } from './ChangeBadge';
 
 export function FixedAssetCard({ asset }: { asset: FixedAsset }): ReactElement {

@@ -15,9 +15,9 @@ import {
 } from '../../domain/fixedAssets/fixedAssets';
 import { useFixedAssets } from '../../hooks/fixedAssets/useFixedAssets';
 import type { StackScreenProps } from '../../navigation/routes';
+import { Statistics } from '../shared/Statistics';
 import { useSheet } from '../shared/useSheet';
 import { PendingScreen } from '../wealth/PendingScreen';
-import { Statistics } from '../wealth/Statistics';
 import { FixedAssetActions } from './FixedAssetActions';
 import { ValuationHistory } from './ValuationHistory';
 import { ValuationSheet } from './ValuationSheet';

@@ -12,22 +12,18 @@ import {
   KIND_APPEARANCES,
   type FixedAsset,
 } from '../../domain/fixedAssets/fixedAssets';
-import {
-  useDeleteFixedAsset,
-  useFixedAssetDeletionEffects,
-  useFixedAssets,
-  useSaveFixedAsset,
-} from '../../hooks/fixedAssets/useFixedAssets';
+import { useFixedAssets, useSaveFixedAsset } from '../../hooks/fixedAssets/useFixedAssets';
 import type { StackScreenProps } from '../../navigation/routes';
+import { Footnote } from '../shared/Footnote';
+import { FormDateField } from '../shared/FormDateField';
 import { useFieldSchemas } from '../shared/useFieldSchemas';
 import { useFormGuard } from '../shared/useFormGuard';
 import { useSheet } from '../shared/useSheet';
 import { LinkedAccountField } from '../wealth/AccountFields';
-import { DeletionSheet } from '../wealth/DeletionSheet';
 import { EditorLayout } from '../wealth/EditorLayout';
-import { FormDateField } from '../wealth/FormDateField';
 import { KindField } from '../wealth/KindField';
 import { PendingScreen } from '../wealth/PendingScreen';
+import { FixedAssetDeletionSheet } from './FixedAssetDeletionSheet';
 import { useFixedAssetForm } from './useFixedAssetForm';
 
 export function FixedAssetEditorScreen({
@@ -111,10 +107,10 @@ function FixedAssetEditor({ asset }: { asset: FixedAsset | undefined }): ReactEl
           isDisabled={asset !== undefined}
         />
       </Card>
-      {!isLocked && <Banner message={t(`assets.editor.${asset ? 'editNote' : 'creationNote'}`)} />}
+      {!isLocked && <Footnote text={t(`assets.editor.${asset ? 'editNote' : 'creationNote'}`)} />}
       {guardSheet}
       {asset && (
-        <AssetDeletionSheet
+        <FixedAssetDeletionSheet
           asset={asset}
           isVisible={deletionSheet.isVisible}
           onClose={deletionSheet.close}
@@ -122,32 +118,5 @@ function FixedAssetEditor({ asset }: { asset: FixedAsset | undefined }): ReactEl
         />
       )}
     </EditorLayout>
-  );
-}
-
-interface AssetDeletionSheetProps {
-  asset: FixedAsset;
-  isVisible: boolean;
-  onClose: () => void;
-  onDeleted: () => void;
-}
-
-function AssetDeletionSheet({
-  asset,
-  onDeleted,
-  ...sheetProps
-}: AssetDeletionSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const deleteAsset = useDeleteFixedAsset();
-  const isAwaitingChoice = sheetProps.isVisible && !deleteAsset.isPending;
-  return (
-    <DeletionSheet
-      {...sheetProps}
-      name={asset.name}
-      message={t('assets.editor.deleteMessage')}
-      effects={useFixedAssetDeletionEffects(asset.id, isAwaitingChoice)}
-      action={deleteAsset}
-      onConfirm={() => deleteAsset.run(asset.id, onDeleted)}
-    />
   );
 }

@@ -16,12 +16,12 @@ import { findDefaultPaymentAccountId } from '../../domain/linkedAccounts/linkedA
 import { useSellFixedAsset } from '../../hooks/fixedAssets/useFixedAssets';
 import { usePaymentMatch } from '../../hooks/linkedAccounts/useLinkedAccounts';
 import { useToday } from '../../hooks/useToday';
+import { FormDateField } from '../shared/FormDateField';
 import { FormSheet } from '../shared/FormSheet';
 import { useFieldSchemas } from '../shared/useFieldSchemas';
 import { PaymentAccountField } from '../wealth/AccountFields';
-import { FormDateField } from '../wealth/FormDateField';
 import { PaymentMatchField } from '../wealth/PaymentMatchField';
-import { useValuationDateSchema } from './useFixedAssetForm';
+import { useValuationDateSchema } from './useValuationDateSchema';
 
 interface SaleSheetProps extends Omit<SheetProps, 'title'> {
   asset: FixedAsset;

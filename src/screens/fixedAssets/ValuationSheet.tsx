@@ -9,10 +9,10 @@ import { useFormatters } from '../../contexts/FormattersContext';
 import type { FixedAsset, Valuation } from '../../domain/fixedAssets/fixedAssets';
 import { useRevalueFixedAsset } from '../../hooks/fixedAssets/useFixedAssets';
 import { useToday } from '../../hooks/useToday';
+import { FormDateField } from '../shared/FormDateField';
 import { FormSheet } from '../shared/FormSheet';
 import { useFieldSchemas } from '../shared/useFieldSchemas';
-import { FormDateField } from '../wealth/FormDateField';
-import { useValuationDateSchema } from './useFixedAssetForm';
+import { useValuationDateSchema } from './useValuationDateSchema';
 
 interface ValuationSheetProps extends Omit<SheetProps, 'title'> {
   asset: FixedAsset;

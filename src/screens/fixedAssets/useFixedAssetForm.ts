@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { mixed, number, object, string, type StringSchema } from 'yup';
+import { mixed, number, object, string } from 'yup';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { MAX_ACCOUNT_NAME_LENGTH } from '../../domain/accountRules';
 import type { IsoDate } from '../../domain/dates';
@@ -57,17 +57,4 @@ export function useFixedAssetForm(
       accountId: asset?.accountId ?? null,
     },
   });
-}
-
-/** The date of a valuation or a sale: from `earliestDate` to today. */
-export function useValuationDateSchema(earliestDate: IsoDate): StringSchema<string> {
-  const { t } = useTranslation();
-  const today = useToday();
-  const { formatDate } = useFormatters();
-  const message = t('errors.valuationDateInvalid', {
-    earliestDate: formatDate(earliestDate, 'long'),
-  });
-  return string()
-    .required()
-    .test('date', message, (date) => date >= earliestDate && date <= today);
 }

@@ -11,8 +11,8 @@ import { Skeleton } from '../../components/Skeleton';
 import { findFirstOverdraft, type ReadyForecast } from '../../domain/forecast/cashForecast';
 import { useCashOutlook } from '../../hooks/forecast/useCashOutlook';
 import { spacing } from '../../theme';
-import { PlanningPrompt } from '../budget/PlanningPrompt';
 import { useCellStyle } from '../dashboard/DashboardRow';
+import { PlanningPrompt } from '../shared/PlanningPrompt';
 import { ForecastChart } from './ForecastChart';
 import { useForecastTexts } from './useForecastTexts';
 

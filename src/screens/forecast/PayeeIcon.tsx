@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { CategoryIcon } from '../../components/CategoryIcon';
-import { useAccounts } from '../../contexts/LedgerContext';
+import { useFindAccount } from './useFindAccount';
 
 /** The icon of a payment's category; an unclassified one has a neutral icon. */
 export function PayeeIcon({ accountId }: { accountId: number | null }): ReactElement {
-  const account = useAccounts().accountsById.get(accountId ?? 0);
+  const findAccount = useFindAccount();
+  const account = findAccount(accountId);
   return <CategoryIcon icon={account?.icon ?? 'repeat'} color={account?.color ?? 'slate'} />;
 }

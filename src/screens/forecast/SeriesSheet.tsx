@@ -4,25 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { BottomSheet } from '../../components/BottomSheet';
+import { BottomSheet, type SheetProps } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { useAccounts } from '../../contexts/LedgerContext';
 import type { RecurringSeries } from '../../domain/forecast/recurringSeries';
 import { useToggleDismissal } from '../../hooks/forecast/useCashOutlook';
 import { spacing } from '../../theme';
 import { ErrorBanner } from '../shared/ErrorBanner';
-import { Statistics } from '../wealth/Statistics';
+import { Statistics } from '../shared/Statistics';
 import { PayeeIcon } from './PayeeIcon';
+import { useFindAccount } from './useFindAccount';
 import { useForecastTexts } from './useForecastTexts';
 
 const SHOWN_PAYMENT_COUNT = 6;
 
-interface SeriesSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
+interface SeriesSheetProps extends Omit<SheetProps, 'title'> {
   series: RecurringSeries;
 }
 
@@ -30,12 +28,12 @@ export function SeriesSheet({ series, ...sheetProps }: SeriesSheetProps): ReactE
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
   const { getPayeeName } = useForecastTexts();
-  const { accountsById } = useAccounts();
+  const findAccount = useFindAccount();
   const toggleDismissal = useToggleDismissal();
   const { priceRise, status, dismissalId } = series;
   const formatPrice = (cents: number): string => formatAmount(cents, { sign: 'never' });
   const accountNames = [series.counterAccountId, series.accountId].flatMap(
-    (id) => accountsById.get(id ?? 0)?.name ?? [],
+    (id) => findAccount(id)?.name ?? [],
   );
 
   return (

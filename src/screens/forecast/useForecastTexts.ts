@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { useAccounts } from '../../contexts/LedgerContext';
 import type { CashForecast, Projection, ReadyForecast } from '../../domain/forecast/cashForecast';
 import type { RecurringSeries } from '../../domain/forecast/recurringSeries';
 import { useToday } from '../../hooks/useToday';
+import { useFindAccount } from './useFindAccount';
 
 interface ForecastTexts {
   getProjectionName(projection: Projection): string;
@@ -17,15 +17,15 @@ interface ForecastTexts {
 export function useForecastTexts(): ForecastTexts {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { accountsById } = useAccounts();
+  const findAccount = useFindAccount();
   const today = useToday();
   const getProjectionName = ({ accountId }: Projection): string =>
-    accountsById.get(accountId ?? 0)?.name ?? t('forecast.allCash');
+    findAccount(accountId)?.name ?? t('forecast.allCash');
 
   return {
     getProjectionName,
     getPayeeName: ({ name, counterAccountId }) =>
-      name ?? accountsById.get(counterAccountId ?? 0)?.name ?? t('forecast.unnamedPayee'),
+      name ?? findAccount(counterAccountId)?.name ?? t('forecast.unnamedPayee'),
     formatLowestPointLabel: ({ lowestPoint: { date } }) =>
       date === today
         ? t('forecast.lowestPointToday')

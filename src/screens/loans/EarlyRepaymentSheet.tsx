@@ -16,9 +16,9 @@ import { usePaymentMatch } from '../../hooks/linkedAccounts/useLinkedAccounts';
 import { useRepayLoanEarly } from '../../hooks/loans/useLoanMutations';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useToday } from '../../hooks/useToday';
+import { FormDateField } from '../shared/FormDateField';
 import { FormSheet } from '../shared/FormSheet';
 import { useFieldSchemas } from '../shared/useFieldSchemas';
-import { FormDateField } from '../wealth/FormDateField';
 import { PaymentMatchField } from '../wealth/PaymentMatchField';
 import { RepaymentComparison } from './RepaymentComparison';
 

@@ -55,32 +55,40 @@ export function LoanCard({ status }: { status: LoanStatus }): ReactElement {
         <AppText variant="caption" weight="semibold">
           {repaidText}
         </AppText>
-        <NextStep status={status} />
+        <NextPayment status={status} />
       </View>
       {status.gapCents !== 0 && (
-        <Badge tone="warning" icon="alert-circle" label={t('loans.card.gap')} style={styles.gap} />
+        <Badge
+          tone="warning"
+          icon="alert-circle"
+          label={t('loans.card.gap')}
+          style={styles.gapBadge}
+        />
       )}
     </Card>
   );
 }
 
-function NextStep({ status }: { status: LoanStatus }): ReactElement {
+function NextPayment({ status }: { status: LoanStatus }): ReactElement {
   const { t } = useTranslation();
-  const { formatAmount, formatDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const { formatMonthOf } = useLoanFormatters();
   const { nextInstalment, overdueCount, endDate } = status;
 
   if (overdueCount > 0) {
     return <Badge tone="error" label={t('loans.card.overdue', { count: overdueCount })} />;
   }
+  if (!nextInstalment) {
+    return (
+      <AppText variant="caption" color="textMuted">
+        {t('loans.card.ended', { month: formatMonthOf(endDate) })}
+      </AppText>
+    );
+  }
   return (
     <AppText variant="caption" color="textMuted">
-      {nextInstalment
-        ? t('loans.card.due', {
-            amount: formatAmount(nextInstalment.totalCents),
-            date: formatDate(nextInstalment.dueDate, 'dayMonth'),
-          })
-        : t('loans.card.ended', { month: formatMonthOf(endDate) })}
+      <AmountText cents={nextInstalment.totalCents} variant="caption" />{' '}
+      {t('loans.card.due', { date: formatDate(nextInstalment.dueDate, 'dayMonth') })}
     </AppText>
   );
 }
@@ -101,5 +109,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  gap: { alignSelf: 'flex-start' },
+  gapBadge: { alignSelf: 'flex-start' },
 });

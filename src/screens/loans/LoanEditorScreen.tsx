@@ -10,18 +10,19 @@ import { useFormatters } from '../../contexts/FormattersContext';
 import { addMonths } from '../../domain/dates';
 import { KIND_APPEARANCES } from '../../domain/fixedAssets/fixedAssets';
 import { parseTermMonths, type Loan } from '../../domain/loans/loans';
-import { useDeleteLoan, useSaveLoan } from '../../hooks/loans/useLoanMutations';
-import { useLoanDeletionEffects, useLoanStatuses } from '../../hooks/loans/useLoanQueries';
+import { useSaveLoan } from '../../hooks/loans/useLoanMutations';
+import { useLoanStatuses } from '../../hooks/loans/useLoanQueries';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing, useLayout } from '../../theme';
+import { Footnote } from '../shared/Footnote';
+import { FormDateField } from '../shared/FormDateField';
 import { useFormGuard } from '../shared/useFormGuard';
 import { useSheet } from '../shared/useSheet';
 import { LinkedAccountField, PaymentAccountField } from '../wealth/AccountFields';
-import { DeletionSheet } from '../wealth/DeletionSheet';
 import { EditorLayout } from '../wealth/EditorLayout';
-import { FormDateField } from '../wealth/FormDateField';
 import { KindField } from '../wealth/KindField';
 import { PendingScreen } from '../wealth/PendingScreen';
+import { LoanDeletionSheet } from './LoanDeletionSheet';
 import { LoanPreview } from './LoanPreview';
 import { useLoanForm } from './useLoanForm';
 import { useLoanFormatters } from './useLoanFormatters';
@@ -137,7 +138,7 @@ function LoanEditor({ loan }: { loan: Loan | undefined }): ReactElement {
           isDisabled={loan !== undefined}
         />
       </Card>
-      {!isLocked && <Banner message={t(`loans.editor.${loan ? 'editNote' : 'creationNote'}`)} />}
+      {!isLocked && <Footnote text={t(`loans.editor.${loan ? 'editNote' : 'creationNote'}`)} />}
       {guardSheet}
       {loan && (
         <LoanDeletionSheet
@@ -148,33 +149,6 @@ function LoanEditor({ loan }: { loan: Loan | undefined }): ReactElement {
         />
       )}
     </EditorLayout>
-  );
-}
-
-interface LoanDeletionSheetProps {
-  loan: Loan;
-  isVisible: boolean;
-  onClose: () => void;
-  onDeleted: () => void;
-}
-
-function LoanDeletionSheet({
-  loan,
-  onDeleted,
-  ...sheetProps
-}: LoanDeletionSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const deleteLoan = useDeleteLoan();
-  const effects = useLoanDeletionEffects(loan.id, sheetProps.isVisible && !deleteLoan.isPending);
-  return (
-    <DeletionSheet
-      {...sheetProps}
-      name={loan.name}
-      message={t('loans.editor.deleteMessage')}
-      effects={effects}
-      action={deleteLoan}
-      onConfirm={() => deleteLoan.run(loan.id, onDeleted)}
-    />
   );
 }
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { HeaderFigure } from '../../components/HeaderFigure';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { toIsoMonth } from '../../domain/dates';
-import { summarizeSchedule } from '../../domain/loans/scheduleViews';
+import { calculateDebitCents, summarizeSchedule } from '../../domain/loans/scheduleViews';
 import type { ScheduleInput } from '../../domain/loanSchedule';
 import { useToday } from '../../hooks/useToday';
-import { Statistics } from '../wealth/Statistics';
+import { Statistics } from '../shared/Statistics';
 
 interface LoanPreviewProps {
   /** Null until the typed terms are valid. */
@@ -22,12 +22,11 @@ export function LoanPreview({ schedule, insuranceCents }: LoanPreviewProps): Rea
   const { formatAmount, formatMonth } = useFormatters();
   const today = useToday();
   const summary = schedule && summarizeSchedule(schedule, today);
-  const paymentCents = summary?.paymentCents ? summary.paymentCents + insuranceCents : 0;
 
   return (
     <HeaderFigure
       label={t(insuranceCents > 0 ? 'loans.editor.withInsurance' : 'loans.monthlyPayment')}
-      cents={paymentCents}
+      cents={summary ? calculateDebitCents(summary, insuranceCents) : 0}
     >
       <Statistics
         isOnHeader

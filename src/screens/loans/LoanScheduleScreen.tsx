@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FilterChip, FilterChipRow } from '../../components/FilterChip';
 import { IconButton } from '../../components/IconButton';
@@ -19,6 +18,7 @@ import { listScheduleLines } from '../../domain/loans/scheduleViews';
 import { useLoanStatuses } from '../../hooks/loans/useLoanQueries';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing, useLayout } from '../../theme';
+import { Footnote } from '../shared/Footnote';
 import { useSheet } from '../shared/useSheet';
 import { PendingScreen } from '../wealth/PendingScreen';
 import { InstalmentSheet } from './InstalmentSheet';
@@ -102,9 +102,11 @@ function LoanSchedule({ status }: { status: LoanStatus }): ReactElement {
           <LoanAlerts status={status} />
           {table}
           {loan.insuranceCents > 0 && (
-            <AppText variant="footnote" color="textMuted" style={styles.note}>
-              {t('loans.schedule.insuranceNote', { amount: formatAmount(loan.insuranceCents) })}
-            </AppText>
+            <Footnote
+              text={t('loans.schedule.insuranceNote', {
+                amount: formatAmount(loan.insuranceCents),
+              })}
+            />
           )}
           <LoanActions status={status} />
         </>
@@ -124,5 +126,4 @@ function LoanSchedule({ status }: { status: LoanStatus }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1, gap: spacing.md },
-  note: { paddingHorizontal: spacing.xs },
 });

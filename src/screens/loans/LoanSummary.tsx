@@ -6,7 +6,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { useFormatters } from '../../contexts/FormattersContext';
 import type { LoanStatus } from '../../domain/loans/loanStatus';
 import { spacing } from '../../theme';
-import { Statistics } from '../wealth/Statistics';
+import { Statistics } from '../shared/Statistics';
 import { useLoanFormatters } from './useLoanFormatters';
 
 /** The header of a loan's schedule. */
@@ -41,5 +41,5 @@ export function LoanSummary({ status }: { status: LoanStatus }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.md, paddingTop: spacing.sm },
+  details: { gap: spacing.xs, paddingTop: spacing.sm },
 });

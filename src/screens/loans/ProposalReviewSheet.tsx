@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AmountText } from '../../components/AmountText';
@@ -11,6 +11,7 @@ import type { InstalmentProposal } from '../../domain/loans/instalmentSplits';
 import { useAcceptInstalmentSplits } from '../../hooks/loans/useLoanMutations';
 import { spacing } from '../../theme';
 import { ErrorBanner } from '../shared/ErrorBanner';
+import { useToggleSet } from '../shared/useToggleSet';
 import { SplitStatistics } from './SplitStatistics';
 
 interface ProposalReviewSheetProps extends Omit<SheetProps, 'title'> {
@@ -25,15 +26,9 @@ export function ProposalReviewSheet({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const acceptSplits = useAcceptInstalmentSplits();
-  const [excludedIds, setExcludedIds] = useState<number[]>([]);
-  const selection = proposals.filter(({ entryId }) => !excludedIds.includes(entryId));
+  const [excludedIds, toggleEntry] = useToggleSet<number>([]);
+  const selection = proposals.filter(({ entryId }) => !excludedIds.has(entryId));
   const selectedIds = selection.map(({ entryId }) => entryId);
-
-  function toggleEntry(entryId: number): void {
-    setExcludedIds((ids) =>
-      ids.includes(entryId) ? ids.filter((id) => id !== entryId) : [...ids, entryId],
-    );
-  }
 
   return (
     <BottomSheet
@@ -64,7 +59,7 @@ export function ProposalReviewSheet({
             title={item.loanName}
             subtitle={`${formatDate(item.date, 'medium')} · ${item.description}`}
             trailing={<AmountText kind="expense" weight="semibold" cents={item.amountCents} />}
-            isSelected={!excludedIds.includes(item.entryId)}
+            isSelected={!excludedIds.has(item.entryId)}
             onPress={() => toggleEntry(item.entryId)}
           />
         )}

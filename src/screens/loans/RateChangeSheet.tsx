@@ -14,10 +14,10 @@ import type { RateChange } from '../../domain/loanSchedule';
 import { useChangeLoanRate } from '../../hooks/loans/useLoanMutations';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useToday } from '../../hooks/useToday';
+import { FormDateField } from '../shared/FormDateField';
 import { FormSheet } from '../shared/FormSheet';
-import { FormDateField } from '../wealth/FormDateField';
-import { Statistics } from '../wealth/Statistics';
-import { useRateSchema } from './useLoanForm';
+import { Statistics } from '../shared/Statistics';
+import { useRateSchema } from './useRateSchema';
 
 interface RateChangeSheetProps extends Omit<SheetProps, 'title'> {
   loan: Loan;

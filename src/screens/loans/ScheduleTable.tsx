@@ -30,7 +30,8 @@ export function ScheduleTable({ lines, view, onSelect }: ScheduleTableProps): Re
   const { formatDate } = useFormatters();
   const { fiscalYearStartMonth } = useLedger();
   const years = view === 'years' ? listScheduleYears(lines, fiscalYearStartMonth) : null;
-  const layout = useScheduleLayout(years ?? lines);
+  const shownLines = view === 'nearby' ? selectNearbyLines(lines) : lines;
+  const layout = useScheduleLayout(years ?? shownLines);
   const header = !layout.isStacked && (
     <ScheduleHeader layout={layout} firstLabel={t(years ? 'loans.schedule.year' : 'common.date')} />
   );
@@ -76,7 +77,7 @@ export function ScheduleTable({ lines, view, onSelect }: ScheduleTableProps): Re
               layout={layout}
             />
           ))
-        : selectNearbyLines(lines).map(renderLine)}
+        : shownLines.map(renderLine)}
     </ListGroup>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../contexts/FormattersContext';
 import type { InstalmentSplit } from '../../domain/loans/instalmentSplits';
 import { sumCents } from '../../domain/money';
-import { Statistics } from '../wealth/Statistics';
+import { Statistics } from '../shared/Statistics';
 
 const PARTS = ['principal', 'interest', 'insurance'] as const;
 

@@ -1,12 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { getBalance, postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { pressControl } from '../../../test/screenSteps';
 import { addLoan } from '../../../test/wealthFixtures';
 import { lockFiscalYear } from '../../services/yearLock/yearLock';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openLoans(arrange?) {
   const app = await renderProfileApp(arrange);
@@ -16,7 +13,7 @@ async function openLoans(arrange?) {
 }
 
 async function typeTerms(rate, term) {
-  await pressButton('Add a loan');
+  await pressControl('Add a loan');
   await userEvent.paste(await screen.findByLabelText('Amount borrowed'), '200 000');
   await userEvent.paste(screen.getByLabelText('Annual rate'), rate);
   await userEvent.paste(screen.getByLabelText('Term in months'), term);
@@ -34,7 +31,7 @@ it('shows a field error for a rate and a term out of range', async () => {
   await openLoans(addLoan);
   await typeTerms('101', '601');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Enter a rate from 0 to 100')).toBeOnTheScreen();
   expect(screen.getByText('Enter 1 to 600 months')).toBeOnTheScreen();
@@ -42,10 +39,10 @@ it('shows a field error for a rate and a term out of range', async () => {
 
 it('records the next payment from the schedule', async () => {
   const { ledger } = await openLoans(addLoan);
-  await pressButton(/^Mortgage/);
-  await pressButton('Mark 5 July as paid');
+  await pressControl(/^Mortgage/);
+  await pressControl('Mark 5 July as paid');
 
-  await pressButton('Record payment');
+  await pressControl('Record payment');
 
   await screen.findByText('73 of 240');
   expect(await getBalance(ledger, 'checking')).toBe(-995_09);
@@ -53,12 +50,12 @@ it('records the next payment from the schedule', async () => {
 
 it('applies an early repayment with the chosen effect', async () => {
   await openLoans(addLoan);
-  await pressButton(/^Mortgage/);
-  await pressButton(/^Repay early/);
+  await pressControl(/^Mortgage/);
+  await pressControl(/^Repay early/);
   await userEvent.paste(await screen.findByLabelText('Amount to repay'), '20000');
   await userEvent.press(await screen.findByRole('radio', { name: /Lower payment/ }));
 
-  await pressButton('Apply repayment');
+  await pressControl('Apply repayment');
 
   expect(await screen.findByText('15 Jun 2026 · Lower payment')).toBeOnTheScreen();
 });
@@ -69,10 +66,10 @@ it('says why a loan with locked entries cannot be deleted', async () => {
     await addLoan(ledger);
     await lockFiscalYear(ledger, 2025);
   });
-  await pressButton(/^Mortgage/);
-  await pressButton('Edit loan');
+  await pressControl(/^Mortgage/);
+  await pressControl('Edit loan');
 
-  await pressButton('Delete loan');
+  await pressControl('Delete loan');
 
   expect(await screen.findByText(/^It has entries in a locked year/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { mixed, number, object, string, type StringSchema } from 'yup';
+import { mixed, number, object, string } from 'yup';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAccounts } from '../../contexts/LedgerContext';
 import { MAX_ACCOUNT_NAME_LENGTH } from '../../domain/accountRules';
@@ -13,6 +13,7 @@ import type { LoanTerms } from '../../domain/loanSchedule';
 import { useToday } from '../../hooks/useToday';
 import { useFieldSchemas } from '../shared/useFieldSchemas';
 import { useLoanFormatters } from './useLoanFormatters';
+import { useRateSchema } from './useRateSchema';
 
 export interface LoanFormValues {
   name: string;
@@ -31,13 +32,6 @@ interface LoanForm {
   /** The terms as typed so far; null until they are all valid. */
   terms: LoanTerms | null;
   insuranceCents: number;
-}
-
-export function useRateSchema(): StringSchema<string> {
-  const { t } = useTranslation();
-  return string()
-    .defined()
-    .test('rate', t('loans.editor.rateError'), (text) => parseRatePct(text) !== null);
 }
 
 export function useLoanForm(loan: Loan | undefined): LoanForm {

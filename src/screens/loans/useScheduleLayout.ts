@@ -38,11 +38,11 @@ export function useScheduleLayout(rows: readonly ScheduleAmounts[]): ScheduleLay
     const columns = COLUMNS.map((column) => {
       const largestCents = rows.reduce((cents, row) => Math.max(cents, row[column.field]), 0);
       const text = formatAmount(largestCents, { hasSymbol: false });
-      const textWidth = measureAmount(text) * typography[textVariant].fontSize;
+      const textWidth = estimateAmountWidth(text) * typography[textVariant].fontSize;
       return { ...column, width: Math.max(textWidth + COLUMN_GAP, MIN_COLUMN_WIDTH) };
     });
-    const neededWidth = columns.reduce((total, { width }) => total + width, FIRST_COLUMN_WIDTH);
-    return { columns, textVariant, isStacked: neededWidth > availableWidth };
+    const requiredWidth = columns.reduce((total, { width }) => total + width, FIRST_COLUMN_WIDTH);
+    return { columns, textVariant, isStacked: requiredWidth > availableWidth };
   }
 
   const layout = buildLayout('caption');
@@ -51,7 +51,8 @@ export function useScheduleLayout(rows: readonly ScheduleAmounts[]): ScheduleLay
   return compactLayout.isStacked ? layout : compactLayout;
 }
 
-function measureAmount(text: string): number {
+/** In ems. */
+function estimateAmountWidth(text: string): number {
   const digitCount = text.replace(/\D/g, '').length;
   return digitCount * DIGIT_WIDTH + (text.length - digitCount) * SEPARATOR_WIDTH;
 }

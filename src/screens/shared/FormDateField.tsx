@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { DateField } from '../shared/DateField';
+import { DateField } from './DateField';
 
 interface FormDateFieldProps<Values extends FieldValues> {
   control: Control<Values>;

@@ -21,7 +21,7 @@ interface PlanningPromptProps {
 
 /** The dashboard card of the budget or the forecast, before it has figures to show. */
 export function PlanningPrompt(props: PlanningPromptProps): ReactElement {
-  const { icon, color, title, message, progress, onPress, style } = props;
+  const { icon, color, title, message, progress = 0, onPress, style } = props;
   return (
     <Card
       accessibilityLabel={`${title}, ${message}`}
@@ -38,7 +38,7 @@ export function PlanningPrompt(props: PlanningPromptProps): ReactElement {
         </View>
         <Icon name="chevron-forward" size={17} color="outline" />
       </View>
-      {progress !== undefined && (
+      {progress > 0 && (
         <ProgressBar progress={progress} color={color} accessibilityLabel={message} />
       )}
     </Card>

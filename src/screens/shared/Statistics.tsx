@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { spacing } from '../../theme';
 
-export interface Statistic {
+interface Statistic {
   label: string;
   value: string;
 }
@@ -18,9 +18,13 @@ interface StatisticsProps {
 /** A row of labelled figures, which wraps rather than truncates. */
 export function Statistics({ items, isOnHeader = false, trailing }: StatisticsProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isOnHeader && styles.headerRow]}>
       {items.map(({ label, value }) => (
-        <View key={label} accessible style={[styles.item, isOnHeader && styles.headerItem]}>
+        <View
+          key={label}
+          accessible
+          style={[trailing ? styles.alignedItem : styles.item, isOnHeader && styles.headerItem]}
+        >
           <AppText variant="caption" color={isOnHeader ? 'onHeaderMuted' : 'textMuted'}>
             {label}
           </AppText>
@@ -29,7 +33,7 @@ export function Statistics({ items, isOnHeader = false, trailing }: StatisticsPr
           </AppText>
         </View>
       ))}
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
@@ -42,6 +46,10 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.sm,
   },
+  headerRow: { paddingTop: spacing.sm },
+  // It does not grow, so that the figures of successive cards line up.
+  alignedItem: { minWidth: '32%', gap: 2 },
+  trailing: { marginLeft: 'auto' },
   item: { flexGrow: 1, minWidth: '28%', gap: 2 },
   headerItem: { flexDirection: 'column-reverse', gap: 0 },
 });
