@@ -15,7 +15,7 @@ import { importStatement } from '../src/services/imports/importStatement';
 import { applyAccountMapping, buildImportSource } from '../src/services/imports/statementFiles';
 import type { Ledger } from '../src/services/ledger/Ledger';
 import { ACCOUNT_IDS, createTestLedger } from '../test/createTestLedger';
-import { nodeCrypto } from '../test/nodeCrypto';
+import { nodeCrypto } from '../test/fakes/nodeCrypto';
 import { describeRefusal, parseStatementArguments } from './statementArguments';
 
 /** The first currency that a file names. */

@@ -5,7 +5,7 @@ import { LEDGER_MIGRATIONS } from '../src/db/migrations/ledgerMigrations';
 import { createBackup } from '../src/services/backup/createBackup';
 import { closeProfile } from '../src/services/profiles/OpenProfile';
 import { closeProfileRegistry } from '../src/services/profiles/openProfileRegistry';
-import { createSqlCipherPlatformServices } from '../test/createSqlCipherPlatformServices';
+import { createSqlCipherPlatformServices } from '../test/fakes/createSqlCipherPlatformServices';
 import { postEntry } from '../test/createTestLedger';
 import { launchWithProfile } from '../test/createTestProfile';
 

@@ -1,5 +1,5 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
-import { createFakePlatformServices } from '../test/createFakePlatformServices';
+import { createFakePlatformServices } from '../test/fakes/createFakePlatformServices';
 import { launchWithProfile } from '../test/createTestProfile';
 import { submitPassword } from '../test/screenSteps';
 import { App } from './App';

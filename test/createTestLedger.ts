@@ -7,7 +7,7 @@ import { getAccounts, getTotalsByAccount } from '../src/services/accounts/accoun
 import { createEntries } from '../src/services/entries/entries';
 import type { Ledger } from '../src/services/ledger/Ledger';
 import { initializeLedger, openLedger } from '../src/services/ledger/openLedger';
-import { openSqlJsDriver } from './openSqlJsDriver';
+import { openSqlJsDriver } from './fakes/openSqlJsDriver';
 
 /** The ids of the seeded accounts, which are the same in every new ledger. */
 export const ACCOUNT_IDS = Object.fromEntries(

@@ -9,7 +9,7 @@ import { unlockProfile } from '../src/services/profiles/unlockProfile';
 import {
   createSqlCipherPlatformServices,
   type SqlCipherPlatformServices,
-} from './createSqlCipherPlatformServices';
+} from './fakes/createSqlCipherPlatformServices';
 import { getBalance } from './createTestLedger';
 
 const FIXTURE_DIRECTORY = join(__dirname, 'fixtures/format-1');

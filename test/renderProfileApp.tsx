@@ -10,7 +10,7 @@ import { listProfiles, updatePreferences } from '../src/services/profiles/profil
 import {
   createFakePlatformServices,
   type FakePlatformServices,
-} from './createFakePlatformServices';
+} from './fakes/createFakePlatformServices';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 

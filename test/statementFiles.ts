@@ -6,7 +6,7 @@ import { parseStatementFile } from '../src/importers/parseStatementFile';
 import { importStatement } from '../src/services/imports/importStatement';
 import type { Ledger } from '../src/services/ledger/Ledger';
 import { ACCOUNT_IDS } from './createTestLedger';
-import { nodeCrypto } from './nodeCrypto';
+import { nodeCrypto } from './fakes/nodeCrypto';
 
 export type RowTuple = [date: string, amountCents: number, description: string, fitId?: string];
 
@@ -52,6 +52,6 @@ export function buildImportRequest(
   return { fileName: 'statement.ofx', format: 'ofx', targets, ...request };
 }
 
-export function importRows(ledger: Ledger, rows: RowTuple[], options?: RequestOptions) {
+export function importTestStatement(ledger: Ledger, rows: RowTuple[], options?: RequestOptions) {
   return importStatement(ledger, nodeCrypto, buildImportRequest(rows, options));
 }

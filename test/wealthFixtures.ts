@@ -10,7 +10,8 @@ import {
 import type { Ledger } from '../src/services/ledger/Ledger';
 import { createLoan, getLoanStatuses, type NewLoan } from '../src/services/loans/loans';
 import { ACCOUNT_IDS } from './createTestLedger';
-import { importRows, type TestRow } from './importRows';
+import { importRows } from './importRows';
+import type { RowTuple } from './statementFiles';
 
 /**
  * Pays 965.09 and 30.00 of insurance on the 5th. On the test ledger's today, 2026-06-15, 72
@@ -51,7 +52,7 @@ export async function getFixedAsset(ledger: Ledger, id: number): Promise<FixedAs
 }
 
 /** Imports one row into the current account, and classifies it to `accountId`. */
-export async function importAndClassify(ledger: Ledger, row: TestRow, accountId: number) {
+export async function importAndClassify(ledger: Ledger, row: RowTuple, accountId: number) {
   await importRows(ledger, ACCOUNT_IDS.checking, [row]);
   const entries = await ledger.db.getAll<{ id: number }>(
     'SELECT id FROM entry WHERE import_batch_id NOTNULL',

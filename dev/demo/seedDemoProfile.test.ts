@@ -3,7 +3,7 @@ import { getLoanStatuses } from '../../src/services/loans/loans';
 import { openProfileRegistry } from '../../src/services/profiles/openProfileRegistry';
 import { listProfiles } from '../../src/services/profiles/profileList';
 import { unlockProfile } from '../../src/services/profiles/unlockProfile';
-import { createFakePlatformServices } from '../../test/createFakePlatformServices';
+import { createFakePlatformServices } from '../../test/fakes/createFakePlatformServices';
 import { ACCOUNT_IDS } from '../../test/createTestLedger';
 import { DEMO_PASSWORD } from '../demoLogin';
 import { seedDemoProfile } from './seedDemoProfile';

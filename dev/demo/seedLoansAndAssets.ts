@@ -1,6 +1,6 @@
 import { addMonths, toIsoMonth, type IsoDate } from '../../src/domain/dates';
 import { buildLinePair } from '../../src/domain/entries';
-import { buildLoanSchedule } from '../../src/domain/loanSchedule';
+import { buildLoanSchedule } from '../../src/domain/loans/loanSchedule';
 import type { Language } from '../../src/domain/text';
 import { createEntries } from '../../src/services/entries/entries';
 import { createFixedAsset, revalueFixedAsset } from '../../src/services/fixedAssets/fixedAssets';

@@ -1,6 +1,6 @@
 import { version } from '../../package.json';
 import type { PlatformServices } from '../../src/platform/PlatformServices';
-import { createSqlJsStorage } from '../../test/createSqlJsStorage';
+import { createSqlJsStorage } from '../../test/fakes/createSqlJsStorage';
 import { browserCrypto } from './browserCrypto';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserKeystore } from './browserKeystore';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
-import { mockAppState } from '../../test/mockAppState';
+import { mockAppState } from '../../test/fakes/mockAppState';
 import { renderComponent } from '../../test/renderComponent';
 import { ActionSheet } from './ActionSheet';
 import { BottomSheet } from './BottomSheet';

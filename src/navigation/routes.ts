@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { JournalDrillDown } from '../domain/journalDrillDown';
+import type { JournalDrillDown } from '../domain/journal/journalDrillDown';
 import type { ExportKind } from '../domain/reports/exportKinds';
 
 export type TabParams = {

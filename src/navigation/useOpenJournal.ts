@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { JournalDrillDown } from '../domain/journalDrillDown';
+import type { JournalDrillDown } from '../domain/journal/journalDrillDown';
 
 /** Opens the Journal tab on exactly the entries behind a figure. */
 export function useOpenJournal(): (drillDown: JournalDrillDown) => void {

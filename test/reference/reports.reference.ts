@@ -18,7 +18,7 @@ import {
   getProfitAndLoss,
   getTrialBalance,
 } from '../../src/services/reports/reports';
-import { createFakePlatformServices } from '../createFakePlatformServices';
+import { createFakePlatformServices } from '../fakes/createFakePlatformServices';
 import { createTestLedger, postEntry } from '../createTestLedger';
 import { createRandomLedger } from './createRandomLedger';
 import {

@@ -40,12 +40,12 @@ const SELECT_TIMING_CENTS = `
     AND (r.date <= k.date) <> (r.line_date <= k.date)`;
 
 export function listOpeningBalanceRows(db: Db): Promise<KnownBalanceRow[]> {
-  return selectKnownBalances(db, 'k.is_opening');
+  return listKnownBalancesWhere(db, 'k.is_opening');
 }
 
 /** Newest first. */
 export function listKnownBalanceRows(db: Db): Promise<KnownBalanceRow[]> {
-  return selectKnownBalances(db, 'true');
+  return listKnownBalancesWhere(db, 'true');
 }
 
 export async function hasKnownBalanceRow(db: Db): Promise<boolean> {
@@ -53,7 +53,7 @@ export async function hasKnownBalanceRow(db: Db): Promise<boolean> {
 }
 
 // Most statements close at a month's end, so the sum goes back from there and reads no line.
-async function selectKnownBalances(db: Db, condition: string): Promise<KnownBalanceRow[]> {
+async function listKnownBalancesWhere(db: Db, condition: string): Promise<KnownBalanceRow[]> {
   const rows = await db.getAll<KnownBalanceRow>(
     `SELECT k.id, k.account_id AS accountId, a.type AS accountType, k.date,
        k.balance_cents AS balanceCents, k.is_opening AS isOpening,

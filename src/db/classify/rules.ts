@@ -1,4 +1,4 @@
-import type { ClassifyRule, RuleDraft } from '../../domain/rules';
+import type { ClassifyRule, RuleDraft } from '../../domain/classify/rules';
 import type { Db } from '../Db';
 import { insertRows } from '../queries';
 

@@ -1,9 +1,5 @@
-import {
-  TRANSFER_WINDOW_DAYS,
-  type DirectTransfer,
-  type ImportedSide,
-  type TransferPair,
-} from '../../domain/classify/transfers';
+import type { DirectTransfer, ImportedSide, TransferPair } from '../../domain/classify/transfers';
+import { MATCH_WINDOW_DAYS } from '../../domain/matchWindow';
 import type { Db } from '../Db';
 import { insertRows } from '../queries';
 import { LOCKED_THROUGH_DATE } from './unclassifiedEntries';
@@ -92,8 +88,8 @@ export async function listImportedSides(
        counter_account.role IS 'suspense' AS isUnclassified,
        bank.date <= ${LOCKED_THROUGH_DATE} AS isLocked
      FROM transfer CROSS JOIN entry_line AS bank ON bank.account_id = transfer.account_id
-       AND bank.date BETWEEN date(transfer.date, '-${TRANSFER_WINDOW_DAYS} days')
-         AND date(transfer.date, '+${TRANSFER_WINDOW_DAYS} days')
+       AND bank.date BETWEEN date(transfer.date, '-${MATCH_WINDOW_DAYS} days')
+         AND date(transfer.date, '+${MATCH_WINDOW_DAYS} days')
        AND bank.credit_cents - bank.debit_cents = transfer.amount_cents
      ${JOIN_COUNTER_LINE}`,
     [JSON.stringify(transfers.map((side) => [side.targetAccountId, side.date, side.amountCents]))],

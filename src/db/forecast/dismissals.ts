@@ -18,6 +18,6 @@ export async function insertDismissal(db: Db, reference: SeriesReference): Promi
   });
 }
 
-export async function deleteDismissal(db: Db, id: number): Promise<void> {
+export async function deleteDismissalById(db: Db, id: number): Promise<void> {
   await db.run('DELETE FROM dismissed_series WHERE id = ?', [id]);
 }

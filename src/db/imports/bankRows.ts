@@ -51,15 +51,15 @@ export function listUnlinkedLines(
 }
 
 export function listEntryBankRows(db: Db, entryId: number): Promise<BankRow[]> {
-  return selectBankRows(db, 'e.id = ?', entryId);
+  return listBankRowsWhere(db, 'e.id = ?', entryId);
 }
 
 /** The rows of other imports that are linked to the entries of this one. */
 export function listSharedBankRows(db: Db, batchId: number): Promise<BankRow[]> {
-  return selectBankRows(db, 'e.import_batch_id = ?1 AND r.import_batch_id <> ?1', batchId);
+  return listBankRowsWhere(db, 'e.import_batch_id = ?1 AND r.import_batch_id <> ?1', batchId);
 }
 
-async function selectBankRows(db: Db, condition: string, id: number): Promise<BankRow[]> {
+async function listBankRowsWhere(db: Db, condition: string, id: number): Promise<BankRow[]> {
   const rows = await db.getAll<BankRow>(
     `SELECT r.id AS lineId, r.line_date AS lineDate, r.import_batch_id AS importBatchId,
        r.account_id AS accountId, r.date, r.amount_cents AS amountCents, r.description,

@@ -1,9 +1,6 @@
 import { addDays } from '../../domain/dates';
-import {
-  MATCH_DAY_COUNT,
-  type ExpectedPayment,
-  type PaymentMatch,
-} from '../../domain/linkedAccounts/matchPayments';
+import type { ExpectedPayment, PaymentMatch } from '../../domain/linkedAccounts/matchPayments';
+import { MATCH_WINDOW_DAYS } from '../../domain/matchWindow';
 import { LOCKED_THROUGH_DATE } from '../classify/unclassifiedEntries';
 import type { Db } from '../Db';
 
@@ -18,8 +15,8 @@ export async function listPaymentCandidates(
   if (payments.length === 0) return [];
   const windows = payments.map((payment) => [
     payment.bankAccountId,
-    addDays(payment.date, -MATCH_DAY_COUNT),
-    addDays(payment.date, MATCH_DAY_COUNT),
+    addDays(payment.date, -MATCH_WINDOW_DAYS),
+    addDays(payment.date, MATCH_WINDOW_DAYS),
     payment.netCents - payment.toleranceCents,
     payment.netCents + payment.toleranceCents,
     payment.linkedAccountId,

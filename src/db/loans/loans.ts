@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../domain/dates';
 import type { Loan, LoanFields } from '../../domain/loans/loans';
-import type { ScheduleRevision } from '../../domain/loanSchedule';
+import type { ScheduleRevision } from '../../domain/loans/loanSchedule';
 import type { Db, SqlValue } from '../Db';
 import { insertRow, insertRows, updateRow } from '../queries';
 

@@ -1,4 +1,4 @@
-import { openSqlJsDriver } from '../../../test/openSqlJsDriver';
+import { openSqlJsDriver } from '../../../test/fakes/openSqlJsDriver';
 import { createDbConnection } from '../createDbConnection';
 import { getFormatVersion, runMigrations } from './runMigrations';
 

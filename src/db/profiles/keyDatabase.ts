@@ -8,7 +8,7 @@ export function insertArchiveKey(connection: DbConnection, keyHex: string): Prom
   });
 }
 
-export async function selectArchiveKey(db: Db): Promise<string> {
+export async function getArchiveKey(db: Db): Promise<string> {
   const row = await getRow<{ keyHex: string }>(db, 'SELECT key_hex AS keyHex FROM archive_key');
   return row.keyHex;
 }

@@ -17,7 +17,7 @@ export async function areEntriesBalanced(db: Db): Promise<boolean> {
   return unbalancedEntry === null;
 }
 
-export function selectLedgerSummary(db: Db): Promise<LedgerSummary> {
+export function summarizeLedger(db: Db): Promise<LedgerSummary> {
   return getRow(
     db,
     `SELECT (SELECT currency_code FROM ledger_setting) AS currencyCode, count(*) AS entryCount,

@@ -63,8 +63,8 @@ export function createSuggester(
       const sameIds = isMoneyIn ? choices.moneyInAccountIds : choices.moneyOutAccountIds;
       const oppositeIds = isMoneyIn ? choices.moneyOutAccountIds : choices.moneyInAccountIds;
       return (
-        electAccount(sameIds.filter(isUsable)) ??
-        electAccount(oppositeIds.filter(isUsable).filter(isReversible))
+        suggestMostFrequentAccount(sameIds.filter(isUsable)) ??
+        suggestMostFrequentAccount(oppositeIds.filter(isUsable).filter(isReversible))
       );
     };
     const suggestFromKeywords = (): Suggestion | null => {
@@ -83,7 +83,7 @@ export function createSuggester(
 }
 
 /** The most frequent of `accountIds`, and the most recent in a tie. */
-function electAccount(accountIds: readonly number[]): Suggestion | null {
+function suggestMostFrequentAccount(accountIds: readonly number[]): Suggestion | null {
   const votes = [...groupByKey(accountIds, (accountId) => accountId)];
   const mostVoteCount = Math.max(...votes.map(([, ids]) => ids.length));
   const winner = votes.find(([, ids]) => ids.length === mostVoteCount);

@@ -1,7 +1,6 @@
 import { groupByKey } from '../collections';
 import { toDayNumber, type IsoDate } from '../dates';
-
-export const TRANSFER_WINDOW_DAYS = 7;
+import { MATCH_WINDOW_DAYS } from '../matchWindow';
 
 /** A movement of one of the household's own accounts. */
 export interface TransferSide {
@@ -55,7 +54,7 @@ export function pairOppositeSides<Side extends TransferSide, Candidate extends T
       );
 
   const pairs: [Side, Candidate][] = [];
-  for (let distance = 0; distance <= TRANSFER_WINDOW_DAYS; distance++) {
+  for (let distance = 0; distance <= MATCH_WINDOW_DAYS; distance++) {
     for (const { side, day } of datedSides) {
       if (pairedEntryIds.has(side.entryId)) continue;
       const candidate = findCandidate(side, day + distance) ?? findCandidate(side, day - distance);

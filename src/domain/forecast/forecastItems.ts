@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, toDayNumber, type IsoDate } from '../dates';
-import { MATCH_DAY_COUNT } from '../linkedAccounts/matchPayments';
+import { MATCH_WINDOW_DAYS } from '../matchWindow';
 import { estimateSettlementCents } from './cardSettlements';
 import { getBalanceDate, getObservedDate, isCashAccount, type CashHistory } from './cashHistory';
 import { listDueDates } from './dueDates';
@@ -107,6 +107,6 @@ function scheduleItem(history: CashHistory, item: DueItem): ForecastItem | null 
   const balanceDate = getBalanceDate(history, accountId);
   if (dueDate > balanceDate) return { ...item, date: dueDate, isLate: false };
   if (balanceDate > observedDate) return null;
-  if (source === 'instalment' && dueDate < addDays(observedDate, -MATCH_DAY_COUNT)) return null;
+  if (source === 'instalment' && dueDate < addDays(observedDate, -MATCH_WINDOW_DAYS)) return null;
   return { ...item, date: addDays(observedDate, 1), isLate: dueDate < observedDate };
 }

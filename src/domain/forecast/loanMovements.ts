@@ -1,7 +1,8 @@
 import { toDayNumber } from '../dates';
-import { MATCH_DAY_COUNT, selectBestMatches } from '../linkedAccounts/matchPayments';
+import { selectBestMatches } from '../linkedAccounts/matchPayments';
 import { buildExpectedDebit } from '../loans/instalmentSplits';
 import type { LoanStatus } from '../loans/loanStatus';
+import { MATCH_WINDOW_DAYS } from '../matchWindow';
 import type { Movement } from './movements';
 
 /**
@@ -32,7 +33,7 @@ export function omitLoanMovements(
     return similarMovements
       .filter(
         (movement) =>
-          Math.abs(movement.dayNumber - dayNumber) <= MATCH_DAY_COUNT &&
+          Math.abs(movement.dayNumber - dayNumber) <= MATCH_WINDOW_DAYS &&
           movement.accountId === debit.bankAccountId &&
           Math.abs(movement.amountCents - debit.netCents) <= toleranceCents,
       )

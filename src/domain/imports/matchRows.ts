@@ -1,9 +1,8 @@
 import { mapInChunks } from '../chunks';
 import { addDays, type DateRange, getEarlierDate, type IsoDate, toDayNumber } from '../dates';
+import { MATCH_WINDOW_DAYS } from '../matchWindow';
 import { collapseWhitespace } from '../text';
 import { findLastDate, type StatementFormat, type StatementRow } from './statement';
-
-const MATCH_WINDOW_DAYS = 7;
 
 /** A line of the account. For an imported line, the values are the bank's, not the entry's. */
 export interface BookLine {

@@ -2,7 +2,7 @@ import type { AccountType } from '../accounts';
 import type { IsoDate } from '../dates';
 import type { Entry } from '../entries';
 import { isDateLocked } from '../fiscalYears';
-import type { JournalDrillDown } from '../journalDrillDown';
+import type { JournalDrillDown } from './journalDrillDown';
 import type { SearchTerm } from './parseJournalSearch';
 
 /** Every condition that is present must hold. */

@@ -1,5 +1,5 @@
 import { getMonthRange, isDateInRange, toIsoMonth, type DateRange, type IsoMonth } from '../dates';
-import type { JournalDrillDown } from '../journalDrillDown';
+import type { JournalDrillDown } from './journalDrillDown';
 import type { JournalFilter } from './journal';
 import type { SearchTerm } from './parseJournalSearch';
 

@@ -30,7 +30,7 @@ export function isLinkableAccount(
 }
 
 /** An account that can pay a loan or receive the proceeds of a sale. */
-export function isPaymentAccount(account: Account, links: readonly AccountLink[]): boolean {
+export function isUsablePaymentAccount(account: Account, links: readonly AccountLink[]): boolean {
   return (
     canReceiveStatement(account) &&
     !links.some(({ accountId, use }) => accountId === account.id && use !== 'loanPayment')

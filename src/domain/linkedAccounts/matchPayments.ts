@@ -1,7 +1,6 @@
 import { countDaysBetween, type IsoDate } from '../dates';
 import type { StatementRow } from '../imports/statement';
-
-export const MATCH_DAY_COUNT = 7;
+import { MATCH_WINDOW_DAYS } from '../matchWindow';
 
 /** A movement that a loan or an asset expects on a bank account. */
 export interface ExpectedPayment {
@@ -71,7 +70,7 @@ export function matchPaymentRows(
   const candidates = payments.flatMap(({ date, netCents, toleranceCents }, paymentIndex) =>
     rows
       .filter((row) => Math.abs(row.amountCents - netCents) <= toleranceCents)
-      .filter((row) => Math.abs(countDaysBetween(row.date, date)) <= MATCH_DAY_COUNT)
+      .filter((row) => Math.abs(countDaysBetween(row.date, date)) <= MATCH_WINDOW_DAYS)
       .map((row) => ({
         ...row,
         paymentIndex,

@@ -2,7 +2,7 @@ import type { Currency } from '../currencies';
 import type { IsoDate } from '../dates';
 import { buildLine, getNetCents, omitZeroLines, sumLines, type LineDraft } from '../entries';
 import type { ExpectedPayment } from '../linkedAccounts/matchPayments';
-import type { ScheduleRow } from '../loanSchedule';
+import type { ScheduleRow } from './loanSchedule';
 import type { Loan } from './loans';
 
 export interface InstalmentSplit {

@@ -1,7 +1,7 @@
 import { addDays, type IsoDate } from '../dates';
 import { isDateLocked } from '../fiscalYears';
-import { MATCH_DAY_COUNT } from '../linkedAccounts/matchPayments';
-import { buildLoanSchedule, type ScheduleRow } from '../loanSchedule';
+import { MATCH_WINDOW_DAYS } from '../matchWindow';
+import { buildLoanSchedule, type ScheduleRow } from './loanSchedule';
 import { sumCents } from '../money';
 import { getLoanEndDate, sumEarlyRepayments, type Loan } from './loans';
 
@@ -72,7 +72,7 @@ export function buildInstalments(loan: Loan, today: IsoDate): Instalment[] {
 
 /** The instalments with no entry whose debit may already be in the books. */
 export function listUnlinkedInstalments(loan: Loan, today: IsoDate): Instalment[] {
-  const lastDueDate = addDays(today, 2 * MATCH_DAY_COUNT);
+  const lastDueDate = addDays(today, 2 * MATCH_WINDOW_DAYS);
   return buildInstalments(loan, today).filter(
     ({ entryId, dueDate, totalCents }) =>
       entryId === null && dueDate <= lastDueDate && totalCents > 0,

@@ -7,7 +7,7 @@ import {
   type ScheduleInput,
   type ScheduleRevision,
   type ScheduleRow,
-} from '../loanSchedule';
+} from './loanSchedule';
 import { MAX_AMOUNT_CENTS, sumCents } from '../money';
 
 const MAX_RATE_PCT = 100;

@@ -1,4 +1,4 @@
-import type { ScheduleInput, ScheduleRevision } from '../loanSchedule';
+import type { ScheduleInput, ScheduleRevision } from './loanSchedule';
 import { addScheduleRevision } from './loans';
 import { summarizeSchedule, type ScheduleSummary } from './scheduleViews';
 

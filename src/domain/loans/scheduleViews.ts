@@ -1,7 +1,7 @@
 import { groupByKey } from '../collections';
 import { countDaysBetween, type IsoDate } from '../dates';
 import { getFiscalYearId, getFiscalYearLabel } from '../fiscalYears';
-import { buildLoanSchedule, type ScheduleInput, type ScheduleRow } from '../loanSchedule';
+import { buildLoanSchedule, type ScheduleInput, type ScheduleRow } from './loanSchedule';
 import { sumCents } from '../money';
 import { calculateRemainingCents, getLoanEndDate } from './loans';
 import type { Instalment, LoanStatus } from './loanStatus';

@@ -1,6 +1,6 @@
 import { isBalanceSheetType, type Account, type AccountType } from '../accounts';
 import { addDays, type DateRange } from '../dates';
-import type { JournalDrillDown } from '../journalDrillDown';
+import type { JournalDrillDown } from '../journal/journalDrillDown';
 
 /** A balance-sheet account's figure includes every earlier year; any other covers `range` alone. */
 export function getAccountDrillDown(

@@ -1,6 +1,6 @@
 import { useAccounts } from '../../contexts/LedgerContext';
 import type { NamedAccount } from '../../domain/accounts';
-import { isPaymentAccount } from '../../domain/linkedAccounts/linkedAccounts';
+import { isUsablePaymentAccount } from '../../domain/linkedAccounts/linkedAccounts';
 import { useAccountLinks } from '../linkedAccounts/useLinkedAccounts';
 
 const GROUP_SEED_KEYS = ['cashAndSavings', 'fixedAssets', 'loans'];
@@ -10,7 +10,7 @@ export function useBankAccounts(): NamedAccount[] {
   const { accounts } = useAccounts();
   const links = useAccountLinks();
   return accounts
-    .filter((account) => isPaymentAccount(account, links))
+    .filter((account) => isUsablePaymentAccount(account, links))
     .filter(({ seedKey }) => !GROUP_SEED_KEYS.includes(seedKey ?? ''))
     .sort((first, second) => Number(second.isCash) - Number(first.isCash));
 }

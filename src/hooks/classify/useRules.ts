@@ -1,4 +1,4 @@
-import type { ClassifyRule, RuleDraft } from '../../domain/rules';
+import type { ClassifyRule, RuleDraft } from '../../domain/classify/rules';
 import { deleteRule, getRules, saveRule } from '../../services/classify/rules';
 import { useLedgerMutation } from '../ledger/useLedgerMutation';
 import { useLedgerQuery, type LedgerQuery } from '../ledger/useLedgerQuery';

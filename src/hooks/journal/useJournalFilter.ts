@@ -9,7 +9,7 @@ import {
   type JournalChoices,
 } from '../../domain/journal/journalChoices';
 import { parseJournalSearch } from '../../domain/journal/parseJournalSearch';
-import type { JournalDrillDown } from '../../domain/journalDrillDown';
+import type { JournalDrillDown } from '../../domain/journal/journalDrillDown';
 
 export interface JournalFilterControls {
   choices: JournalChoices;

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DEMO_PASSWORD } from '../../../dev/demoLogin';
 import { buildOfxText } from '../../../test/buildOfxText';
 import { createTestProfile } from '../../../test/createTestProfile';
-import { mockAppState } from '../../../test/mockAppState';
+import { mockAppState } from '../../../test/fakes/mockAppState';
 import { renderProfileApp } from '../../../test/renderProfileApp';
 import { fillField, pressControl, submitPassword } from '../../../test/screenSteps';
 import { closeProfile } from '../../services/profiles/OpenProfile';

@@ -1,8 +1,8 @@
-import { createSqlCipherModule } from '../../../test/createSqlCipherModule';
+import { createSqlCipherModule } from '../../../test/fakes/createSqlCipherModule';
 import {
   createSqlCipherPlatformServices,
   type SqlCipherPlatformServices,
-} from '../../../test/createSqlCipherPlatformServices';
+} from '../../../test/fakes/createSqlCipherPlatformServices';
 import type { SqliteModule } from './createSqlCipherStorage';
 
 let platform: SqlCipherPlatformServices;

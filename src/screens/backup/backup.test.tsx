@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DEMO_PASSWORD } from '../../../dev/demoLogin';
 import { postEntry } from '../../../test/createTestLedger';
-import { mockAppState } from '../../../test/mockAppState';
+import { mockAppState } from '../../../test/fakes/mockAppState';
 import { renderProfileApp } from '../../../test/renderProfileApp';
 import { fillField, pressControl, submitPassword } from '../../../test/screenSteps';
 import { createBackup } from '../../services/backup/createBackup';

@@ -11,7 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { getMonthRange } from '../../domain/dates';
-import type { JournalDrillDown } from '../../domain/journalDrillDown';
+import type { JournalDrillDown } from '../../domain/journal/journalDrillDown';
 import { negateCents } from '../../domain/money';
 import { getNetFlowCents, hasCashFlow, type MonthlyCashFlow } from '../../domain/reports/dashboard';
 import { capitalize } from '../../i18n/formatDates';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildOfxText } from '../../../test/buildOfxText';
 import { getBalance, postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
-import { importRows } from '../../../test/statementFiles';
+import { importTestStatement } from '../../../test/statementFiles';
 import { yieldToEventLoop } from '../../domain/chunks';
 import type { Ledger } from '../../services/ledger/Ledger';
 
@@ -54,7 +54,7 @@ describe('Import', () => {
 
   it('has the user decide on a row that resembles an earlier import', async () => {
     await pickFile('Date,Name,Amount\n2026-06-10,Fournil Alba,-9.00', (ledger) =>
-      importRows(ledger, [ROW]),
+      importTestStatement(ledger, [ROW]),
     );
     await chooseChecking();
 
@@ -76,7 +76,7 @@ describe('Import', () => {
   });
 
   it('deletes an import from the history', async () => {
-    const { ledger } = await openImport((newLedger) => importRows(newLedger, [ROW]));
+    const { ledger } = await openImport((newLedger) => importTestStatement(newLedger, [ROW]));
     await press('Import history');
 
     await press('Delete the import of statement.ofx');

@@ -11,7 +11,7 @@ import { getLaterDate } from '../../domain/dates';
 import { buildExpectedDebit } from '../../domain/loans/instalmentSplits';
 import { findNewRevisionError, type Loan } from '../../domain/loans/loans';
 import { summarizeSchedule } from '../../domain/loans/scheduleViews';
-import type { RepaymentEffect } from '../../domain/loanSchedule';
+import type { RepaymentEffect } from '../../domain/loans/loanSchedule';
 import { usePaymentMatch } from '../../hooks/linkedAccounts/useLinkedAccounts';
 import { useRepayLoanEarly } from '../../hooks/loans/useLoanMutations';
 import { useErrorMessage } from '../../hooks/useErrorMessage';

@@ -4,7 +4,7 @@ import { HeaderFigure } from '../../components/HeaderFigure';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { toIsoMonth } from '../../domain/dates';
 import { calculateDebitCents, summarizeSchedule } from '../../domain/loans/scheduleViews';
-import type { ScheduleInput } from '../../domain/loanSchedule';
+import type { ScheduleInput } from '../../domain/loans/loanSchedule';
 import { useToday } from '../../hooks/useToday';
 import { Statistics } from '../shared/Statistics';
 

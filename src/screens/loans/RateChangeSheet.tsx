@@ -10,7 +10,7 @@ import { useFormatters } from '../../contexts/FormattersContext';
 import { getLaterDate } from '../../domain/dates';
 import { findNewRevisionError, parseRatePct, type Loan } from '../../domain/loans/loans';
 import { simulateRevision } from '../../domain/loans/revisionOutcomes';
-import type { RateChange } from '../../domain/loanSchedule';
+import type { RateChange } from '../../domain/loans/loanSchedule';
 import { useChangeLoanRate } from '../../hooks/loans/useLoanMutations';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useToday } from '../../hooks/useToday';

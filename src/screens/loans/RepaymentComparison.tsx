@@ -10,7 +10,7 @@ import { useFormatters } from '../../contexts/FormattersContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { Loan } from '../../domain/loans/loans';
 import { simulateRevision, type RevisionOutcome } from '../../domain/loans/revisionOutcomes';
-import type { EarlyRepayment, RepaymentEffect } from '../../domain/loanSchedule';
+import type { EarlyRepayment, RepaymentEffect } from '../../domain/loans/loanSchedule';
 import { radii, spacing, useLayout } from '../../theme';
 import { useLoanFormatters } from './useLoanFormatters';
 

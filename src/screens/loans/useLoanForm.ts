@@ -9,7 +9,7 @@ import type { IsoDate } from '../../domain/dates';
 import { findKindOfIcon, type FixedAssetKind } from '../../domain/fixedAssets/fixedAssets';
 import { findDefaultPaymentAccountId } from '../../domain/linkedAccounts/linkedAccounts';
 import { parseRatePct, parseTermMonths, type Loan } from '../../domain/loans/loans';
-import type { LoanTerms } from '../../domain/loanSchedule';
+import type { LoanTerms } from '../../domain/loans/loanSchedule';
 import { useToday } from '../../hooks/useToday';
 import { useFieldSchemas } from '../shared/useFieldSchemas';
 import { useLoanFormatters } from './useLoanFormatters';

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { useAccounts } from '../../contexts/LedgerContext';
 import type { AccountColor } from '../../domain/accounts';
-import type { JournalDrillDown } from '../../domain/journalDrillDown';
+import type { JournalDrillDown } from '../../domain/journal/journalDrillDown';
 import { getAccountDrillDown, getRetainedEarningsDrillDown } from '../../domain/reports/drillDowns';
 import {
   hasAmounts,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../contexts/LedgerContext';
 import type { AccountColor } from '../../domain/accounts';
 import type { DateRange } from '../../domain/dates';
-import type { JournalDrillDown } from '../../domain/journalDrillDown';
+import type { JournalDrillDown } from '../../domain/journal/journalDrillDown';
 import { getAccountDrillDown } from '../../domain/reports/drillDowns';
 import type { ComparedAmount, ReportRow } from '../../domain/reports/reportRows';
 

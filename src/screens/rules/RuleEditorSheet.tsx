@@ -13,7 +13,7 @@ import {
   MAX_RULE_PATTERN_LENGTH,
   type ClassifyRule,
   type RuleDraft,
-} from '../../domain/rules';
+} from '../../domain/classify/rules';
 import { useDeleteRule, useSaveRule } from '../../hooks/classify/useRules';
 import { spacing } from '../../theme';
 import { AccountField } from '../shared/AccountField';

@@ -9,7 +9,7 @@ import { ListGroupItem } from '../../components/ListGroupItem';
 import { ListRow } from '../../components/ListRow';
 import { useSheetPadding } from '../../components/useSheetPadding';
 import { useAccounts } from '../../contexts/LedgerContext';
-import type { ClassifyRule } from '../../domain/rules';
+import type { ClassifyRule } from '../../domain/classify/rules';
 import { normalizeSearchText } from '../../domain/text';
 import { spacing } from '../../theme';
 

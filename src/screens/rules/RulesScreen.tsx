@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
-import type { ClassifyRule } from '../../domain/rules';
+import type { ClassifyRule } from '../../domain/classify/rules';
 import { useRules } from '../../hooks/classify/useRules';
 import { QueryContent } from '../shared/QueryContent';
 import { useSheet } from '../shared/useSheet';

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { useAccounts } from '../../contexts/LedgerContext';
 import type { AccountType } from '../../domain/accounts';
-import { isLinkableAccount, isPaymentAccount } from '../../domain/linkedAccounts/linkedAccounts';
+import {
+  isLinkableAccount,
+  isUsablePaymentAccount,
+} from '../../domain/linkedAccounts/linkedAccounts';
 import { useAccountLinks } from '../../hooks/linkedAccounts/useLinkedAccounts';
 import { AccountField } from '../shared/AccountField';
 import { OptionField } from '../shared/OptionField';
@@ -62,7 +65,7 @@ export function PaymentAccountField<Values extends FieldValues>({
     <AccountField
       label={label}
       types={['asset', 'liability']}
-      filter={(account) => isPaymentAccount(account, links)}
+      filter={(account) => isUsablePaymentAccount(account, links)}
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

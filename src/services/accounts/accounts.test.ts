@@ -1,7 +1,7 @@
 import { ACCOUNT_IDS, createTestLedger, postEntry } from '../../../test/createTestLedger';
 import { getMonthlyCashFlows } from '../reports/dashboard';
 import { deleteEntries } from '../entries/entries';
-import { runLedgerCommand } from '../ledger/runLedgerCommand';
+import { lockFiscalYear } from '../yearLock/yearLock';
 import {
   archiveAccount,
   createAccount,
@@ -70,7 +70,7 @@ describe('updateAccount', () => {
   it('rejects a change of the cash flag of an account with locked lines', async () => {
     const ledger = await createTestLedger();
     await postEntry(ledger, '2025-01-10', 'savings', 'checking', 30_000);
-    await runLedgerCommand(ledger, null, (db) => db.run(`UPDATE fiscal_year SET locked_at = ''`));
+    await lockFiscalYear(ledger, 2025);
 
     const command = updateAccount(ledger, ACCOUNT_IDS.savings, { isCash: false });
 

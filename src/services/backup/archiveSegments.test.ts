@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { nodeCrypto } from '../../../test/nodeCrypto';
+import { nodeCrypto } from '../../../test/fakes/nodeCrypto';
 import { decryptSegments, encryptSegments } from './archiveSegments';
 
 const MEBIBYTE = 1_048_576;

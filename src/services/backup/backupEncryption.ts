@@ -1,5 +1,5 @@
 import { fromHex, toHex } from '@exodus/bytes/hex.js';
-import { insertArchiveKey, selectArchiveKey } from '../../db/profiles/keyDatabase';
+import { insertArchiveKey, getArchiveKey } from '../../db/profiles/keyDatabase';
 import { AppError, hasErrorCode } from '../../domain/errors';
 import { AES_KEY_LENGTH } from '../../platform/CryptoProvider';
 import type { Credentials } from '../profiles/passwords';
@@ -60,7 +60,7 @@ function readKeyDatabase(
     await storage.writeFile(dbFile, keyDatabase);
     try {
       const database = await storage.openDatabase(dbFile, passphrase);
-      return fromHex(await selectArchiveKey(database).finally(database.close));
+      return fromHex(await getArchiveKey(database).finally(database.close));
     } catch (error) {
       // The header's checksum has passed, so the file is intact and the password is at fault.
       throw hasErrorCode(error, 'wrongPassword') ? new AppError('backupWrongPassword') : error;

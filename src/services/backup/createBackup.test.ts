@@ -1,5 +1,5 @@
 import { DEMO_PASSWORD } from '../../../dev/demoLogin';
-import { createFakePlatformServices } from '../../../test/createFakePlatformServices';
+import { createFakePlatformServices } from '../../../test/fakes/createFakePlatformServices';
 import { postEntry } from '../../../test/createTestLedger';
 import { launchWithProfile } from '../../../test/createTestProfile';
 import { hasChangesSinceBackup, isBackupDue } from '../../domain/profiles';

@@ -1,5 +1,5 @@
 import { DEMO_PASSWORD } from '../../../dev/demoLogin';
-import { createSqlCipherPlatformServices } from '../../../test/createSqlCipherPlatformServices';
+import { createSqlCipherPlatformServices } from '../../../test/fakes/createSqlCipherPlatformServices';
 import { ACCOUNT_IDS, postEntry } from '../../../test/createTestLedger';
 import { launchWithProfile } from '../../../test/createTestProfile';
 import { getBudgetReport, saveBudgets } from '../budget/budgets';

@@ -1,9 +1,6 @@
-import {
-  deleteDisposableFileRow,
-  insertDisposableFile,
-} from '../../db/profiles/disposableFileRepository';
-import { selectLedgerSummary } from '../../db/profiles/ledgerChecks';
-import { updateProfileRow } from '../../db/profiles/profileRepository';
+import { deleteDisposableFileRow, insertDisposableFile } from '../../db/profiles/disposableFiles';
+import { summarizeLedger } from '../../db/profiles/ledgerChecks';
+import { updateProfileRow } from '../../db/profiles/profiles';
 import type { LedgerSummary } from '../../domain/backups';
 import type { Profile } from '../../domain/profiles';
 import type { Ledger } from '../ledger/Ledger';
@@ -16,7 +13,7 @@ import type { ProfileRegistry } from '../profiles/ProfileRegistry';
 import type { StagedBackup } from './stageBackup';
 
 export function getLedgerSummary(ledger: Ledger): Promise<LedgerSummary> {
-  return selectLedgerSummary(ledger.db);
+  return summarizeLedger(ledger.db);
 }
 
 /** After a rejection, `backup` is still staged. */

@@ -2,7 +2,7 @@ import { DEMO_PASSWORD } from '../../../dev/demoLogin';
 import {
   createSqlCipherPlatformServices,
   type SqlCipherPlatformServices,
-} from '../../../test/createSqlCipherPlatformServices';
+} from '../../../test/fakes/createSqlCipherPlatformServices';
 import { postEntry } from '../../../test/createTestLedger';
 import { launchWithProfile } from '../../../test/createTestProfile';
 import { openProfileRegistry } from '../profiles/openProfileRegistry';

@@ -3,7 +3,7 @@ import { runMigrations } from '../../db/migrations/runMigrations';
 import {
   areEntriesBalanced,
   isDatabaseIntact,
-  selectLedgerSummary,
+  summarizeLedger,
 } from '../../db/profiles/ledgerChecks';
 import type { BackupSummary, LedgerSummary } from '../../domain/backups';
 import { AppError, hasErrorCode } from '../../domain/errors';
@@ -106,7 +106,7 @@ async function checkDatabase(
     if (!(await areEntriesBalanced(database))) {
       throw new AppError('backupDamaged', { part: 'entries' });
     }
-    return await selectLedgerSummary(database);
+    return await summarizeLedger(database);
   } finally {
     await database.close();
   }

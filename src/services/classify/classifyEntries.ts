@@ -23,7 +23,7 @@ export function classifyEntries(ledger: Ledger, request: ClassifyRequest): Promi
     label.count += await splitInstalments(db, ledger, instalmentEntryIds);
     label.count += await confirmTransfers(db, transfers);
     label.count += await applyChoices(db, choices);
-    if (label.count === 0) throw await explainEmptyResult(db, choices);
+    if (label.count === 0) throw await buildNothingClassifiedError(db, choices);
 
     const ruleDrafts = choices.flatMap(({ rulePattern, accountId }) =>
       rulePattern ? { pattern: rulePattern, accountId, isMerchantOnly: true } : [],
@@ -90,7 +90,10 @@ async function listAssignments(db: Db, choices: readonly AccountChoice[]): Promi
   });
 }
 
-async function explainEmptyResult(db: Db, choices: readonly AccountChoice[]): Promise<AppError> {
+async function buildNothingClassifiedError(
+  db: Db,
+  choices: readonly AccountChoice[],
+): Promise<AppError> {
   const [skipped] = await listAssignments(db, choices);
   if (!skipped) return new AppError('nothingToClassify');
   const isOwnAccount = skipped.accountId === skipped.targetAccountId;

@@ -13,7 +13,7 @@ import {
   getMinimumPatternLength,
   type ClassifyRule,
   type RuleDraft,
-} from '../../domain/rules';
+} from '../../domain/classify/rules';
 import { collapseWhitespace, normalizeSearchText } from '../../domain/text';
 import type { UndoLabel } from '../../domain/undo';
 import type { Ledger } from '../ledger/Ledger';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createTestLedger, dumpTables } from '../../../test/createTestLedger';
-import { ledgerCommandArbitrary, runCommands } from '../../../test/ledgerCommands';
+import { ledgerCommandArbitrary, runCommands } from '../../../test/commands/ledgerCommands';
 import type { Ledger } from '../ledger/Ledger';
 import { redoLastStep, undoLastStep } from '../ledger/runLedgerCommand';
 

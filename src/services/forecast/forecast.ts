@@ -1,4 +1,4 @@
-import { deleteDismissal, insertDismissal } from '../../db/forecast/dismissals';
+import { deleteDismissalById, insertDismissal } from '../../db/forecast/dismissals';
 import { yieldToEventLoop } from '../../domain/chunks';
 import { addDays } from '../../domain/dates';
 import {
@@ -41,6 +41,6 @@ export function dismissSeries(ledger: Ledger, payment: SeriesReference): Promise
 
 export function restoreSeries(ledger: Ledger, dismissalId: number): Promise<void> {
   return runLedgerCommand(ledger, { action: 'restoreSeries' }, (db) =>
-    deleteDismissal(db, dismissalId),
+    deleteDismissalById(db, dismissalId),
   );
 }

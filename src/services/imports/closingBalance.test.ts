@@ -4,7 +4,11 @@ import {
   getBalance,
   postEntry,
 } from '../../../test/createTestLedger';
-import { buildImportRequest, importRows, type RowTuple } from '../../../test/statementFiles';
+import {
+  buildImportRequest,
+  importTestStatement,
+  type RowTuple,
+} from '../../../test/statementFiles';
 import { projectBalance } from '../../domain/imports/importPreview';
 import { getKnownBalances, setOpeningBalances } from '../accounts/knownBalances';
 import { findEntry, updateEntry } from '../entries/entries';
@@ -25,13 +29,13 @@ function closeAt(date: string, amountCents: number, accountId = ACCOUNT_IDS.chec
 describe('closing balance', () => {
   it('sets the opening balance on request', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
+    await importTestStatement(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
     expect(await getBalance(ledger, 'openingBalance')).toBe(50900);
   });
 
   it('changes no balance when the offer is declined', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, MARCH_ROWS, {
+    await importTestStatement(ledger, MARCH_ROWS, {
       ...closeAt('2026-03-31', 50000),
       openingAccountIds: [],
     });
@@ -40,22 +44,30 @@ describe('closing balance', () => {
 
   it('reads a negative card balance as a debt', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', -24338, ACCOUNT_IDS.creditCard));
+    await importTestStatement(
+      ledger,
+      MARCH_ROWS,
+      closeAt('2026-03-31', -24338, ACCOUNT_IDS.creditCard),
+    );
     expect(await getBalance(ledger, 'creditCard')).toBe(24338);
   });
 
   it('counts once a linked entry that is dated after the closing date', async () => {
     const ledger = await createTestLedger();
     await postEntry(ledger, '2026-04-02', 'groceries', 'checking', 900);
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
+    await importTestStatement(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
     expect(await getBalance(ledger, 'checking')).toBe(50000);
   });
 
   it('records a later closing balance as an assertion, and adjusts nothing', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
+    await importTestStatement(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
 
-    await importRows(ledger, [['2026-04-10', -1000, 'CB CAFÉ']], closeAt('2026-04-30', 48000));
+    await importTestStatement(
+      ledger,
+      [['2026-04-10', -1000, 'CB CAFÉ']],
+      closeAt('2026-04-30', 48000),
+    );
 
     expect((await getKnownBalances(ledger))[0]).toMatchObject({
       isOpening: false,
@@ -66,9 +78,13 @@ describe('closing balance', () => {
 
   it('keeps the opening entry when a row was posted later on the day of the first balance', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
+    await importTestStatement(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
 
-    await importRows(ledger, [['2026-03-31', -1000, 'CB CAFÉ']], closeAt('2026-04-30', 49000));
+    await importTestStatement(
+      ledger,
+      [['2026-03-31', -1000, 'CB CAFÉ']],
+      closeAt('2026-04-30', 49000),
+    );
 
     expect(await getBalance(ledger, 'openingBalance')).toBe(50900);
   });
@@ -84,7 +100,7 @@ describe('closing balance', () => {
     const options = closeAt('2026-03-31', 50000);
 
     const [preview] = await previewImport(ledger, buildImportRequest(MARCH_ROWS, options));
-    await importRows(ledger, MARCH_ROWS, options);
+    await importTestStatement(ledger, MARCH_ROWS, options);
 
     expect(projectBalance(preview!.rows, preview!.balance!).afterCents).toBe(50000);
     expect(await getBalance(ledger, 'checking', '2026-03-31')).toBe(50000);
@@ -102,13 +118,17 @@ describe('a line that the bank dates differently', () => {
   async function createLedgerWithPendingPurchase() {
     const ledger = await createTestLedger();
     await postEntry(ledger, '2026-03-30', 'restaurants', 'checking', 1000);
-    await importRows(ledger, [['2026-03-02', -900, 'CB FOURNIL']], closeAt('2026-03-31', 50000));
+    await importTestStatement(
+      ledger,
+      [['2026-03-02', -900, 'CB FOURNIL']],
+      closeAt('2026-03-31', 50000),
+    );
     return ledger;
   }
 
   it('lowers the balance when the bank posts it after the opening balance', async () => {
     const ledger = await createLedgerWithPendingPurchase();
-    await importRows(ledger, APRIL_ROWS, closeAt('2026-04-30', 49000));
+    await importTestStatement(ledger, APRIL_ROWS, closeAt('2026-04-30', 49000));
     expect(await getBalance(ledger, 'checking')).toBe(49000);
   });
 
@@ -129,7 +149,7 @@ describe('a line that the bank dates differently', () => {
   it('leaves every closing balance as the bank gave it, and matching', async () => {
     const ledger = await createTestLedger();
     await postEntry(ledger, '2026-04-02', 'groceries', 'checking', 900);
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
+    await importTestStatement(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
     expect(await getKnownBalances(ledger)).toMatchObject([
       { balanceCents: 50000, bookBalanceCents: 50000 },
     ]);
@@ -137,7 +157,7 @@ describe('a line that the bank dates differently', () => {
 
   it('keeps the balance when an imported entry is moved past the closing date', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
+    await importTestStatement(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
     await updateEntry(ledger, 1, { ...(await findEntry(ledger, 1)), date: '2026-04-01' });
     expect(await getBalance(ledger, 'checking')).toBe(50000);
   });
@@ -148,24 +168,24 @@ describe('deleting the import that set the opening balance', () => {
 
   it('replaces it with the closing balance of another import', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 777_700));
-    await importRows(ledger, APRIL_ROWS, closeAt('2026-04-30', 49000));
+    await importTestStatement(ledger, MARCH_ROWS, closeAt('2026-03-31', 777_700));
+    await importTestStatement(ledger, APRIL_ROWS, closeAt('2026-04-30', 49000));
     await deleteImport(ledger, 1);
     expect(await getBalance(ledger, 'checking')).toBe(49000);
   });
 
   it('keeps it for an import that has no closing balance', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
-    await importRows(ledger, APRIL_ROWS);
+    await importTestStatement(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
+    await importTestStatement(ledger, APRIL_ROWS);
     await deleteImport(ledger, 1);
     expect(await getBalance(ledger, 'checking')).toBe(49000);
   });
 
   it('removes it with the last import of the account', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
-    await importRows(ledger, APRIL_ROWS);
+    await importTestStatement(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
+    await importTestStatement(ledger, APRIL_ROWS);
     await deleteImport(ledger, 1);
     await deleteImport(ledger, 2);
     expect(await getBalance(ledger, 'checking')).toBe(0);
@@ -173,7 +193,7 @@ describe('deleting the import that set the opening balance', () => {
 
   it('keeps a balance that the user typed for the same day', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
+    await importTestStatement(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
     await setOpeningBalances(ledger, [
       { accountId: ACCOUNT_IDS.checking, date: '2026-03-31', balanceCents: 51000 },
     ]);
@@ -184,10 +204,10 @@ describe('deleting the import that set the opening balance', () => {
   it('keeps a locked opening entry through a later unlock', async () => {
     const ledger = await createTestLedger();
     await postEntry(ledger, '2025-05-01', 'groceries', 'wallet', 500);
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
+    await importTestStatement(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
     await lockFiscalYear(ledger, 2025);
     await deleteImport(ledger, 1);
-    await importRows(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
+    await importTestStatement(ledger, MARCH_ROWS, closeAt('2026-03-31', 50000));
     await unlockFiscalYear(ledger, 2025);
     expect(await getBalance(ledger, 'checking')).toBe(50000);
   });

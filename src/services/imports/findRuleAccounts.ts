@@ -7,7 +7,7 @@ import { canReceiveStatement } from '../../domain/imports/importBatch';
 import { findOppositeRows, getMatchRange } from '../../domain/imports/matchRows';
 import type { StatementRow } from '../../domain/imports/statement';
 import { matchPaymentRows } from '../../domain/linkedAccounts/matchPayments';
-import { createRuleMatcher } from '../../domain/rules';
+import { createRuleMatcher } from '../../domain/classify/rules';
 import type { Ledger } from '../ledger/Ledger';
 import { listExpectedDebits } from '../loans/instalments';
 

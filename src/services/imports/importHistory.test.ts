@@ -6,7 +6,7 @@ import {
   getBalance,
   postEntry,
 } from '../../../test/createTestLedger';
-import { importRows, parseTestFile, type RowTuple } from '../../../test/statementFiles';
+import { importTestStatement, parseTestFile, type RowTuple } from '../../../test/statementFiles';
 import { buildLinePair } from '../../domain/entries';
 import { updateEntry } from '../entries/entries';
 import { lockFiscalYear } from '../yearLock/yearLock';
@@ -22,7 +22,7 @@ describe('import history', () => {
   it('lists what each import created and linked', async () => {
     const ledger = await createTestLedger();
     await postEntry(ledger, '2025-03-02', 'groceries', 'checking', 900);
-    await importRows(ledger, ROWS);
+    await importTestStatement(ledger, ROWS);
 
     expect(await getImportHistory(ledger)).toMatchObject([
       {
@@ -37,7 +37,7 @@ describe('import history', () => {
 
   it('remembers the account of a bank account number', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, ROWS, {
+    await importTestStatement(ledger, ROWS, {
       accountId: ACCOUNT_IDS.savings,
       fields: { accountNumber: '222' },
     });
@@ -52,7 +52,7 @@ describe('deleteImport', () => {
   it('removes the entries and the opening balance of the import', async () => {
     const ledger = await createTestLedger();
     const tables = await dumpTables(ledger);
-    await importRows(ledger, ROWS, {
+    await importTestStatement(ledger, ROWS, {
       fields: { closingBalance: { date: '2025-03-31', amountCents: 50000 } },
       openingAccountIds: [ACCOUNT_IDS.checking],
     });
@@ -65,20 +65,23 @@ describe('deleteImport', () => {
   it('keeps a linked entry, which can then be linked again', async () => {
     const ledger = await createTestLedger();
     await postEntry(ledger, '2025-03-02', 'groceries', 'checking', 900);
-    await importRows(ledger, ROWS);
+    await importTestStatement(ledger, ROWS);
 
     await deleteImport(ledger, 1);
 
     expect(await getBalance(ledger, 'checking')).toBe(-900);
-    expect(await importRows(ledger, ROWS)).toMatchObject({ createdCount: 1, linkedCount: 1 });
+    expect(await importTestStatement(ledger, ROWS)).toMatchObject({
+      createdCount: 1,
+      linkedCount: 1,
+    });
   });
 
   it('keeps the side of a transfer that another import linked', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, ROWS);
+    await importTestStatement(ledger, ROWS);
     const lines = buildLinePair(ACCOUNT_IDS.savings, ACCOUNT_IDS.checking, 30000);
     await updateEntry(ledger, 2, { date: '2025-03-10', description: 'VIR LIVRET', lines });
-    await importRows(ledger, [['2025-03-11', 30000, 'VIR RECU']], {
+    await importTestStatement(ledger, [['2025-03-11', 30000, 'VIR RECU']], {
       accountId: ACCOUNT_IDS.savings,
     });
 
@@ -90,7 +93,7 @@ describe('deleteImport', () => {
 
   it('rejects an import with entries in a locked year', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, ROWS);
+    await importTestStatement(ledger, ROWS);
     await lockFiscalYear(ledger, 2025);
     await expect(deleteImport(ledger, 1)).rejects.toMatchObject({ code: 'yearLocked' });
   });

@@ -9,7 +9,7 @@ import {
 import {
   buildImportRequest,
   buildStatement,
-  importRows,
+  importTestStatement,
   type RowTuple,
 } from '../../../test/statementFiles';
 import type { Db } from '../../db/Db';
@@ -48,7 +48,7 @@ describe('importStatement', () => {
   it('posts each row against suspense', async () => {
     const ledger = await createTestLedger();
 
-    const result = await importRows(ledger, ROWS);
+    const result = await importTestStatement(ledger, ROWS);
 
     expect(result).toEqual({
       createdCount: 3,
@@ -63,7 +63,7 @@ describe('importStatement', () => {
 
   it('stores the SHA-256 hash of the account, date, amount and description', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, [['2026-03-18', -99, 'FRAIS']]);
+    await importTestStatement(ledger, [['2026-03-18', -99, 'FRAIS']]);
 
     expect(await ledger.db.getAll('SELECT hash FROM bank_row')).toEqual([
       { hash: '69af808ab8cb01949656e419114bfa73895b518e3e56758f572142a072621676' },
@@ -72,10 +72,13 @@ describe('importStatement', () => {
 
   it('changes nothing when every row is a duplicate', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, ROWS);
+    await importTestStatement(ledger, ROWS);
     const tables = await dumpTables(ledger);
 
-    expect(await importRows(ledger, ROWS)).toMatchObject({ createdCount: 0, duplicateCount: 3 });
+    expect(await importTestStatement(ledger, ROWS)).toMatchObject({
+      createdCount: 0,
+      duplicateCount: 3,
+    });
     expect(await dumpTables(ledger)).toEqual(tables);
   });
 
@@ -83,18 +86,18 @@ describe('importStatement', () => {
     const ledger = await createTestLedger();
     await addRule(ledger, 'saint-eloi', ACCOUNT_IDS.groceries);
 
-    expect(await importRows(ledger, ROWS)).toMatchObject({ unclassifiedCount: 2 });
+    expect(await importTestStatement(ledger, ROWS)).toMatchObject({ unclassifiedCount: 2 });
     expect(await getBalance(ledger, 'groceries')).toBe(4280);
   });
 
   it('does not apply a transfer rule when the other side is already imported', async () => {
     const ledger = await createTestLedger();
     await addRule(ledger, 'vers livret', ACCOUNT_IDS.savings);
-    await importRows(ledger, [['2026-03-04', 30000, 'VIR RECU']], {
+    await importTestStatement(ledger, [['2026-03-04', 30000, 'VIR RECU']], {
       accountId: ACCOUNT_IDS.savings,
     });
 
-    await importRows(ledger, [['2026-03-03', -30000, 'VIR VERS LIVRET']]);
+    await importTestStatement(ledger, [['2026-03-03', -30000, 'VIR VERS LIVRET']]);
 
     expect(await getBalance(ledger, 'savings')).toBe(30000);
   });
@@ -106,7 +109,7 @@ describe('importStatement', () => {
       accountId,
       statement: buildStatement(ROWS),
     }));
-    expect(await importRows(ledger, [], { targets })).toMatchObject({ createdCount: 6 });
+    expect(await importTestStatement(ledger, [], { targets })).toMatchObject({ createdCount: 6 });
 
     await undoLastStep(ledger);
 
@@ -115,7 +118,7 @@ describe('importStatement', () => {
 
   it('skips the rows of a locked year and imports the rest', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, [['2025-06-01', -100, 'PAIN']]);
+    await importTestStatement(ledger, [['2025-06-01', -100, 'PAIN']]);
     await lockFiscalYear(ledger, 2025);
     const rows: RowTuple[] = [
       ['2025-12-31', -200, 'LAIT'],
@@ -123,7 +126,7 @@ describe('importStatement', () => {
     ];
 
     const [preview] = await previewImport(ledger, buildImportRequest(rows));
-    await importRows(ledger, rows);
+    await importTestStatement(ledger, rows);
 
     expect(preview!.skippedRows).toMatchObject([{ rowNumber: 1, reason: 'yearLocked' }]);
     expect(await getBalance(ledger, 'checking')).toBe(-500);
@@ -132,7 +135,7 @@ describe('importStatement', () => {
   it('refuses another currency, naming both', async () => {
     const ledger = await createTestLedger();
     await expect(
-      importRows(ledger, ROWS, { fields: { currencyCode: 'USD' } }),
+      importTestStatement(ledger, ROWS, { fields: { currencyCode: 'USD' } }),
     ).rejects.toMatchObject({
       code: 'statementCurrencyMismatch',
       params: { statementCurrency: 'USD', profileCurrency: 'EUR' },
@@ -142,7 +145,7 @@ describe('importStatement', () => {
   it('refuses an expense account', async () => {
     const ledger = await createTestLedger();
     await expect(
-      importRows(ledger, ROWS, { accountId: ACCOUNT_IDS.groceries }),
+      importTestStatement(ledger, ROWS, { accountId: ACCOUNT_IDS.groceries }),
     ).rejects.toMatchObject({
       code: 'statementAccountInvalid',
     });
@@ -157,7 +160,7 @@ describe('importStatement', () => {
       `SHOP ${index}`,
     ]);
 
-    expect(await importRows(ledger, rows)).toMatchObject({ createdCount: 10_000 });
+    expect(await importTestStatement(ledger, rows)).toMatchObject({ createdCount: 10_000 });
     expect(statementCount).toBeLessThan(100);
   });
 
@@ -167,7 +170,7 @@ describe('importStatement', () => {
       openingAccountIds: [ACCOUNT_IDS.checking],
     };
     let statementCount = 0;
-    await importRows(
+    await importTestStatement(
       observeStatements(await createTestLedger(), () => statementCount++),
       ROWS,
       options,
@@ -180,7 +183,9 @@ describe('importStatement', () => {
       const failingLedger = observeStatements(ledger, () => {
         if (index++ === failingIndex) throw new Error('Injected failure');
       });
-      await expect(importRows(failingLedger, ROWS, options)).rejects.toThrow('Injected failure');
+      await expect(importTestStatement(failingLedger, ROWS, options)).rejects.toThrow(
+        'Injected failure',
+      );
       expect(await dumpTables(ledger)).toEqual(tables);
     }
   });
@@ -206,7 +211,7 @@ describe('importStatement', () => {
         name,
       ];
       for (const [firstDay, lastDay] of slices) {
-        await importRows(
+        await importTestStatement(
           ledger,
           rows.filter(([day]) => day >= firstDay! && day <= lastDay!).map(toRow),
         );

@@ -4,7 +4,11 @@ import {
   getBalance,
   postEntry,
 } from '../../../test/createTestLedger';
-import { buildImportRequest, importRows, type RowTuple } from '../../../test/statementFiles';
+import {
+  buildImportRequest,
+  importTestStatement,
+  type RowTuple,
+} from '../../../test/statementFiles';
 import { buildLinePair } from '../../domain/entries';
 import { updateEntry } from '../entries/entries';
 import type { Ledger } from '../ledger/Ledger';
@@ -29,13 +33,13 @@ describe('rows that match an imported line', () => {
     ['a new FITID and a new name', ['2026-03-10', -900, 'CB CAFÉ', 'F9'], 'new'],
   ])('flags a row with %s', async (_, row, expectedFlag) => {
     const ledger = await createTestLedger();
-    await importRows(ledger, [ROW]);
+    await importTestStatement(ledger, [ROW]);
     expect(await listFlags(ledger, [row])).toEqual([expectedFlag]);
   });
 
   it('asks about the same date and amount in another format', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, [ROW]);
+    await importTestStatement(ledger, [ROW]);
     const flags = await listFlags(ledger, [['2026-03-10', -900, 'Fournil Alba']], {
       format: 'csv',
     });
@@ -44,13 +48,13 @@ describe('rows that match an imported line', () => {
 
   it('matches each line with one row at most', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, [ROW, ROW]);
+    await importTestStatement(ledger, [ROW, ROW]);
     expect(await listFlags(ledger, [ROW, ROW, ROW])).toEqual(['duplicate', 'duplicate', 'new']);
   });
 
   it('assigns FITID matches first', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, [ROW]);
+    await importTestStatement(ledger, [ROW]);
     const flags = await listFlags(ledger, [
       ['2026-03-10', -900, 'CB FOURNIL', 'F2'],
       ['2026-03-10', -900, 'FOURNIL ALBA', 'F1'],
@@ -60,13 +64,13 @@ describe('rows that match an imported line', () => {
 
   it('ignores the lines of other accounts', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, [ROW], { accountId: ACCOUNT_IDS.savings });
+    await importTestStatement(ledger, [ROW], { accountId: ACCOUNT_IDS.savings });
     expect(await listFlags(ledger, [ROW])).toEqual(['new']);
   });
 
   it('still matches an edited entry', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, [ROW]);
+    await importTestStatement(ledger, [ROW]);
     const lines = buildLinePair(ACCOUNT_IDS.groceries, ACCOUNT_IDS.checking, 950);
     await updateEntry(ledger, 1, { date: '2026-01-05', description: 'Bread', lines });
     expect(await listFlags(ledger, [ROW])).toEqual(['duplicate']);
@@ -74,8 +78,8 @@ describe('rows that match an imported line', () => {
 
   it('creates a duplicate on request', async () => {
     const ledger = await createTestLedger();
-    await importRows(ledger, [ROW]);
-    await importRows(ledger, [ROW], { decisions: new Map([[1, 'create']]) });
+    await importTestStatement(ledger, [ROW]);
+    await importTestStatement(ledger, [ROW], { decisions: new Map([[1, 'create']]) });
     expect(await getBalance(ledger, 'checking')).toBe(-1800);
   });
 });
@@ -106,7 +110,10 @@ describe('rows that match a typed entry', () => {
     const ledger = await createTestLedger();
     await postEntry(ledger, '2026-03-08', 'groceries', 'checking', 900);
 
-    expect(await importRows(ledger, [ROW])).toMatchObject({ createdCount: 0, linkedCount: 1 });
+    expect(await importTestStatement(ledger, [ROW])).toMatchObject({
+      createdCount: 0,
+      linkedCount: 1,
+    });
     expect(await getBalance(ledger, 'checking')).toBe(-900);
     expect(await listFlags(ledger, [ROW])).toEqual(['duplicate']);
   });
@@ -114,7 +121,7 @@ describe('rows that match a typed entry', () => {
 
 it('leaves out a row dated over a year ahead by default', async () => {
   const ledger = await createTestLedger();
-  const result = await importRows(ledger, [['2062-03-10', -900, 'CB FOURNIL']]);
+  const result = await importTestStatement(ledger, [['2062-03-10', -900, 'CB FOURNIL']]);
   expect(result).toMatchObject({ createdCount: 0, duplicateCount: 0 });
 });
 
@@ -138,7 +145,7 @@ describe('rows that match a recorded instalment', () => {
   it("takes the bank's amount, with the difference in interest", async () => {
     const ledger = await createLedgerWithInstalment();
 
-    await importRows(ledger, [['2026-03-06', -100_100, 'ECH PRET']]);
+    await importTestStatement(ledger, [['2026-03-06', -100_100, 'ECH PRET']]);
 
     expect(await getBalance(ledger, 'checking')).toBe(-100_100);
     expect(await getBalance(ledger, 'loanInterest')).toBe(100);

@@ -6,7 +6,8 @@ import {
   getBalance,
   postEntry,
 } from '../../../test/createTestLedger';
-import { importRows, type TestRow } from '../../../test/importRows';
+import { importRows } from '../../../test/importRows';
+import type { RowTuple } from '../../../test/statementFiles';
 import { buildLinePair } from '../../domain/entries';
 import { deleteAccount, getAccounts } from '../accounts/accounts';
 import { findEntry, updateEntry } from '../entries/entries';
@@ -15,7 +16,7 @@ import { lockFiscalYear } from '../yearLock/yearLock';
 import { deleteImport } from './importHistory';
 
 const { checking, savings, creditCard, wallet, groceries } = ACCOUNT_IDS;
-const PURCHASE: TestRow = ['2026-03-10', -900, 'CB FOURNIL'];
+const PURCHASE: RowTuple = ['2026-03-10', -900, 'CB FOURNIL'];
 
 async function repostFirstEntry(ledger, debitAccountId, creditAccountId, amountCents) {
   const lines = buildLinePair(debitAccountId, creditAccountId, amountCents);

@@ -3,7 +3,7 @@ import { generateHousehold } from '../../../test/household/generateHousehold';
 import { writeHousehold } from '../../../test/household/writeHousehold';
 import type { Account } from '../../domain/accounts';
 import { getMonthRange } from '../../domain/dates';
-import type { JournalDrillDown } from '../../domain/journalDrillDown';
+import type { JournalDrillDown } from '../../domain/journal/journalDrillDown';
 import { getAccountDrillDown, getRetainedEarningsDrillDown } from '../../domain/reports/drillDowns';
 import type { ReportRow } from '../../domain/reports/reportRows';
 import { getAccounts } from '../accounts/accounts';

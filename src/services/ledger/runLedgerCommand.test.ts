@@ -5,6 +5,7 @@ import {
   postEntry,
 } from '../../../test/createTestLedger';
 import { deleteEntries } from '../entries/entries';
+import { lockFiscalYear } from '../yearLock/yearLock';
 import { redoLastStep, runLedgerCommand, undoLastStep } from './runLedgerCommand';
 
 it('restores every table when a step is undone', async () => {
@@ -99,7 +100,7 @@ it('rejects a line on an account that does not exist', async () => {
 it('reports a write to a locked year as yearLocked', async () => {
   const ledger = await createTestLedger();
   await postEntry(ledger, '2025-03-01', 'groceries', 'checking', 100);
-  await runLedgerCommand(ledger, null, (db) => db.run(`UPDATE fiscal_year SET locked_at = 'now'`));
+  await lockFiscalYear(ledger, 2025);
 
   const command = postEntry(ledger, '2019-12-31', 'groceries', 'checking', 100);
 

@@ -18,7 +18,7 @@ import type { Account } from '../../domain/accounts';
 import { AppError, type AppErrorCode } from '../../domain/errors';
 import {
   isLinkableAccount,
-  isPaymentAccount,
+  isUsablePaymentAccount,
   type AccountLink,
 } from '../../domain/linkedAccounts/linkedAccounts';
 import { SEED_ACCOUNTS, type SeedKey } from '../../domain/seedAccounts';
@@ -56,7 +56,7 @@ export async function assertAccountUnlinked(
 
 export async function assertPaymentAccount(db: Db, accountId: number): Promise<void> {
   const account = (await listAccounts(db)).find(({ id }) => id === accountId);
-  if (!account || !isPaymentAccount(account, await listAccountLinks(db))) {
+  if (!account || !isUsablePaymentAccount(account, await listAccountLinks(db))) {
     throw new AppError('paymentAccountInvalid', { accountId });
   }
 }

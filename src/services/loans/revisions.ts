@@ -8,7 +8,7 @@ import { AppError } from '../../domain/errors';
 import { isDateLocked } from '../../domain/fiscalYears';
 import { buildExpectedDebit } from '../../domain/loans/instalmentSplits';
 import { findNewRevisionError, type Loan } from '../../domain/loans/loans';
-import type { EarlyRepayment, RateChange, ScheduleRevision } from '../../domain/loanSchedule';
+import type { EarlyRepayment, RateChange, ScheduleRevision } from '../../domain/loans/loanSchedule';
 import { getToday, type Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
 import { ensureSeedAccount } from '../linkedAccounts/linkedAccounts';
@@ -75,7 +75,7 @@ async function postRepayment(
   const debit = buildExpectedDebit(loan, date, amountCents + feeCents);
   const match = isNewEntry ? null : await findPaymentMatch({ db }, debit);
   const hasUnlockedMatch = match !== null && !match.isLocked;
-  if (!hasUnlockedMatch && date < loan.addedOn && (await isBeforeOpenBooks(db, ledger, date)))
+  if (!hasUnlockedMatch && date < loan.addedOn && (await isBeforeUnlockedEntries(db, ledger, date)))
     return null;
 
   const lines = omitZeroLines([
@@ -86,7 +86,7 @@ async function postRepayment(
   return postPayment(db, ledger, { date, description: loan.name, lines }, match);
 }
 
-async function isBeforeOpenBooks(db: Db, ledger: Ledger, date: IsoDate): Promise<boolean> {
+async function isBeforeUnlockedEntries(db: Db, ledger: Ledger, date: IsoDate): Promise<boolean> {
   const firstDate = (await findFirstOtherEntryDate(db)) ?? getToday(ledger);
   return date < firstDate || isDateLocked(date, (await getLedgerDates(db)).lockedThroughDate);
 }

@@ -17,7 +17,7 @@ import {
   resplitInstalment,
 } from '../../domain/loans/instalmentSplits';
 import { calculateRemainingCents, type Loan } from '../../domain/loans/loans';
-import { buildLoanSchedule, type ScheduleRow } from '../../domain/loanSchedule';
+import { buildLoanSchedule, type ScheduleRow } from '../../domain/loans/loanSchedule';
 import type { Ledger } from '../ledger/Ledger';
 import { ensureSeedAccount } from '../linkedAccounts/linkedAccounts';
 import { loadLoan } from './loadLoan';

@@ -1,4 +1,4 @@
-import { incrementRevision } from '../../db/profiles/profileRepository';
+import { incrementRevision } from '../../db/profiles/profiles';
 import type { Profile } from '../../domain/profiles';
 import type { DatabaseFile } from '../../platform/AppStorage';
 import type { Ledger } from '../ledger/Ledger';

@@ -1,5 +1,5 @@
 import { DEMO_PASSWORD } from '../../../dev/demoLogin';
-import { createFakePlatformServices } from '../../../test/createFakePlatformServices';
+import { createFakePlatformServices } from '../../../test/fakes/createFakePlatformServices';
 import { launchWithProfile } from '../../../test/createTestProfile';
 import { disableBiometrics, enableBiometrics } from './biometrics';
 import { verifyPassword } from './passwords';

@@ -1,4 +1,4 @@
-import { updateProfileRow } from '../../db/profiles/profileRepository';
+import { updateProfileRow } from '../../db/profiles/profiles';
 import type { Profile } from '../../domain/profiles';
 import { verifyPassword } from './passwords';
 import { getKeystoreKey } from './profileFiles';

@@ -1,4 +1,4 @@
-import { createFakePlatformServices } from '../../../test/createFakePlatformServices';
+import { createFakePlatformServices } from '../../../test/fakes/createFakePlatformServices';
 import { createTestProfile, launchWithProfile } from '../../../test/createTestProfile';
 import { listProfiles } from './profileList';
 

@@ -1,5 +1,5 @@
 import { DEMO_PASSWORD } from '../../../dev/demoLogin';
-import { createFakePlatformServices } from '../../../test/createFakePlatformServices';
+import { createFakePlatformServices } from '../../../test/fakes/createFakePlatformServices';
 import { createTestProfile, launchWithProfile } from '../../../test/createTestProfile';
 import { deleteProfile } from './deleteProfile';
 import { listProfiles } from './profileList';

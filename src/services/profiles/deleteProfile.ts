@@ -1,5 +1,5 @@
-import { insertDisposableFile } from '../../db/profiles/disposableFileRepository';
-import { deleteProfileRow } from '../../db/profiles/profileRepository';
+import { insertDisposableFile } from '../../db/profiles/disposableFiles';
+import { deleteProfileRow } from '../../db/profiles/profiles';
 import { AppError, hasErrorCode } from '../../domain/errors';
 import { isSameProfileName } from '../../domain/profiles';
 import { verifyPassword } from './passwords';

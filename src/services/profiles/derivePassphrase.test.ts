@@ -1,5 +1,5 @@
 import { pbkdf2Sync } from 'node:crypto';
-import { nodeCrypto } from '../../../test/nodeCrypto';
+import { nodeCrypto } from '../../../test/fakes/nodeCrypto';
 import { derivePassphrase } from './derivePassphrase';
 
 const SALT = Uint8Array.from({ length: 16 }, (_, index) => index * 17);

@@ -1,5 +1,5 @@
 import { DEMO_PASSWORD } from '../../../dev/demoLogin';
-import { createFaultyDevice, type FaultKind } from '../../../test/createFaultyDevice';
+import { createFaultyDevice, type FaultKind } from '../../../test/fakes/createFaultyDevice';
 import { postEntry } from '../../../test/createTestLedger';
 import { createTestProfile } from '../../../test/createTestProfile';
 import { LEDGER_MIGRATIONS } from '../../db/migrations/ledgerMigrations';

@@ -2,8 +2,8 @@ import { getFormatVersion } from '../../db/migrations/runMigrations';
 import {
   deleteDisposableFileRow,
   insertDisposableFile,
-  selectDisposableFiles,
-} from '../../db/profiles/disposableFileRepository';
+  listDisposableFiles,
+} from '../../db/profiles/disposableFiles';
 import { AppError } from '../../domain/errors';
 import type { DatabaseFile } from '../../platform/AppStorage';
 import { closeOnFailure } from './closeOnFailure';
@@ -62,14 +62,14 @@ export async function discardFile(registry: ProfileRegistry, dbFile: string): Pr
 }
 
 export async function discardLeftoverFiles(registry: ProfileRegistry): Promise<void> {
-  for (const dbFile of await selectDisposableFiles(registry.db)) {
+  for (const dbFile of await listDisposableFiles(registry.db)) {
     await discardFile(registry, dbFile);
   }
 }
 
 /** Deletes the database, its journal files, its salt and its keystore item. */
 async function deleteIfDisposable(registry: ProfileRegistry, dbFile: string): Promise<void> {
-  if (!(await selectDisposableFiles(registry.db)).includes(dbFile)) return;
+  if (!(await listDisposableFiles(registry.db)).includes(dbFile)) return;
   const { keystore, storage } = registry.platform;
   await keystore.deleteSecret(getKeystoreKey(dbFile));
   for (const fileName of await storage.listFileNames()) {

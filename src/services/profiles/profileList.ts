@@ -1,10 +1,10 @@
-import { deleteDisposableFileRow } from '../../db/profiles/disposableFileRepository';
+import { deleteDisposableFileRow } from '../../db/profiles/disposableFiles';
 import {
   insertProfile,
-  selectProfiles,
+  listProfileRows,
   updateProfileRow,
   type ProfileChanges,
-} from '../../db/profiles/profileRepository';
+} from '../../db/profiles/profiles';
 import { AppError } from '../../domain/errors';
 import {
   isSameProfileName,
@@ -18,7 +18,7 @@ import type { ProfileRegistry } from './ProfileRegistry';
 
 /** The most recently opened profile comes first. */
 export function listProfiles(registry: ProfileRegistry): Promise<Profile[]> {
-  return selectProfiles(registry.db);
+  return listProfileRows(registry.db);
 }
 
 export async function getProfile(registry: ProfileRegistry, profileId: string): Promise<Profile> {

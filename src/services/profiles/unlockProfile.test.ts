@@ -2,7 +2,7 @@ import { DEMO_PASSWORD } from '../../../dev/demoLogin';
 import {
   createSqlCipherPlatformServices,
   type SqlCipherPlatformServices,
-} from '../../../test/createSqlCipherPlatformServices';
+} from '../../../test/fakes/createSqlCipherPlatformServices';
 import { getBalance, postEntry } from '../../../test/createTestLedger';
 import { launchWithProfile } from '../../../test/createTestProfile';
 import { closeProfile } from './OpenProfile';

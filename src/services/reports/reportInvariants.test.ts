@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createTestLedger } from '../../../test/createTestLedger';
-import { featureCommandArbitrary } from '../../../test/featureCommands';
-import { ledgerCommandArbitrary, runCommands } from '../../../test/ledgerCommands';
+import { featureCommandArbitrary } from '../../../test/commands/featureCommands';
+import { ledgerCommandArbitrary, runCommands } from '../../../test/commands/ledgerCommands';
 import type { DateRange } from '../../domain/dates';
 import { sumCents } from '../../domain/money';
 import { getFiscalCalendar } from '../ledger/fiscalYears';

@@ -1,5 +1,5 @@
 /** `row` is the trigger's NEW or OLD; `sign` adds the row to its month or takes it out. */
-function addLineToTotal(row: 'NEW' | 'OLD', sign: '+' | '-'): string {
+function buildAccountTotalUpsert(row: 'NEW' | 'OLD', sign: '+' | '-'): string {
   return `
   INSERT INTO account_month_total (account_id, month, debit_cents, credit_cents, line_count)
   VALUES (${row}.account_id, substr(${row}.date, 1, 7),
@@ -10,7 +10,7 @@ function addLineToTotal(row: 'NEW' | 'OLD', sign: '+' | '-'): string {
     line_count = line_count + excluded.line_count;`;
 }
 
-function addEntryToCashFlow(row: 'NEW' | 'OLD', sign: '+' | '-'): string {
+function buildCashFlowUpsert(row: 'NEW' | 'OLD', sign: '+' | '-'): string {
   return `
   INSERT INTO cash_flow_month_total (month, inflow_cents, outflow_cents)
   SELECT substr(${row}.date, 1, 7),
@@ -41,13 +41,13 @@ CREATE TABLE account_month_total (
 ) STRICT, WITHOUT ROWID;
 
 CREATE TRIGGER entry_line_insert_total AFTER INSERT ON entry_line BEGIN
-  ${addLineToTotal('NEW', '+')}
+  ${buildAccountTotalUpsert('NEW', '+')}
 END;
 CREATE TRIGGER entry_line_update_total AFTER UPDATE ON entry_line BEGIN
-  ${addLineToTotal('NEW', '+')} ${addLineToTotal('OLD', '-')} ${DELETE_EMPTY_ACCOUNT_TOTAL}
+  ${buildAccountTotalUpsert('NEW', '+')} ${buildAccountTotalUpsert('OLD', '-')} ${DELETE_EMPTY_ACCOUNT_TOTAL}
 END;
 CREATE TRIGGER entry_line_delete_total AFTER DELETE ON entry_line BEGIN
-  ${addLineToTotal('OLD', '-')} ${DELETE_EMPTY_ACCOUNT_TOTAL}
+  ${buildAccountTotalUpsert('OLD', '-')} ${DELETE_EMPTY_ACCOUNT_TOTAL}
 END;
 
 CREATE TABLE cash_flow_month_total (
@@ -57,12 +57,12 @@ CREATE TABLE cash_flow_month_total (
 ) STRICT, WITHOUT ROWID;
 
 CREATE TRIGGER entry_insert_total AFTER INSERT ON entry BEGIN
-  ${addEntryToCashFlow('NEW', '+')}
+  ${buildCashFlowUpsert('NEW', '+')}
 END;
 CREATE TRIGGER entry_update_total AFTER UPDATE OF date, cash_flow_cents ON entry BEGIN
-  ${addEntryToCashFlow('NEW', '+')} ${addEntryToCashFlow('OLD', '-')} ${DELETE_EMPTY_CASH_FLOW_TOTAL}
+  ${buildCashFlowUpsert('NEW', '+')} ${buildCashFlowUpsert('OLD', '-')} ${DELETE_EMPTY_CASH_FLOW_TOTAL}
 END;
 CREATE TRIGGER entry_delete_total AFTER DELETE ON entry BEGIN
-  ${addEntryToCashFlow('OLD', '-')} ${DELETE_EMPTY_CASH_FLOW_TOTAL}
+  ${buildCashFlowUpsert('OLD', '-')} ${DELETE_EMPTY_CASH_FLOW_TOTAL}
 END;
 `;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { classifyEntries } from '../src/services/classify/classifyEntries';
-import { saveRule } from '../src/services/classify/rules';
+import { classifyEntries } from '../../src/services/classify/classifyEntries';
+import { saveRule } from '../../src/services/classify/rules';
 import {
   cancelFixedAssetSale,
   createFixedAsset,
@@ -10,17 +10,22 @@ import {
   revalueFixedAsset,
   sellFixedAsset,
   updateFixedAsset,
-} from '../src/services/fixedAssets/fixedAssets';
-import { deleteImport, getImportHistory } from '../src/services/imports/importHistory';
-import { cancelInstalment, recordInstalment } from '../src/services/loans/instalments';
-import { createLoan, deleteLoan, getLoanStatuses, updateLoan } from '../src/services/loans/loans';
+} from '../../src/services/fixedAssets/fixedAssets';
+import { deleteImport, getImportHistory } from '../../src/services/imports/importHistory';
+import { cancelInstalment, recordInstalment } from '../../src/services/loans/instalments';
+import {
+  createLoan,
+  deleteLoan,
+  getLoanStatuses,
+  updateLoan,
+} from '../../src/services/loans/loans';
 import {
   changeLoanRate,
   deleteLoanRevision,
   repayLoanEarly,
-} from '../src/services/loans/revisions';
-import { ACCOUNT_IDS } from './createTestLedger';
-import { importRows } from './importRows';
+} from '../../src/services/loans/revisions';
+import { ACCOUNT_IDS } from '../createTestLedger';
+import { importRows } from '../importRows';
 import {
   applyToItem,
   dateArbitrary,

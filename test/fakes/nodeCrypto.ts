@@ -5,12 +5,12 @@ import {
   getRandomValues,
   randomUUID,
 } from 'node:crypto';
-import { concatBytes } from '../src/domain/bytes';
+import { concatBytes } from '../../src/domain/bytes';
 import {
   AES_NONCE_LENGTH,
   AES_TAG_LENGTH,
   type CryptoProvider,
-} from '../src/platform/CryptoProvider';
+} from '../../src/platform/CryptoProvider';
 
 export const nodeCrypto: CryptoProvider = {
   createUuid: () => randomUUID(),

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { ACCOUNT_TYPES, type Account } from '../src/domain/accounts';
-import { addDays, toIsoMonth } from '../src/domain/dates';
-import { buildLine, type EntryDraft } from '../src/domain/entries';
-import { AppError } from '../src/domain/errors';
-import { sumCents } from '../src/domain/money';
+import { ACCOUNT_TYPES, type Account } from '../../src/domain/accounts';
+import { addDays, toIsoMonth } from '../../src/domain/dates';
+import { buildLine, type EntryDraft } from '../../src/domain/entries';
+import { AppError } from '../../src/domain/errors';
+import { sumCents } from '../../src/domain/money';
 import {
   archiveAccount,
   createAccount,
@@ -11,24 +11,24 @@ import {
   getAccounts,
   unarchiveAccount,
   updateAccount,
-} from '../src/services/accounts/accounts';
-import { createBank, deleteBank, getBanks, renameBank } from '../src/services/accounts/banks';
+} from '../../src/services/accounts/accounts';
+import { createBank, deleteBank, getBanks, renameBank } from '../../src/services/accounts/banks';
 import {
   addBalanceAssertion,
   deleteKnownBalance,
   getKnownBalances,
   setOpeningBalances,
-} from '../src/services/accounts/knownBalances';
-import { removeBudget, saveBudgets } from '../src/services/budget/budgets';
+} from '../../src/services/accounts/knownBalances';
+import { removeBudget, saveBudgets } from '../../src/services/budget/budgets';
 import {
   createEntries,
   deleteEntries,
   recategorizeEntries,
   updateEntry,
-} from '../src/services/entries/entries';
-import type { Ledger } from '../src/services/ledger/Ledger';
-import { redoLastStep, undoLastStep } from '../src/services/ledger/runLedgerCommand';
-import { ACCOUNT_IDS } from './createTestLedger';
+} from '../../src/services/entries/entries';
+import type { Ledger } from '../../src/services/ledger/Ledger';
+import { redoLastStep, undoLastStep } from '../../src/services/ledger/runLedgerCommand';
+import { ACCOUNT_IDS } from '../createTestLedger';
 
 /** One user action. Its arguments are indexes, resolved against the ledger when it runs. */
 export interface LedgerCommand {

@@ -1,4 +1,4 @@
-import type { DateRange } from './dates';
+import type { DateRange } from '../dates';
 
 /** The entries behind a figure. Every condition that is present must hold. */
 export interface JournalDrillDown {

@@ -1,4 +1,4 @@
-import type { OutputFile, UserFiles } from '../src/platform/UserFiles';
+import type { OutputFile, UserFiles } from '../../src/platform/UserFiles';
 
 export interface FakeUserFiles extends UserFiles {
   /** What the picker returns; null models a cancelled pick. `sizeBytes` overrides the length. */

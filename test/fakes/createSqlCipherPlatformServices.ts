@@ -6,7 +6,7 @@ import {
   createSqlCipherStorage,
   type SqliteModule,
   type StorageDirectory,
-} from '../src/platform/expo/createSqlCipherStorage';
+} from '../../src/platform/expo/createSqlCipherStorage';
 import {
   createFakePlatformServices,
   type FakePlatformServices,

@@ -1,4 +1,4 @@
-import { addMonths, type IsoDate } from './dates';
+import { addMonths, type IsoDate } from '../dates';
 
 export interface LoanTerms {
   principalCents: number;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildLoanSchedule, type ScheduleRevision } from './loanSchedule';
-import { sumCents } from './money';
+import { sumCents } from '../money';
 
 const MORTGAGE = {
   principalCents: 200_000_00,

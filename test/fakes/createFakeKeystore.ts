@@ -1,4 +1,4 @@
-import type { BiometricKind, Keystore } from '../src/platform/Keystore';
+import type { BiometricKind, Keystore } from '../../src/platform/Keystore';
 
 export interface FakeKeystore extends Keystore {
   /** Clear it to model a change of the enrolled biometrics. */

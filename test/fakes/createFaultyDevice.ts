@@ -1,4 +1,4 @@
-import type { SqliteDatabase, SqliteModule } from '../src/platform/expo/createSqlCipherStorage';
+import type { SqliteDatabase, SqliteModule } from '../../src/platform/expo/createSqlCipherStorage';
 import { createSqlCipherModule } from './createSqlCipherModule';
 import {
   createSqlCipherPlatformServices,

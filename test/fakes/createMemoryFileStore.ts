@@ -1,4 +1,4 @@
-import type { FileStore } from '../src/platform/AppStorage';
+import type { FileStore } from '../../src/platform/AppStorage';
 
 export function createMemoryFileStore(): FileStore {
   const files = new Map<string, Uint8Array>();

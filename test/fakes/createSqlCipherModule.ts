@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { Database } from '@signalapp/sqlcipher';
-import type { SqlValue } from '../src/db/Db';
-import type { SqliteDatabase, SqliteModule } from '../src/platform/expo/createSqlCipherStorage';
+import type { SqlValue } from '../../src/db/Db';
+import type { SqliteDatabase, SqliteModule } from '../../src/platform/expo/createSqlCipherStorage';
 
 /** Real SQLCipher behind expo-sqlite's API, with its connection cache and foreign keys off. */
 export function createSqlCipherModule(): SqliteModule {

@@ -1,10 +1,10 @@
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
-import { createDbConnection } from '../src/db/createDbConnection';
-import type { Db, DbDriver } from '../src/db/Db';
-import { getRow } from '../src/db/queries';
-import { concatBytes } from '../src/domain/bytes';
-import { AppError } from '../src/domain/errors';
-import type { AppStorage, DatabaseFile, FileStore } from '../src/platform/AppStorage';
+import { createDbConnection } from '../../src/db/createDbConnection';
+import type { Db, DbDriver } from '../../src/db/Db';
+import { getRow } from '../../src/db/queries';
+import { concatBytes } from '../../src/domain/bytes';
+import { AppError } from '../../src/domain/errors';
+import type { AppStorage, DatabaseFile, FileStore } from '../../src/platform/AppStorage';
 import { openSqlJsDriver } from './openSqlJsDriver';
 
 const PASSPHRASE_FIELD_LENGTH = 128;

@@ -1,6 +1,6 @@
 import type { Database } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
-import type { DbDriver, SqlValue } from '../src/db/Db';
+import type { DbDriver, SqlValue } from '../../src/db/Db';
 
 /** An unencrypted in-memory SQLite database, empty or loaded from `fileBytes`. */
 export async function openSqlJsDriver(fileBytes?: Uint8Array): Promise<DbDriver> {

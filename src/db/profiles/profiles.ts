@@ -27,7 +27,7 @@ const COLUMNS: Record<keyof Profile, string> = {
 const FIELDS = Object.keys(COLUMNS) as (keyof Profile)[];
 
 /** The most recently opened profile comes first. */
-export async function selectProfiles(db: Db): Promise<Profile[]> {
+export async function listProfileRows(db: Db): Promise<Profile[]> {
   const rows = await db.getAll<ProfileRow>(
     `SELECT ${FIELDS.map((field) => `${COLUMNS[field]} AS ${field}`).join(', ')}
      FROM profile ORDER BY last_opened_at DESC, name`,

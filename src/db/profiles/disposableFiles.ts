@@ -8,7 +8,7 @@ export async function deleteDisposableFileRow(db: Db, dbFile: string): Promise<v
   await db.run('DELETE FROM disposable_file WHERE db_file = ?', [dbFile]);
 }
 
-export async function selectDisposableFiles(db: Db): Promise<string[]> {
+export async function listDisposableFiles(db: Db): Promise<string[]> {
   const rows = await db.getAll<{ dbFile: string }>('SELECT db_file AS dbFile FROM disposable_file');
   return rows.map((row) => row.dbFile);
 }

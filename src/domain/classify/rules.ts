@@ -1,5 +1,5 @@
-import { findMerchant, type Merchant } from './classify/merchants';
-import { normalizeSearchText } from './text';
+import { findMerchant, type Merchant } from './merchants';
+import { normalizeSearchText } from '../text';
 
 export const MAX_RULE_PATTERN_LENGTH = 200;
 

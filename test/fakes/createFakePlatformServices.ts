@@ -1,7 +1,7 @@
 import { createElement, type ReactElement } from 'react';
-import type { Clock } from '../src/platform/Clock';
-import type { DatePickerProps } from '../src/platform/DatePickerProps';
-import type { PlatformServices, ScreenProtection } from '../src/platform/PlatformServices';
+import type { Clock } from '../../src/platform/Clock';
+import type { DatePickerProps } from '../../src/platform/DatePickerProps';
+import type { PlatformServices, ScreenProtection } from '../../src/platform/PlatformServices';
 import { createFakeKeystore, type FakeKeystore } from './createFakeKeystore';
 import { createFakeUserFiles, type FakeUserFiles } from './createFakeUserFiles';
 import { createMemoryFileStore } from './createMemoryFileStore';
