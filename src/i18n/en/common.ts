@@ -42,6 +42,7 @@ export const common = {
     cancel: 'Keep editing',
   },
   lockedYear: '{{year}} is locked. Its entries are read-only.',
+  goToYear: 'Go to {{year}}',
   crash: {
     title: 'Something went wrong',
     message: 'Foyer could not show this screen. Your saved data is untouched.',

@@ -12,6 +12,7 @@ export const navigation = {
     Accounts: 'Accounts',
   },
   newEntry: 'New entry',
+  newEntryInYear: 'Add in {{year}}',
   yearLocked: 'Year locked',
   settings: 'Settings',
   onlyOnDevice: 'Only on this device',

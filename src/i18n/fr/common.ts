@@ -44,6 +44,7 @@ export const common: typeof english = {
     cancel: 'Continuer la saisie',
   },
   lockedYear: 'L’exercice {{year}} est verrouillé. Ses écritures sont en lecture seule.',
+  goToYear: 'Passer à {{year}}',
   crash: {
     title: 'Un problème est survenu',
     message: 'Foyer n’a pas pu afficher cet écran. Vos données enregistrées sont intactes.',

@@ -14,6 +14,7 @@ export const navigation: typeof english = {
     Accounts: 'Comptes',
   },
   newEntry: 'Nouvelle écriture',
+  newEntryInYear: 'Saisir en {{year}}',
   yearLocked: 'Exercice verrouillé',
   settings: 'Réglages',
   onlyOnDevice: 'Sur cet appareil uniquement',

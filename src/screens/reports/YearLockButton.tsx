@@ -55,7 +55,8 @@ export function YearLockButton(): ReactElement {
 function LockYearSheet({ sheet }: YearSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { id, label: year, endDate } = useFiscalYears().selectedYear;
+  const { selectedYear, selectYear } = useFiscalYears();
+  const { id, label: year, endDate } = selectedYear;
   const hasEnded = useToday() > endDate;
   const showSnackbar = useSnackbar();
   const lock = useLockFiscalYear();
@@ -63,6 +64,12 @@ function LockYearSheet({ sheet }: YearSheetProps): ReactElement {
   const earlierYears = years.slice(0, -1);
   const unclassified = useUnclassifiedSummary({ startDate: years[0]?.startDate, endDate });
   const unclassifiedCount = unclassified.data?.entryCount ?? 0;
+
+  function lockYear(): void {
+    // A locked year stops being the default one, so it needs an explicit selection to stay shown.
+    selectYear(id);
+    lock.run(id, handleLocked);
+  }
 
   function handleLocked(): void {
     sheet.close();
@@ -78,7 +85,7 @@ function LockYearSheet({ sheet }: YearSheetProps): ReactElement {
       confirmLabel={t('reports.lock.confirm', { year, count: years.length })}
       isLoading={lock.isPending}
       error={lock.errorMessage}
-      onConfirm={() => lock.run(id, handleLocked)}
+      onConfirm={lockYear}
     >
       {earlierYears.length > 0 && (
         <Banner

@@ -1,5 +1,6 @@
 import { createTestLedger, postEntry } from '../../../test/createTestLedger';
 import { deleteEntries } from '../entries/entries';
+import { lockFiscalYear } from '../yearLock/yearLock';
 import { getFiscalCalendar } from './fiscalYears';
 
 async function listYearLabels(ledger) {
@@ -40,4 +41,13 @@ it.each([
   await postEntry(ledger, date, 'groceries', 'checking', 100);
 
   expect((await getFiscalCalendar(ledger)).defaultFiscalYearId).toBe(expectedId);
+});
+
+it('defaults to the running year when the last entry is locked', async () => {
+  const ledger = await createTestLedger({ today: '2026-01-09' });
+  await postEntry(ledger, '2025-12-20', 'groceries', 'checking', 100);
+
+  await lockFiscalYear(ledger, 2025);
+
+  expect((await getFiscalCalendar(ledger)).defaultFiscalYearId).toBe(2026);
 });

@@ -1,13 +1,18 @@
 import type { Db } from '../../db/Db';
 import { getLedgerDates, replaceFiscalYears, type LedgerDates } from '../../db/ledger/fiscalYears';
 import { getEarlierDate, type IsoDate } from '../../domain/dates';
-import { buildFiscalYears, getFiscalYearId, type FiscalYear } from '../../domain/fiscalYears';
+import {
+  buildFiscalYears,
+  getFiscalYearId,
+  isDateLocked,
+  type FiscalYear,
+} from '../../domain/fiscalYears';
 import { getToday, type Ledger } from './Ledger';
 
 export interface FiscalCalendar {
   /** Oldest first. The running year is always there, even before its first entry. */
   fiscalYears: FiscalYear[];
-  /** The year to show first: that of the latest entry, or the running year if that is earlier. */
+  /** The year to show first: the latest entry's, unless that entry is locked or after today. */
   defaultFiscalYearId: number;
   /** The last day of the last locked year. */
   lockedThroughDate: IsoDate | null;
@@ -17,9 +22,10 @@ export async function getFiscalCalendar(ledger: Ledger): Promise<FiscalCalendar>
   const dates = await getLedgerDates(ledger.db);
   const today = getToday(ledger);
   const latestDate = getEarlierDate(dates.lastEntryDate ?? today, today);
+  const defaultDate = isDateLocked(latestDate, dates.lockedThroughDate) ? today : latestDate;
   return {
     fiscalYears: buildCoveringYears(ledger, dates, [today]),
-    defaultFiscalYearId: getFiscalYearId(latestDate, ledger.fiscalYearStartMonth),
+    defaultFiscalYearId: getFiscalYearId(defaultDate, ledger.fiscalYearStartMonth),
     lockedThroughDate: dates.lockedThroughDate,
   };
 }
