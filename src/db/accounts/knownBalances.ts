@@ -52,6 +52,18 @@ export async function hasKnownBalanceRow(db: Db): Promise<boolean> {
   return (await findRow(db, 'SELECT 1 FROM known_balance LIMIT 1')) !== null;
 }
 
+/** The imported accounts, and the cash accounts in use, that have no known balance. */
+export async function listAccountIdsWithoutKnownBalance(db: Db): Promise<number[]> {
+  const rows = await db.getAll<{ id: number }>(
+    `SELECT id FROM account AS a
+     WHERE id NOT IN (SELECT account_id FROM known_balance) AND role IS NULL
+       AND (id IN (SELECT account_id FROM import_batch)
+         OR (is_cash AND EXISTS (SELECT 1 FROM account_month_total
+                                 WHERE account_id = a.id AND line_count > 0)))`,
+  );
+  return rows.map(({ id }) => id);
+}
+
 // Most statements close at a month's end, so the sum goes back from there and reads no line.
 async function listKnownBalancesWhere(db: Db, condition: string): Promise<KnownBalanceRow[]> {
   const rows = await db.getAll<KnownBalanceRow>(

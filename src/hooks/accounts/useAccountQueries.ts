@@ -3,7 +3,11 @@ import type { DateRange } from '../../domain/dates';
 import type { KnownBalance } from '../../domain/openingEntries';
 import { getRecentAccountIds, getTotalsByAccount } from '../../services/accounts/accounts';
 import { getBanks } from '../../services/accounts/banks';
-import { getKnownBalances, hasKnownBalance } from '../../services/accounts/knownBalances';
+import {
+  getAccountIdsWithoutKnownBalance,
+  getKnownBalances,
+  hasKnownBalance,
+} from '../../services/accounts/knownBalances';
 import { useLedgerQuery, type LedgerQuery } from '../ledger/useLedgerQuery';
 
 export function useBanks(): LedgerQuery<Bank[]> {
@@ -28,4 +32,8 @@ export function useKnownBalances(): LedgerQuery<KnownBalance[]> {
 
 export function useHasKnownBalance(): LedgerQuery<boolean> {
   return useLedgerQuery(['hasKnownBalance'], hasKnownBalance);
+}
+
+export function useAccountIdsWithoutKnownBalance(): LedgerQuery<number[]> {
+  return useLedgerQuery(['accountIdsWithoutKnownBalance'], getAccountIdsWithoutKnownBalance);
 }

@@ -88,6 +88,7 @@ export const accounts = {
     title: 'Opening balances',
     prompt: 'Set your opening balances',
     promptHint: 'So that totals match your bank',
+    missing: 'Still missing: {{names}}',
     intro:
       'For each account, give a balance that you know, on any date. Foyer works out the rest, even when you import older statements later.',
     addAccount: 'Add a bank account',

@@ -91,6 +91,7 @@ export const accounts: typeof english = {
     title: 'Soldes d’ouverture',
     prompt: 'Saisissez vos soldes d’ouverture',
     promptHint: 'Pour des totaux conformes à votre banque',
+    missing: 'Reste à saisir : {{names}}',
     intro:
       'Pour chaque compte, indiquez un solde connu, à la date de votre choix. Foyer en déduit le reste, même si vous importez ensuite des relevés plus anciens.',
     addAccount: 'Ajouter un compte bancaire',

@@ -5,14 +5,14 @@ import { CategoryIcon } from '../../components/CategoryIcon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 
-export function OpeningBalancesLink(): ReactElement {
+export function OpeningBalancesLink({ hint }: { hint?: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <ListGroup>
       <ListRow
         title={t('accounts.balances.prompt')}
-        subtitle={t('accounts.balances.promptHint')}
+        subtitle={hint ?? t('accounts.balances.promptHint')}
         leading={<CategoryIcon icon="wallet" color="teal" />}
         onPress={() => navigation.navigate('OpeningBalances')}
       />

@@ -1,6 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { postEntry } from '../../../test/createTestLedger';
+import { ACCOUNT_IDS, postEntry } from '../../../test/createTestLedger';
+import { importRows } from '../../../test/importRows';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { setOpeningBalances } from '../../services/accounts/knownBalances';
+import { lockFiscalYear } from '../../services/yearLock/yearLock';
 
 async function postTwoYears(ledger) {
   await postEntry(ledger, '2025-03-01', 'checking', 'salaries', 200_000);
@@ -29,4 +32,24 @@ it('shows the figures of the month that the arrows select', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Previous month' }));
 
   expect(screen.getByRole('button', { name: /Money in.*\+€2,500\.00/ })).toBeOnTheScreen();
+});
+
+it('names the imported accounts that have no opening balance', async () => {
+  await renderProfileApp(async (ledger) => {
+    await setOpeningBalances(ledger, [
+      { accountId: ACCOUNT_IDS.checking, date: '2026-06-01', balanceCents: 100_000 },
+    ]);
+    await importRows(ledger, ACCOUNT_IDS.savings, [['2026-06-10', 9000, 'VIR COMPTE JOINT']]);
+  });
+
+  expect(await screen.findByText('Still missing: Savings')).toBeOnTheScreen();
+});
+
+it('offers the budget in a new year that has no entry yet', async () => {
+  await renderProfileApp(async (ledger) => {
+    await postEntry(ledger, '2025-12-20', 'groceries', 'checking', 4_250);
+    await lockFiscalYear(ledger, 2025);
+  });
+
+  expect(await screen.findByText('Are you on track?')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { useFiscalYears } from '../../contexts/LedgerContext';
 import { hasCashFlow, type Dashboard } from '../../domain/reports/dashboard';
 import { useDashboard } from '../../hooks/dashboard/useDashboard';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
@@ -37,6 +38,8 @@ export function DashboardScreen(): ReactElement {
 }
 
 function DashboardCards({ dashboard }: { dashboard: Dashboard }): ReactElement {
+  const { fiscalYears, selectedYear } = useFiscalYears();
+  const hasEarlierYear = fiscalYears.some(({ id }) => id < selectedYear.id);
   return (
     <>
       {hasActivity(dashboard) ? (
@@ -58,6 +61,7 @@ function DashboardCards({ dashboard }: { dashboard: Dashboard }): ReactElement {
           <DashboardRow>
             <ClassifyPrompt />
           </DashboardRow>
+          {hasEarlierYear && <PlanningRow />}
         </>
       )}
       <DashboardRow>

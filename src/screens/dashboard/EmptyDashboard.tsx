@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { useFiscalYears } from '../../contexts/LedgerContext';
-import { OpeningBalancesLink } from '../accounts/OpeningBalancesLink';
+import { OpeningBalancesPrompt } from './OpeningBalancesPrompt';
 
 export function EmptyDashboard(): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function EmptyDashboard(): ReactElement {
           onPress: () => navigation.navigate('EntryEditor'),
         }}
       />
-      <OpeningBalancesLink />
+      <OpeningBalancesPrompt />
     </>
   );
 }

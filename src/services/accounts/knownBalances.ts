@@ -1,6 +1,7 @@
 import {
   deleteKnownBalanceById,
   hasKnownBalanceRow,
+  listAccountIdsWithoutKnownBalance,
   listKnownBalanceRows,
   saveKnownBalance,
 } from '../../db/accounts/knownBalances';
@@ -30,6 +31,10 @@ export async function getKnownBalances(ledger: Ledger): Promise<KnownBalance[]> 
 
 export function hasKnownBalance(ledger: Ledger): Promise<boolean> {
   return hasKnownBalanceRow(ledger.db);
+}
+
+export function getAccountIdsWithoutKnownBalance(ledger: Ledger): Promise<number[]> {
+  return listAccountIdsWithoutKnownBalance(ledger.db);
 }
 
 export function setOpeningBalances(ledger: Ledger, inputs: readonly BalanceInput[]): Promise<void> {
