@@ -5,9 +5,9 @@ import { getRow, insertRow } from '../queries';
 
 export function listAccountLinks(db: Db): Promise<AccountLink[]> {
   return db.getAll(
-    `SELECT account_id AS accountId, 'loan' AS use, name FROM loan
-     UNION ALL SELECT account_id, 'fixedAsset', name FROM fixed_asset
-     UNION ALL SELECT paying_account_id, 'loanPayment', name FROM loan`,
+    `SELECT account_id AS accountId, 'loan' AS use, id AS ownerId, name FROM loan
+     UNION ALL SELECT account_id, 'fixedAsset', id, name FROM fixed_asset
+     UNION ALL SELECT paying_account_id, 'loanPayment', id, name FROM loan`,
   );
 }
 

@@ -5,7 +5,8 @@ import { canReceiveStatement } from '../imports/importBatch';
 export interface AccountLink {
   accountId: number;
   use: 'loan' | 'loanPayment' | 'fixedAsset';
-  /** The name of the loan or asset. */
+  /** The id and the name of the loan or asset. */
+  ownerId: number;
   name: string;
 }
 

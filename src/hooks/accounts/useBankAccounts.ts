@@ -5,12 +5,17 @@ import { useAccountLinks } from '../linkedAccounts/useLinkedAccounts';
 
 const GROUP_SEED_KEYS = ['cashAndSavings', 'fixedAssets', 'loans'];
 
-/** The accounts whose balance the user can read on a statement, cash accounts first. */
+/** The accounts whose balance the user can read on a statement, cash accounts first, then the card. */
 export function useBankAccounts(): NamedAccount[] {
   const { accounts } = useAccounts();
   const links = useAccountLinks();
   return accounts
     .filter((account) => isUsablePaymentAccount(account, links))
     .filter(({ seedKey }) => !GROUP_SEED_KEYS.includes(seedKey ?? ''))
-    .sort((first, second) => Number(second.isCash) - Number(first.isCash));
+    .sort((first, second) => getSortRank(first) - getSortRank(second));
+}
+
+function getSortRank({ isCash, seedKey }: NamedAccount): number {
+  if (isCash) return 0;
+  return seedKey === 'creditCard' ? 1 : 2;
 }

@@ -62,6 +62,8 @@ export const accounts = {
     amountOwed: 'Amount owed',
     yearTotal: 'Total in {{year}}',
     entries: 'See the entries',
+    openLoan: 'See the loan',
+    openFixedAsset: 'See the asset',
     addChild: 'Add a sub-account',
     archive: 'Archive',
     archiveHint: 'Hides it from lists; reports keep it',

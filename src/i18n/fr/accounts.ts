@@ -64,6 +64,8 @@ export const accounts: typeof english = {
     amountOwed: 'Montant dû',
     yearTotal: 'Total {{year}}',
     entries: 'Voir les écritures',
+    openLoan: 'Voir l’emprunt',
+    openFixedAsset: 'Voir le bien',
     addChild: 'Ajouter un sous-compte',
     archive: 'Archiver',
     archiveHint: 'Le retire des listes ; les rapports le conservent',

@@ -18,10 +18,12 @@ import type { DateRange } from '../../domain/dates';
 import { useDeleteAccount, useSetAccountArchived } from '../../hooks/accounts/useAccountMutations';
 import { useAccountTotals, useBanks } from '../../hooks/accounts/useAccountQueries';
 import { useBankAccounts } from '../../hooks/accounts/useBankAccounts';
+import { useAccountLinks } from '../../hooks/linkedAccounts/useLinkedAccounts';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useOpenJournal } from '../../navigation/useOpenJournal';
 import { useSheet } from '../shared/useSheet';
 import { AccountEditorSheet } from './AccountEditorSheet';
+import { AccountOwnerRow } from './AccountOwnerRow';
 import { KnownBalanceList } from './KnownBalanceList';
 import type { NewAccountSubject } from './useAccountForm';
 
@@ -46,6 +48,9 @@ function AccountDetail({ account }: { account: NamedAccount }): ReactElement {
   const { startDate, endDate } = useFiscalYears().selectedYear;
   const range = isBalanceSheetType(account.type) ? {} : { startDate, endDate };
   const isBankAccount = useBankAccounts().some(({ id }) => id === account.id);
+  const ownerLink = useAccountLinks().find(
+    ({ accountId, use }) => accountId === account.id && use !== 'loanPayment',
+  );
   const editor = useSheet<NamedAccount | NewAccountSubject>();
 
   return (
@@ -67,12 +72,13 @@ function AccountDetail({ account }: { account: NamedAccount }): ReactElement {
       )}
       {account.role && <Banner message={t('accounts.detail.systemNotice')} />}
       <ListGroup>
+        {ownerLink && <AccountOwnerRow link={ownerLink} />}
         <ListRow
           title={t('accounts.detail.entries')}
           leading={<CategoryIcon icon="receipt" color="blue" />}
           onPress={() => openJournal({ accountIds: [account.id], range })}
         />
-        {!account.role && !account.isArchived && (
+        {!account.role && !ownerLink && !account.isArchived && (
           <ListRow
             title={t('accounts.detail.addChild')}
             leading={<CategoryIcon icon="add" color="violet" />}
@@ -81,7 +87,7 @@ function AccountDetail({ account }: { account: NamedAccount }): ReactElement {
         )}
       </ListGroup>
       {isBankAccount && <KnownBalanceList account={account} />}
-      {!account.role && <RemovalActions account={account} />}
+      {!account.role && !ownerLink && <RemovalActions account={account} />}
       {editor.subject && (
         <AccountEditorSheet
           key={editor.key}

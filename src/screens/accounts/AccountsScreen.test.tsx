@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { getBalance } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { addFixedAsset, addLoan } from '../../../test/wealthFixtures';
 
 async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
@@ -29,4 +30,18 @@ it('sets an overdrawn opening balance from the empty dashboard', async () => {
 
   await screen.findByText('Opening balance set');
   expect(await getBalance(ledger, 'checking')).toBe(-125_050);
+});
+
+it.each([
+  ['loan', addLoan, /^Mortgage/, 'Payments made'],
+  ['asset', addFixedAsset, /^Car\b(?! )/, 'Update the value'],
+])('opens the %s that an account belongs to', async (owner, addOwner, name, expectedText) => {
+  await renderProfileApp(addOwner);
+  await userEvent.press(screen.getByRole('tab', { name: 'Wealth' }));
+  await userEvent.press(await screen.findByRole('tab', { name: 'Accounts' }));
+  await pressButton(name);
+
+  await pressButton(new RegExp(`^See the ${owner}`));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

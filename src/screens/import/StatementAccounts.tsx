@@ -4,12 +4,12 @@ import { Banner } from '../../components/Banner';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatters } from '../../contexts/FormattersContext';
-import { canReceiveStatement } from '../../domain/imports/importBatch';
 import {
   countStatementRows,
   hasProfileCurrency,
   type Statement,
 } from '../../domain/imports/statement';
+import { useBankAccounts } from '../../hooks/accounts/useBankAccounts';
 import type { FileSelection } from '../../hooks/imports/useImportFlow';
 import { AccountField } from '../shared/AccountField';
 
@@ -24,6 +24,7 @@ const VISIBLE_DIGIT_COUNT = 4;
 export function StatementAccounts({ selection, onSelect }: StatementAccountsProps): ReactElement {
   const { t } = useTranslation();
   const { currency } = useFormatters();
+  const bankAccounts = useBankAccounts();
   const { file, accountIds } = selection;
   const hasSeveral = file.statements.length > 1;
 
@@ -51,7 +52,7 @@ export function StatementAccounts({ selection, onSelect }: StatementAccountsProp
               variant="row"
               label={t('imports.accounts.label')}
               types={statement.isCreditCard ? ['liability', 'asset'] : ['asset', 'liability']}
-              filter={canReceiveStatement}
+              filter={(account) => bankAccounts.includes(account)}
               value={accountId}
               onChange={(id) => onSelect(index, id)}
             />
