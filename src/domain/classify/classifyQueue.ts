@@ -1,6 +1,7 @@
 import { isBalanceSheetType, type Account } from '../accounts';
 import { groupByKey, indexById } from '../collections';
 import { sumCents } from '../money';
+import { hasLoanKeyword } from './keywords';
 import { getMerchantName, type Merchant } from './merchants';
 import type { Suggestion, SuggestionSubject } from './suggestions';
 import {
@@ -34,6 +35,8 @@ export interface MerchantGroup {
   /** Null when no rule could tell these entries from other merchants'. */
   rulePattern: string | null;
   isRememberedByDefault: boolean;
+  /** These debits read like instalments, yet match no recorded loan and have no suggestion. */
+  isPossibleLoan: boolean;
 }
 
 export interface TransferProposal extends TransferPair {
@@ -134,6 +137,7 @@ function groupByMerchant(entries: readonly MerchantEntry[], suggest: Suggester):
       rulePattern: merchant?.text ?? null,
       isRememberedByDefault:
         groupEntries.length > 1 && !hasOppositeGroup && !suggestion?.isContested,
+      isPossibleLoan: amountCents < 0 && !suggestion && hasLoanKeyword(description),
     };
   });
 }

@@ -5,6 +5,7 @@ import { parseTerms } from './labelVocabulary';
 import { isCashWithdrawal } from './merchants';
 
 const MAX_KEYWORD_WORD_COUNT = 3;
+const LOAN_PATTERN = /\b(pret|emprunt|credit (immo|immobilier|auto)|mortgage|loan)\b/;
 const INCOME_SEED_KEYS = indexKeywords(INCOME_KEYWORDS);
 const EXPENSE_SEED_KEYS = indexKeywords(EXPENSE_KEYWORDS);
 
@@ -14,6 +15,11 @@ export function findKeywordSeedKey(description: string, isMoneyIn: boolean): See
   const words = normalizeSearchText(description).match(/[a-z0-9]+/g) ?? [];
   const incomeSeedKey = isMoneyIn ? findFirstKeyword(INCOME_SEED_KEYS, words) : undefined;
   return incomeSeedKey ?? findFirstKeyword(EXPENSE_SEED_KEYS, words);
+}
+
+/** Whether a label reads like a loan instalment: "ECHEANCE PRET 0012345". */
+export function hasLoanKeyword(description: string): boolean {
+  return LOAN_PATTERN.test(normalizeSearchText(description));
 }
 
 /** The leftmost keyword wins ("CAFE DU THEATRE"), and the longest of those ("UBER EATS"). */

@@ -14,6 +14,7 @@ export const classify = {
     suggested: 'Suggested',
     confirm: 'Classify {{name}}',
     remember: 'Remember for “{{pattern}}”',
+    loanHint: 'Is this a loan? Add it, and Foyer separates the principal from the interest.',
     hint: 'Tap an entry to classify it on its own, or split it between several categories.',
     split: 'Split',
     splitLabel: 'Split {{description}}',
@@ -30,7 +31,7 @@ export const classify = {
     message: 'Every entry has its category, so your reports are up to date.',
     lockedTitle: 'Nothing to classify here',
     dashboard: 'See the dashboard',
-    rules: 'Manage rules',
+    import: 'Import another statement',
   },
   rules: {
     title: 'Rules',

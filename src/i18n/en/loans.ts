@@ -46,6 +46,9 @@ export const loans = {
     review: 'Review',
     accept_one: 'Split the payment',
     accept_other: 'Split {{count, number}} payments',
+    reject_one: 'Classify the unticked debit',
+    reject_other: 'Classify the {{count, number}} unticked debits',
+    sheetHint: 'Untick any debit that is not a loan payment.',
     sheetTitle: 'Loan payments',
   },
   editor: {

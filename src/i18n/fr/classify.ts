@@ -17,6 +17,7 @@ export const classify: typeof english = {
     suggested: 'Suggéré',
     confirm: 'Classer {{name}}',
     remember: 'Mémoriser pour « {{pattern}} »',
+    loanHint: 'C’est un emprunt ? Ajoutez-le : Foyer séparera le capital des intérêts.',
     hint: 'Touchez une écriture pour la classer seule, ou ventilez-la entre plusieurs catégories.',
     split: 'Ventiler',
     splitLabel: 'Ventiler {{description}}',
@@ -33,7 +34,7 @@ export const classify: typeof english = {
     message: 'Chaque écriture a sa catégorie : vos rapports sont à jour.',
     lockedTitle: 'Rien à classer ici',
     dashboard: 'Voir la synthèse',
-    rules: 'Gérer les règles',
+    import: 'Importer un autre relevé',
   },
   rules: {
     title: 'Règles',

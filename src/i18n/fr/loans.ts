@@ -48,6 +48,9 @@ export const loans: typeof english = {
     review: 'Vérifier',
     accept_one: 'Ventiler l’échéance',
     accept_other: 'Ventiler {{count, number}} échéances',
+    reject_one: 'Classer le débit décoché',
+    reject_other: 'Classer les {{count, number}} débits décochés',
+    sheetHint: 'Décochez les débits qui ne sont pas des échéances.',
     sheetTitle: 'Échéances d’emprunt',
   },
   editor: {

@@ -26,8 +26,8 @@ export function AllClassifiedState({
         onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Dashboard' })),
       }}
       secondaryAction={{
-        label: t('classify.done.rules'),
-        onPress: () => navigation.navigate('Rules'),
+        label: t('classify.done.import'),
+        onPress: () => navigation.dispatch(StackActions.replace('Import')),
       }}
     />
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,7 @@ const SNACKBAR_CLEARANCE = 80;
 
 export function ClassifyList({ queue, drafts, onChangeDraft }: ClassifyListProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const sheetPadding = useSheetPadding('footer');
   const classify = useClassifyEntries();
   const decline = useDeclineTransfer();
@@ -61,6 +63,7 @@ export function ClassifyList({ queue, drafts, onChangeDraft }: ClassifyListProps
         draft={drafts.get(item.key)}
         onOpen={() => entriesSheet.open(item)}
         onPickAccount={() => picker.open(item)}
+        onAddLoan={() => navigation.navigate('LoanEditor')}
         onRememberChange={(isRemembered) => onChangeDraft(item.key, { isRemembered })}
         onConfirm={(choice) => classify.run({ choices: [choice] })}
       />

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { ACCOUNT_IDS, getBalance } from '../../../test/createTestLedger';
 import { importRows } from '../../../test/importRows';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { addLoan } from '../../../test/wealthFixtures';
 import { getRules } from '../../services/classify/rules';
 
 async function pressButton(name) {
@@ -55,4 +56,41 @@ it('lists both sides of a declined transfer as merchants', async () => {
   await pressButton('Not a transfer');
   expect(await screen.findByText('Livret')).toBeOnTheScreen();
   expect(screen.getByText('Compte Joint')).toBeOnTheScreen();
+});
+
+it('opens the next import from the finished state', async () => {
+  await openClassify();
+  await pressButton('Accept all suggestions');
+
+  await pressButton('Import another statement');
+
+  expect(await screen.findByText('Choose a bank statement')).toBeOnTheScreen();
+});
+
+it('gives a category to a debit that only resembles an instalment', async () => {
+  const { ledger } = await renderProfileApp(async (newLedger) => {
+    await addLoan(newLedger);
+    await importRows(newLedger, ACCOUNT_IDS.checking, [['2026-06-06', -995_00, 'CB VETERINAIRE']]);
+  });
+  await pressButton('Classify');
+  await pressButton('Review');
+  await userEvent.press(await screen.findByRole('checkbox'));
+  await pressButton('Classify the unticked debit');
+  await userEvent.paste(await screen.findByPlaceholderText(/^Search/), 'Pets');
+
+  await userEvent.press(await screen.findByRole('radio', { name: /^Pets/ }));
+
+  await screen.findByText('All classified');
+  expect(await getBalance(ledger, 'pets')).toBe(995_00);
+});
+
+it('offers to add the loan behind an unmatched instalment', async () => {
+  await renderProfileApp((ledger) =>
+    importRows(ledger, ACCOUNT_IDS.checking, [['2026-06-05', -995_09, 'ECHEANCE PRET 0012345']]),
+  );
+  await pressButton('Classify');
+
+  await pressButton('Add a loan');
+
+  expect(await screen.findByText('New loan')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { Icon } from '../../components/Icon';
@@ -28,6 +29,7 @@ interface MerchantGroupCardProps {
   draft: GroupDraft | undefined;
   onOpen: () => void;
   onPickAccount: () => void;
+  onAddLoan: () => void;
   onRememberChange: (isRemembered: boolean) => void;
   onConfirm: (choice: AccountChoice) => void;
 }
@@ -37,6 +39,7 @@ export function MerchantGroupCard({
   draft,
   onOpen,
   onPickAccount,
+  onAddLoan,
   onRememberChange,
   onConfirm,
 }: MerchantGroupCardProps): ReactElement {
@@ -124,11 +127,19 @@ export function MerchantGroupCard({
           />
         </View>
       )}
+      {group.isPossibleLoan && (
+        <Banner
+          message={t('classify.group.loanHint')}
+          action={{ label: t('loans.addLoan'), onPress: onAddLoan }}
+          style={styles.loanHint}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  loanHint: { marginBottom: spacing.md },
   lastRow: { paddingBottom: spacing.md },
   rememberRow: { paddingTop: 2 },
   rememberText: { flex: 1, paddingVertical: spacing.sm },

@@ -3,14 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AmountText } from '../../components/AmountText';
+import { AppText } from '../../components/AppText';
 import { BottomSheet, type SheetProps } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { useFormatters } from '../../contexts/FormattersContext';
 import type { InstalmentProposal } from '../../domain/loans/instalmentSplits';
+import { useClassifyEntries } from '../../hooks/classify/useClassify';
 import { useAcceptInstalmentSplits } from '../../hooks/loans/useLoanMutations';
 import { spacing } from '../../theme';
+import { AccountPickerSheet } from '../shared/AccountPickerSheet';
 import { ErrorBanner } from '../shared/ErrorBanner';
+import { useSheet } from '../shared/useSheet';
 import { useToggleSet } from '../shared/useToggleSet';
 import { SplitStatistics } from './SplitStatistics';
 
@@ -18,7 +22,7 @@ interface ProposalReviewSheetProps extends Omit<SheetProps, 'title'> {
   proposals: readonly InstalmentProposal[];
 }
 
-/** Lets the user leave out the debits that are not instalments. */
+/** Lets the user leave out the debits that are not instalments, and give them a category. */
 export function ProposalReviewSheet({
   proposals,
   ...sheetProps
@@ -26,18 +30,32 @@ export function ProposalReviewSheet({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const acceptSplits = useAcceptInstalmentSplits();
+  const classify = useClassifyEntries({ hasInlineError: true });
+  const picker = useSheet();
   const [excludedIds, toggleEntry] = useToggleSet<number>([]);
   const selection = proposals.filter(({ entryId }) => !excludedIds.has(entryId));
   const selectedIds = selection.map(({ entryId }) => entryId);
+  const rejectedIds = proposals
+    .filter(({ entryId, isUnclassified }) => isUnclassified && excludedIds.has(entryId))
+    .map(({ entryId }) => entryId);
+
+  function classifyRejected(accountId: number): void {
+    classify.run({ choices: [{ entryIds: rejectedIds, accountId }] }, sheetProps.onClose);
+  }
 
   return (
     <BottomSheet
       {...sheetProps}
       isList
       title={t('loans.proposals.sheetTitle')}
+      header={
+        <AppText variant="footnote" color="textMuted" style={styles.hint}>
+          {t('loans.proposals.sheetHint')}
+        </AppText>
+      }
       footer={
         <>
-          <ErrorBanner message={acceptSplits.errorMessage} />
+          <ErrorBanner message={acceptSplits.errorMessage ?? classify.errorMessage} />
           <SplitStatistics splits={selection} />
           <Button
             label={t('loans.proposals.accept', { count: selection.length })}
@@ -45,6 +63,14 @@ export function ProposalReviewSheet({
             isLoading={acceptSplits.isPending}
             onPress={() => acceptSplits.run(selectedIds, sheetProps.onClose)}
           />
+          {rejectedIds.length > 0 && (
+            <Button
+              variant="secondary"
+              label={t('loans.proposals.reject', { count: rejectedIds.length })}
+              isLoading={classify.isPending}
+              onPress={() => picker.open()}
+            />
+          )}
         </>
       }
     >
@@ -64,10 +90,18 @@ export function ProposalReviewSheet({
           />
         )}
       />
+      <AccountPickerSheet
+        isVisible={picker.isVisible}
+        onClose={picker.close}
+        title={t('classify.group.choose')}
+        value={null}
+        onSelect={classifyRejected}
+      />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.xs },
   list: { paddingBottom: spacing.md },
 });
