@@ -1,7 +1,8 @@
 import type { DateRange, IsoDate } from '../../domain/dates';
 import type { ImportedLine, UnlinkedLine } from '../../domain/imports/matchRows';
 import type { StatementRow } from '../../domain/imports/statement';
-import type { Db } from '../Db';
+import { LOCKED_THROUGH_DATE } from '../classify/unclassifiedEntries';
+import type { Db, SqlValue } from '../Db';
 import { insertRows } from '../queries';
 
 /** A statement row, as the identity of the line that stands for it. */
@@ -51,15 +52,36 @@ export function listUnlinkedLines(
 }
 
 export function listEntryBankRows(db: Db, entryId: number): Promise<BankRow[]> {
-  return listBankRowsWhere(db, 'e.id = ?', entryId);
+  return listBankRowsWhere(db, 'e.id = ?', [entryId]);
 }
 
 /** The rows of other imports that are linked to the entries of this one. */
 export function listSharedBankRows(db: Db, batchId: number): Promise<BankRow[]> {
-  return listBankRowsWhere(db, 'e.import_batch_id = ?1 AND r.import_batch_id <> ?1', batchId);
+  return listBankRowsWhere(db, 'e.import_batch_id = ?1 AND r.import_batch_id <> ?1', [batchId]);
 }
 
-async function listBankRowsWhere(db: Db, condition: string, id: number): Promise<BankRow[]> {
+/** The unlocked rows in `range` that are linked to a transfer of another date. */
+export function listRedatedTransferRows(
+  db: Db,
+  accountId: number,
+  { startDate, endDate }: DateRange,
+): Promise<BankRow[]> {
+  return listBankRowsWhere(
+    db,
+    `e.id IN (
+       SELECT entry_id FROM bank_row CROSS JOIN entry_line USING (id)
+       WHERE bank_row.account_id = ?1 AND line_date <> bank_row.date AND line_date BETWEEN ?2 AND ?3
+     ) AND e.movement_cents = 0 AND r.account_id = ?1 AND r.is_linked
+       AND min(r.date, r.line_date) > ${LOCKED_THROUGH_DATE}`,
+    [accountId, startDate, endDate],
+  );
+}
+
+async function listBankRowsWhere(
+  db: Db,
+  condition: string,
+  params: SqlValue[],
+): Promise<BankRow[]> {
   const rows = await db.getAll<BankRow>(
     `SELECT r.id AS lineId, r.line_date AS lineDate, r.import_batch_id AS importBatchId,
        r.account_id AS accountId, r.date, r.amount_cents AS amountCents, r.description,
@@ -68,7 +90,7 @@ async function listBankRowsWhere(db: Db, condition: string, id: number): Promise
      CROSS JOIN entry_line AS l ON l.entry_id = e.id
      CROSS JOIN bank_row AS r ON r.id = l.id
      WHERE ${condition}`,
-    [id],
+    params,
   );
   return rows.map((row) => ({ ...row, isLinked: Boolean(row.isLinked) }));
 }

@@ -71,6 +71,21 @@ export async function findOppositeRows(
   return pairs.map(([row]) => row);
 }
 
+/**
+ * Pairs rows with the linked lines that they are nearer to than the row that each one holds. In
+ * `heldRows`, `date` is the bank's and `lineDate` the line's.
+ */
+export async function findNearerRows<HeldRow extends Movement & { lineDate: IsoDate }>(
+  rows: readonly StatementRow[],
+  heldRows: readonly HeldRow[],
+): Promise<[StatementRow, HeldRow][]> {
+  const lines = heldRows.map((heldRow) => ({ ...heldRow, date: heldRow.lineDate, heldRow }));
+  const pairs = await pairNearest(rows, lines, buildAmountKey, MATCH_WINDOW_DAYS);
+  return pairs
+    .filter(([row, line]) => countDays(row, line) < countDays(line.heldRow, line))
+    .map(([row, { heldRow }]) => [row, heldRow]);
+}
+
 /** Pairs rows with lines one to one, the surest evidence first. Keyed by row number. */
 export async function matchRows(input: MatchInput): Promise<Map<number, RowMatch>> {
   const matches = new Map<number, RowMatch>();
@@ -116,7 +131,7 @@ export async function matchRows(input: MatchInput): Promise<Map<number, RowMatch
 }
 
 /** Pairs rows and lines of equal key, same-day pairs first, then one day apart, and so on. */
-async function pairNearest<Line extends BookLine>(
+async function pairNearest<Line extends Movement>(
   rows: readonly StatementRow[],
   lines: readonly Line[],
   buildKey: KeyBuilder,
@@ -160,6 +175,6 @@ function isSimilarAmount(amountCents: number, line: BookLine, input: MatchInput)
   );
 }
 
-function countDays(row: StatementRow, line: BookLine): number {
+function countDays(row: Movement, line: Movement): number {
   return Math.abs(toDayNumber(row.date) - toDayNumber(line.date));
 }

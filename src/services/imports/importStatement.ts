@@ -16,7 +16,7 @@ import type { CryptoProvider } from '../../platform/CryptoProvider';
 import { getToday, type Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
 import { type AccountStatement, groupByAccount, previewAccount } from './previewImport';
-import { createRowEntries, type ImportContext, linkRows } from './writeRows';
+import { createRowEntries, type ImportContext, linkRows, relinkTransfers } from './writeRows';
 
 /**
  * Imports every statement of a file as one transaction and one undo step. The rows are matched
@@ -76,8 +76,13 @@ async function importAccount(
     rowCount: writtenRows.length,
     duplicateCount: counts.duplicateCount,
   });
-  await linkRows(db, context, { id, accountId }, linkedRows);
-  const unclassifiedCount = await createRowEntries(db, context, { id, accountId }, createdRows);
+  const batch = { id, accountId };
+  const newRows = createdRows.filter(({ flag }) => flag.kind === 'new');
+  const relinkedRowNumbers = await relinkTransfers(db, context, batch, newRows);
+  await linkRows(db, context, batch, linkedRows);
+  const postedRows = createdRows.filter(({ rowNumber }) => !relinkedRowNumbers.has(rowNumber));
+  const unclassifiedCount =
+    relinkedRowNumbers.size + (await createRowEntries(db, context, batch, postedRows));
 
   if (csvMapping) await saveCsvMapping(db, accountId, csvMapping);
   if (balance) {

@@ -1,4 +1,4 @@
-import { classifyByDescription } from '../../../test/classifyQueue';
+import { classifyByDescription, listGroups, listProposals } from '../../../test/classifyQueue';
 import {
   ACCOUNT_IDS,
   createTestLedger,
@@ -105,5 +105,29 @@ describe('a transfer that both statements hold', () => {
     await lockFiscalYear(ledger, 2025);
     await deleteImport(ledger, 1);
     expect(await getBalance(ledger, 'savings')).toBe(30000);
+  });
+});
+
+describe('a weekly transfer linked to the row of another week', () => {
+  async function importOutOfOrder() {
+    const ledger = await createTestLedger();
+    await importRows(ledger, checking, [['2026-03-02', -5000, 'VIR LIVRET']]);
+    await classifyByDescription(ledger, 'VIR LIVRET', savings);
+    await importRows(ledger, savings, [['2026-03-09', 5000, 'VIR RECU']]);
+    await importRows(ledger, savings, [['2026-03-02', 5000, 'VIR RECU']]);
+    return ledger;
+  }
+
+  it('gives that row back when its own arrives', async () => {
+    const ledger = await importOutOfOrder();
+    expect(await listGroups(ledger)).toMatchObject([{ entries: [{ date: '2026-03-09' }] }]);
+  });
+
+  it('lets the other week be paired', async () => {
+    const ledger = await importOutOfOrder();
+    await importRows(ledger, checking, [['2026-03-09', -5000, 'VIR LIVRET']]);
+    expect(await listProposals(ledger)).toMatchObject([
+      { outgoing: { date: '2026-03-09' }, incoming: { date: '2026-03-09' } },
+    ]);
   });
 });

@@ -4,19 +4,25 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { getSystemAccountId } from '../../db/accounts/accounts';
 import type { Db } from '../../db/Db';
 import { insertEntries, listEntriesById, replaceEntryLines } from '../../db/entries/entries';
-import { type BankRow, insertBankRows } from '../../db/imports/bankRows';
+import {
+  type BankRow,
+  deleteBankRows,
+  insertBankRows,
+  listRedatedTransferRows,
+} from '../../db/imports/bankRows';
 import { getLedgerDates } from '../../db/ledger/fiscalYears';
 import { yieldToEventLoop } from '../../domain/chunks';
 import { indexById } from '../../domain/collections';
 import { isDateLocked } from '../../domain/fiscalYears';
 import { adjustInstalmentLines } from '../../domain/imports/adjustInstalmentLines';
 import type { PreviewRow } from '../../domain/imports/importPreview';
-import { buildIdentityText } from '../../domain/imports/matchRows';
+import { buildIdentityText, findNearerRows, getMatchRange } from '../../domain/imports/matchRows';
 import { assignBankLines, buildRowEntry } from '../../domain/imports/rowEntries';
 import type { StatementRow } from '../../domain/imports/statement';
 import type { CryptoProvider } from '../../platform/CryptoProvider';
 import type { Ledger } from '../ledger/Ledger';
 import { findRuleAccounts } from './findRuleAccounts';
+import { repostBankRows } from './releaseBankRows';
 
 export interface ImportContext {
   ledger: Ledger;
@@ -93,6 +99,34 @@ export async function linkRows(
       isLinked: true,
     })),
   );
+}
+
+/**
+ * A weekly transfer can be linked to the row of the week before or after, while its own is not
+ * imported yet. Its own row now takes the line, and the other returns to suspense. Returns the
+ * numbers of the rows that took a line.
+ */
+export async function relinkTransfers(
+  db: Db,
+  context: ImportContext,
+  batch: Batch,
+  rows: readonly StatementRow[],
+): Promise<Set<number>> {
+  const range = getMatchRange(rows);
+  const heldRows = range ? await listRedatedTransferRows(db, batch.accountId, range) : [];
+  const pairs = await findNearerRows(rows, heldRows);
+  if (pairs.length === 0) return new Set();
+
+  const displacedRows = pairs.map(([, heldRow]) => heldRow);
+  await deleteBankRows(db, displacedRows);
+  await repostBankRows(db, context.ledger, displacedRows);
+  await saveIdentities(
+    db,
+    context,
+    batch,
+    pairs.map(([row, { lineId, lineDate }]) => ({ ...row, lineId, lineDate, isLinked: true })),
+  );
+  return new Set(pairs.map(([row]) => row.rowNumber));
 }
 
 async function saveIdentities(
