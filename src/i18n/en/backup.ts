@@ -1,7 +1,7 @@
 export const backup = {
   title: 'Export a backup',
   never: 'No backup yet',
-  lastOn: 'Last exported {{date}}',
+  lastOn: 'Last backup on {{date}}',
   reminder: 'Time to back up your books',
   steps: { file: 'File', password: 'Password', store: 'Save', done: 'Done', review: 'Restore' },
   status: {

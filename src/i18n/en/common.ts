@@ -9,7 +9,6 @@ export const common = {
   credit: 'Credit',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   name: 'Name',
   none: 'None',
   retry: 'Try again',

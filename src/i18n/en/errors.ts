@@ -17,9 +17,9 @@ export const errors: Record<AppErrorCode | 'diskFull' | 'unexpected', string> = 
   accountCodeTaken: 'Another account already has the code {{code}}.',
   accountCashNotAsset: 'Only an asset account can count as cash.',
   accountParentInvalid:
-    'Choose a parent of the same type that is neither archived nor one of this account’s sub-accounts.',
+    'Put it inside an account of the same type that is neither archived nor one of its own sub-accounts.',
   accountIsSystem: 'Foyer needs this account as it is. You can only rename or move it.',
-  accountHasChildren: 'This account has sub-accounts. Move or remove them first.',
+  accountHasChildren: 'This account has sub-accounts. Move or delete them first.',
   accountHasBalance:
     'This account still has a balance of {{balanceCents}}. Bring it to zero first.',
   accountHasLines: 'This account has entries, so it can be archived but not deleted.',

@@ -86,7 +86,7 @@ export const imports = {
     pending: 'Answer the question above to continue.',
   },
   groups: {
-    all: 'All {{count, number}}',
+    all: 'All ({{count, number}})',
     new_one: '{{count, number}} new',
     new_other: '{{count, number}} new',
     possibleDuplicate_one: '{{count, number}} possible duplicate',

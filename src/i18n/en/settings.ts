@@ -46,7 +46,7 @@ export const settings = {
   links: {
     Export: { title: 'Export data', subtitle: 'Spreadsheet or hledger, unencrypted' },
     Rules: { title: 'Rules', subtitle: 'Classify imports automatically' },
-    ImportHistory: { title: 'Import history', subtitle: 'Review or remove an import' },
+    ImportHistory: { title: 'Import history', subtitle: 'Review or delete an import' },
   },
   replayTour: 'Replay the tour',
   lockNow: 'Lock now',

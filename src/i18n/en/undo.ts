@@ -30,7 +30,7 @@ export const undo = {
     // Classify
     classifyEntries_one: 'entry classified',
     classifyEntries_other: '{{count, number}} entries classified',
-    declineTransfer: 'transfer declined',
+    declineTransfer: 'transfer match dismissed',
     saveAndRunRule_one: 'rule saved and 1 entry classified',
     saveAndRunRule_other: 'rule saved and {{count, number}} entries classified',
     saveRule: 'rule saved',

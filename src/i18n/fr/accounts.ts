@@ -10,7 +10,7 @@ export const accounts: typeof english = {
   },
   picker: {
     title: 'Choisir un compte',
-    search: 'Nom ou numéro',
+    search: 'Nom ou code',
     recent: 'Récents',
     all: 'Tous',
   },
@@ -26,16 +26,16 @@ export const accounts: typeof english = {
     typeHints: {
       asset: 'Compte bancaire, épargne, bien possédé',
       liability: 'Carte de crédit ou à débit différé, somme due',
-      equity: 'Vos fonds propres, rarement utile',
-      income: 'Une catégorie de recettes',
+      equity: 'Vos capitaux propres, rarement utile',
+      income: 'Une catégorie de revenus',
       expense: 'Une catégorie de dépenses',
     },
     parent: 'Rattaché à',
     topLevel: 'Aucun autre compte',
-    code: 'Numéro',
+    code: 'Code comptable',
     bank: 'Banque',
     noBank: 'Aucune banque',
-    isCash: 'Compte dans la trésorerie',
+    isCash: 'Inclus dans la trésorerie',
     isCashHint: 'Comptes courants, épargne et espèces',
     color: 'Couleur',
     icon: 'Icône',
@@ -92,7 +92,7 @@ export const accounts: typeof english = {
   balances: {
     title: 'Soldes d’ouverture',
     prompt: 'Saisissez vos soldes d’ouverture',
-    promptHint: 'Pour des totaux conformes à votre banque',
+    promptHint: 'Pour des totaux justes',
     missing: 'Reste à saisir : {{names}}',
     intro:
       'Pour chaque compte, indiquez un solde connu, à la date de votre choix. Foyer en déduit le reste, même si vous importez ensuite des relevés plus anciens.',

@@ -60,7 +60,7 @@ export const assets: typeof english = {
     title: 'Enregistrer une vente',
     subtitle: 'Ou un don, ou une mise au rebut',
     priceHint: 'Saisissez 0 si le bien est donné ou mis au rebut.',
-    receivingAccount: 'Compte crédité',
+    receivingAccount: 'Versé sur',
     submit: 'Enregistrer la vente',
     cancel: 'Annuler la vente',
     keep: 'Conserver la vente',

@@ -3,7 +3,7 @@ import type { backup as english } from '../en/backup';
 export const backup: typeof english = {
   title: 'Exporter une sauvegarde',
   never: 'Aucune sauvegarde',
-  lastOn: 'Sauvegardé le {{date}}',
+  lastOn: 'Dernière sauvegarde le {{date}}',
   reminder: 'Pensez à sauvegarder',
   steps: {
     file: 'Fichier',
@@ -25,7 +25,7 @@ export const backup: typeof english = {
   },
   tip: {
     title: 'Gardez-la hors de cet appareil',
-    message: 'Un ordinateur, une clé USB ou un espace en ligne survivra à un téléphone perdu.',
+    message: 'Un ordinateur, une clé USB ou un espace en ligne survivra à la perte du téléphone.',
   },
   ready: {
     title: 'Votre sauvegarde est prête',

@@ -13,8 +13,8 @@ export const classify: typeof english = {
   group: {
     open: 'Ouvrir {{name}}, {{details}}, {{amount}}',
     choose: 'Choisir une catégorie',
-    account: 'Catégorie de {{name}}',
-    suggested: 'Suggéré',
+    account: 'Catégorie pour {{name}}',
+    suggested: 'Suggérée',
     confirm: 'Classer {{name}}',
     remember: 'Mémoriser pour « {{pattern}} »',
     loanHint: 'C’est un emprunt ? Ajoutez-le : Foyer séparera le capital des intérêts.',
@@ -24,7 +24,7 @@ export const classify: typeof english = {
   },
   transfer: {
     title: 'Virement interne',
-    route: 'De {{from}} vers {{to}}',
+    route: 'Depuis {{from}} vers {{to}}',
     confirm: 'Confirmer le virement de {{amount}}',
     decline: 'Pas un virement',
     doubtful: 'À vérifier',
@@ -47,7 +47,7 @@ export const classify: typeof english = {
     patternHint: 'Majuscules et accents sont ignorés.',
     account: 'Classer en',
     accountRequired: 'Choisissez une catégorie',
-    merchantOnly: 'Ce tiers uniquement',
+    merchantOnly: 'Ce commerçant uniquement',
     merchantOnlyHint: 'Le texte doit être son nom : « Uber » exclut « Uber Eats ».',
     effect:
       'La règle classe aussi les écritures en attente. Elle ne modifie jamais vos propres choix.',

@@ -11,7 +11,6 @@ export const common: typeof english = {
   credit: 'Crédit',
   delete: 'Supprimer',
   done: 'Terminé',
-  edit: 'Modifier',
   name: 'Nom',
   none: 'Aucun',
   retry: 'Réessayer',

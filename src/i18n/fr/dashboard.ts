@@ -14,7 +14,7 @@ export const dashboard: typeof english = {
     surplus: 'Excédent',
     versus: 'vs {{year}}',
     period: 'Du {{start}} au {{end}}',
-    samePeriod: 'Du {{start}} au {{end}}, à période comparable',
+    samePeriod: 'Du {{start}} au {{end}}, comparé à la même période de l’an dernier',
   },
   classify: {
     title: '{{count, number}} à classer',
@@ -26,7 +26,7 @@ export const dashboard: typeof english = {
     title: 'Flux mensuels',
     inflow: 'Entrées',
     outflow: 'Sorties',
-    net: 'Solde',
+    net: 'Net',
     previous: 'Mois précédent',
     next: 'Mois suivant',
     chart: 'Entrées et sorties, par mois',

@@ -57,7 +57,7 @@ export const entryEditor: typeof english = {
   },
   implausibleDate: {
     title: 'La date est-elle correcte ?',
-    past: 'Le {{date}} est très ancien. C’est peut-être une erreur de saisie.',
+    past: 'Le {{date}} est une date très ancienne. C’est peut-être une erreur de saisie.',
     future: 'Le {{date}} est dans plus d’un an. C’est peut-être une erreur de saisie.',
     confirm: 'Enregistrer à cette date',
     cancel: 'Modifier la date',

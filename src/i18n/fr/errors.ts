@@ -6,7 +6,7 @@ export const errors: typeof english = {
   // Entries
   entryUnbalanced:
     'Cette écriture est déséquilibrée : {{debitCents}} au débit, {{creditCents}} au crédit.',
-  entryLineInvalid: 'Chaque ligne demande un compte et soit un débit, soit un crédit.',
+  entryLineInvalid: 'Chaque ligne doit avoir un compte et un montant, au débit ou au crédit.',
   entryNotFound: 'Cette écriture n’existe plus.',
   entryManaged:
     'Foyer calcule cette écriture. Modifiez-la depuis son compte, son emprunt ou son bien.',
@@ -16,13 +16,13 @@ export const errors: typeof english = {
   yearLocked: 'Cela modifierait un exercice verrouillé. Déverrouillez-le d’abord depuis le bilan.',
   // Accounts
   accountNotFound: 'Ce compte n’existe plus.',
-  accountCodeTaken: 'Un autre compte porte déjà le numéro {{code}}.',
+  accountCodeTaken: 'Un autre compte porte déjà le code {{code}}.',
   accountCashNotAsset: 'Seul un compte d’actif peut compter dans la trésorerie.',
   accountParentInvalid:
-    'Choisissez un parent du même type, qui ne soit ni archivé ni l’un des sous-comptes de ce compte.',
+    'Rattachez-le à un compte du même type, qui ne soit ni archivé ni l’un de ses sous-comptes.',
   accountIsSystem:
     'Foyer a besoin de ce compte tel quel. Vous pouvez seulement le renommer ou le déplacer.',
-  accountHasChildren: 'Ce compte a des sous-comptes. Déplacez-les ou retirez-les d’abord.',
+  accountHasChildren: 'Ce compte a des sous-comptes. Déplacez-les ou supprimez-les d’abord.',
   accountHasBalance: 'Ce compte présente encore un solde de {{balanceCents}}. Soldez-le d’abord.',
   accountHasLines: 'Ce compte a des écritures : il peut être archivé, mais pas supprimé.',
   bankNameTaken: '« {{name}} » figure déjà dans vos banques.',
@@ -44,9 +44,9 @@ export const errors: typeof english = {
   classifyAccountInvalid: 'Choisissez une catégorie, ou un autre compte que celui de l’écriture.',
   nothingToClassify: 'Ces écritures sont déjà classées, ou dans un exercice verrouillé.',
   transferSideLocked:
-    'L’autre côté de ce virement est dans un exercice verrouillé. Déverrouillez-le d’abord.',
+    'La contrepartie de ce virement est dans un exercice verrouillé. Déverrouillez-le d’abord.',
   rulePatternTaken: 'Une règle existe déjà pour « {{pattern}} ». Modifiez-la plutôt.',
-  rulePatternTooShort: 'Une règle demande au moins {{minimum}} caractères.',
+  rulePatternTooShort: 'Une règle doit comporter au moins {{minimum}} caractères.',
   // Loans
   loanNotFound: 'Cet emprunt n’existe plus.',
   loanTermsInvalid: 'Vérifiez le montant, le taux (0 à 100 %) et la durée (1 à 600 mois).',
@@ -62,7 +62,7 @@ export const errors: typeof english = {
   accountLinkedToLoan:
     'Ce compte appartient à l’emprunt « {{name}} ». Modifiez-le ou supprimez-le depuis Emprunts.',
   accountPaysLoan:
-    'Ce compte rembourse l’emprunt « {{name}} ». Donnez d’abord un autre compte de prélèvement à l’emprunt.',
+    'Ce compte rembourse l’emprunt « {{name}} ». Choisissez d’abord un autre compte de prélèvement pour cet emprunt.',
   revisionOutsideTerms:
     'Un remboursement anticipé ou un changement de taux est daté du {{revisionDate}}, hors de ces conditions. Supprimez-le d’abord.',
   // Fixed assets
@@ -79,7 +79,7 @@ export const errors: typeof english = {
   // Profiles and backups
   wrongPassword: 'Mot de passe incorrect',
   passwordLockedOut: 'Trop de mots de passe incorrects. Réessayez dans {{seconds}} s.',
-  passwordTooShort: 'Un mot de passe demande au moins {{minimum}} caractères.',
+  passwordTooShort: 'Un mot de passe doit comporter au moins {{minimum}} caractères.',
   passwordDue: 'Saisissez votre mot de passe tous les 30 jours, pour ne pas l’oublier.',
   passwordUnchanged: 'Le mot de passe n’a pas pu être modifié. L’actuel reste valable.',
   passwordChangeInterrupted:
@@ -89,7 +89,7 @@ export const errors: typeof english = {
   encryptionUnavailable:
     'Cette version de Foyer est dépourvue de chiffrement et ne peut pas ouvrir de profil.',
   profileNotFound: 'Ce profil n’existe plus.',
-  profileNameInvalid: 'Un profil demande un nom de 1 à {{maximum}} caractères.',
+  profileNameInvalid: 'Le nom d’un profil doit comporter de 1 à {{maximum}} caractères.',
   profileNameTaken: 'Un autre profil porte déjà ce nom.',
   profileNameMismatch: 'Ce n’est pas le nom du profil.',
   profileFilesMissing:

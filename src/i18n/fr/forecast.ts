@@ -65,7 +65,7 @@ export const forecast: typeof english = {
     monthly: { bill: 'Charges par mois', income: 'Revenus par mois' },
     perYear: '{{amount}} par an',
     priceRise: 'Avant : {{amount}}',
-    stopped: 'Fin : {{date}}',
+    stopped: 'Dernière : {{date}}',
     groups: {
       bill: 'Charges',
       income: 'Revenus',
@@ -100,7 +100,7 @@ export const forecast: typeof english = {
     subtitle: 'Estimation des 90 prochains jours',
     details: 'Détails',
     open: 'Ouvrir la prévision de trésorerie',
-    promptTitle: 'Assez jusqu’à la paie ?',
+    promptTitle: 'De quoi tenir jusqu’à la paie ?',
     failed: 'La prévision n’a pas pu être chargée. Ouvrez-la pour réessayer.',
   },
 };

@@ -90,7 +90,7 @@ export const imports: typeof english = {
     pending: 'Répondez à la question pour continuer.',
   },
   groups: {
-    all: 'Toutes {{count, number}}',
+    all: 'Toutes ({{count, number}})',
     new_one: '{{count, number}} nouvelle',
     new_other: '{{count, number}} nouvelles',
     possibleDuplicate_one: '{{count, number}} doublon possible',
@@ -103,7 +103,7 @@ export const imports: typeof english = {
   statuses: {
     new: 'Nouvelle',
     linked: 'Rapprochée',
-    undecided: 'À décider',
+    undecided: 'À trancher',
     duplicate: 'Doublon',
     leftOut: 'Ignorée',
     skipped: 'Écartée',
@@ -141,10 +141,10 @@ export const imports: typeof english = {
     undecided_other: '{{count, number}} lignes sont peut-être déjà importées',
     undecidedMessage:
       'Un import précédent a le même montant, avec un autre libellé ou une autre date. Ouvrez une ligne pour comparer.',
-    undecidedHint_one: 'Il reste {{count, number}} ligne à décider.',
-    undecidedHint_other: 'Il reste {{count, number}} lignes à décider.',
+    undecidedHint_one: 'Il reste {{count, number}} ligne à trancher.',
+    undecidedHint_other: 'Il reste {{count, number}} lignes à trancher.',
     skipAll_one: 'C’est un doublon',
-    skipAll_other: 'Tous doublons',
+    skipAll_other: 'Ce sont des doublons',
     createAll_one: 'L’importer',
     createAll_other: 'Tout importer',
     nothingNew: 'Rien de nouveau à importer',

@@ -26,8 +26,8 @@ export const loans: typeof english = {
     ofPrincipal: 'sur {{amount}}',
     repaid: '{{percent}} remboursés',
     due: 'le {{date}}',
-    overdue_one: '{{count, number}} échéance en retard',
-    overdue_other: '{{count, number}} échéances en retard',
+    overdue_one: '{{count, number}} échéance à pointer',
+    overdue_other: '{{count, number}} échéances à pointer',
     ended: 'Soldé en {{month}}',
     gap: 'Écart avec l’échéancier',
     repaidSection: 'Soldés',
@@ -42,7 +42,7 @@ export const loans: typeof english = {
   proposals: {
     title_one: '{{count, number}} échéance d’emprunt reconnue',
     title_other: '{{count, number}} échéances d’emprunt reconnues',
-    message: 'Seuls les intérêts et l’assurance sont des charges. Le capital réduit votre dette.',
+    message: 'Seuls les intérêts et l’assurance sont des dépenses. Le capital réduit votre dette.',
     filedMessage:
       'Ces débits correspondent à l’échéancier mais ont déjà une catégorie. La ventilation la remplace par le capital, les intérêts et l’assurance.',
     review: 'Vérifier',
@@ -115,7 +115,7 @@ export const loans: typeof english = {
     amount: 'Montant prélevé',
     amountHint: 'Tout écart avec l’échéancier est porté en intérêts.',
     countedNote:
-      'Cette échéance est déjà réputée payée. L’enregistrer ajoute la charge et la sortie d’argent, sans changer la dette actuelle.',
+      'Cette échéance est déjà réputée payée. L’enregistrer ajoute la dépense et la sortie d’argent, sans changer la dette actuelle.',
   },
   repayment: {
     title: 'Rembourser par anticipation',

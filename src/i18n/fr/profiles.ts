@@ -45,7 +45,7 @@ export const profiles: typeof english = {
     openedToday: 'Ouvert aujourd’hui à {{time}}',
     openedOn: 'Ouvert le {{date}}',
     note: 'Conservés uniquement sur cet appareil',
-    menu: 'Options de {{name}}',
+    menu: 'Options pour {{name}}',
     open: 'Ouvrir',
   },
   rename: {

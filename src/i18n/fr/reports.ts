@@ -13,7 +13,7 @@ export const reports: typeof english = {
   unclassified: {
     title_one: '{{count, number}} écriture à classer',
     title_other: '{{count, number}} écritures à classer',
-    amounts: '{{inflow}} reçus, {{outflow}} payés',
+    amounts: '{{inflow}} d’entrées, {{outflow}} de sorties',
   },
   empty: {
     title: 'Rien à afficher pour {{year}}',
@@ -33,7 +33,7 @@ export const reports: typeof english = {
     mismatch: 'L’actif et le passif diffèrent de {{amount}}',
   },
   profitAndLoss: {
-    surplus: 'Résultat',
+    surplus: 'Excédent',
     change: 'Écart',
     versus: 'vs {{amount}}',
     basis: 'Période à comparer',

@@ -1,7 +1,7 @@
 import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
-  profileSummary: '{{currencyCode}}, exercice dès {{month}}',
+  profileSummary: '{{currencyCode}}, début d’exercice en {{month}}',
   switch: 'Changer',
   sections: {
     appearance: 'Apparence',
@@ -48,7 +48,7 @@ export const settings: typeof english = {
   links: {
     Export: { title: 'Exporter les données', subtitle: 'Tableur ou hledger, sans chiffrement' },
     Rules: { title: 'Règles', subtitle: 'Classer les imports automatiquement' },
-    ImportHistory: { title: 'Historique des imports', subtitle: 'Revoir ou retirer un import' },
+    ImportHistory: { title: 'Historique des imports', subtitle: 'Revoir ou supprimer un import' },
   },
   replayTour: 'Revoir la visite guidée',
   lockNow: 'Verrouiller maintenant',

@@ -29,7 +29,7 @@ export const tour: typeof english = {
   lock: {
     title: 'Verrouillez l’exercice',
     message:
-      'Une fois l’exercice vérifié, verrouillez-le pour que rien n’y change par mégarde. Le rouvrir demande votre mot de passe.',
+      'Une fois l’exercice vérifié, verrouillez-le pour que rien n’y change par mégarde. Le déverrouiller demande votre mot de passe.',
   },
   backup: {
     title: 'Sauvegardez chaque mois',

@@ -32,7 +32,7 @@ export const undo: typeof english = {
     // Classify
     classifyEntries_one: 'écriture classée',
     classifyEntries_other: '{{count, number}} écritures classées',
-    declineTransfer: 'virement refusé',
+    declineTransfer: 'virement interne écarté',
     saveAndRunRule_one: 'règle enregistrée et 1 écriture classée',
     saveAndRunRule_other: 'règle enregistrée et {{count, number}} écritures classées',
     saveRule: 'règle enregistrée',

@@ -43,7 +43,7 @@ describe('the backup screen', () => {
     await pressControl('Save to a folder');
     await pressControl('Done');
 
-    expect(screen.getByText('Last exported 15 June 2026')).toBeOnTheScreen();
+    expect(screen.getByText('Last backup on 15 June 2026')).toBeOnTheScreen();
   });
 
   it('records nothing when the save is cancelled', async () => {

@@ -76,7 +76,7 @@ function NextPayment({ status }: { status: LoanStatus }): ReactElement {
   const { nextInstalment, overdueCount, endDate } = status;
 
   if (overdueCount > 0) {
-    return <Badge tone="error" label={t('loans.card.overdue', { count: overdueCount })} />;
+    return <Badge tone="warning" label={t('loans.card.overdue', { count: overdueCount })} />;
   }
   if (!nextInstalment) {
     return (
