@@ -6,7 +6,7 @@ import { createPreviewServices } from './preview/createPreviewServices';
 async function startApp(): Promise<void> {
   const parameters = new URLSearchParams(location.search);
   const deviceName = (['empty', 'extreme'] as const).find((name) => parameters.has(name)) ?? 'demo';
-  const platformServices = await createPreviewServices(deviceName);
+  const platformServices = await createPreviewServices(deviceName, parameters.get('today'));
   if (deviceName !== 'empty') await seedDemoProfile(platformServices, deviceName);
   registerRootComponent(() => <App platformServices={platformServices} />);
 }

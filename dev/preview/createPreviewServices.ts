@@ -1,4 +1,5 @@
 import { version } from '../../package.json';
+import { toLocalDate } from '../../src/domain/dates';
 import type { PlatformServices } from '../../src/platform/PlatformServices';
 import { createSqlJsStorage } from '../../test/fakes/createSqlJsStorage';
 import { browserCrypto } from './browserCrypto';
@@ -8,12 +9,12 @@ import { browserUserFiles } from './browserUserFiles';
 import { injectReadFaults } from './injectReadFaults';
 import { openIndexedDbFileStore } from './openIndexedDbFileStore';
 
-/** Each `deviceName` has its own files. */
-export async function createPreviewServices(deviceName: string): Promise<PlatformServices> {
+/** Each `deviceName` has its own files. `today`, as `YYYY-MM-DD`, stops the clock on that day. */
+export async function createPreviewServices(deviceName: string, today: string | null): Promise<PlatformServices> {
   return {
     appearance: { setTheme: () => {} },
     appVersion: version,
-    clock: { getNow: () => new Date() },
+    clock: { getNow: () => (today ? toLocalDate(today) : new Date()) },
     crypto: browserCrypto,
     datePicker: BrowserDatePicker,
     keystore: browserKeystore,
