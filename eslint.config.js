@@ -87,6 +87,12 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/screens/**'],
+    rules: {
+      'no-restricted-imports': ['error', { name: '@shopify/flash-list', message: 'Use AppList.' }],
+    },
+  },
+  {
     files: [`src/{${[...pureLayers, 'db', 'services'].join(',')}}/**/*.ts`],
     ignores: testFiles,
     rules: {

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { renderComponent } from '../../test/renderComponent';
 import { AmountText } from './AmountText';
+import { AppList } from './AppList';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { FormAmountField } from './FormAmountField';
@@ -93,7 +93,7 @@ it.each([
 it('hosts a virtualised list in a screen layout', async () => {
   renderComponent(
     <StackScreenLayout title="Banks" isList>
-      <FlashList data={['Crédit Mutuel']} renderItem={({ item }) => <ListRow title={item} />} />
+      <AppList data={['Crédit Mutuel']} renderItem={({ item }) => <ListRow title={item} />} />
     </StackScreenLayout>,
   );
   expect(await screen.findByText('Crédit Mutuel')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppList } from '../../components/AppList';
 import { Banner } from '../../components/Banner';
 import { useSheetPadding } from '../../components/useSheetPadding';
 import type {
@@ -72,12 +72,11 @@ export function ClassifyList({ queue, drafts, onChangeDraft }: ClassifyListProps
 
   return (
     <>
-      <FlashList
+      <AppList
         data={queue.items}
         renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...sheetPadding, paddingBottom: SNACKBAR_CLEARANCE }}
         ListHeaderComponent={
           queue.instalmentEntryIds.length > 0 ? (

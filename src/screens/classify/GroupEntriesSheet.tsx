@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
+import { AppList } from '../../components/AppList';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -80,7 +80,7 @@ export function GroupEntriesSheet({
       }
     >
       {isList ? (
-        <FlashList
+        <AppList
           data={group.entries}
           renderItem={({ item }) => renderEntry(item)}
           keyExtractor={({ entryId }) => String(entryId)}

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppList } from '../../components/AppList';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
@@ -48,10 +48,9 @@ export function ImportHistoryScreen(): ReactElement {
 
   return (
     <StackScreenLayout isList title={t('imports.history.title')} onBack={navigation.goBack}>
-      <FlashList
+      <AppList
         data={batches}
         keyExtractor={({ id }) => String(id)}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
         ListEmptyComponent={emptyState}
         renderItem={({ item, index }) => (

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppList } from '../../components/AppList';
 import { FilterChip, FilterChipRow } from '../../components/FilterChip';
 import { ListGroupItem } from '../../components/ListGroupItem';
 import { useSheetPadding } from '../../components/useSheetPadding';
@@ -61,11 +61,10 @@ export function ReviewList({ previews, confirmation }: ReviewListProps): ReactEl
 
   return (
     <>
-      <FlashList
+      <AppList
         data={shownItems}
         extraData={decisions}
         keyExtractor={({ row }) => String(row.rowNumber)}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
         ListHeaderComponent={header}
         renderItem={({ item: { row, accountId }, index }) => (

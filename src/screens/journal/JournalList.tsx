@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListCell } from '../../components/ListCell';
+import { AppList, type AppListRef } from '../../components/AppList';
 import { useSheetPadding } from '../../components/useSheetPadding';
 import { useFiscalYears } from '../../contexts/LedgerContext';
 import type { Entry } from '../../domain/entries';
@@ -26,9 +25,6 @@ interface JournalListProps {
   selection: EntrySelection;
 }
 
-// A new entry must appear at the top, not push the list down to keep the old first row in view.
-const NO_SCROLL_ANCHOR = { disabled: true };
-
 export const JournalList = memo(function JournalList({
   controls,
   selection,
@@ -40,7 +36,7 @@ export const JournalList = memo(function JournalList({
   const { filter } = controls;
   const query = useJournalItems(filter);
   const items = query.isError ? [] : query.data;
-  const listRef = useRef<FlashListRef<JournalItem>>(null);
+  const listRef = useRef<AppListRef<JournalItem>>(null);
 
   const filterKey = JSON.stringify(filter);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
@@ -80,16 +76,14 @@ export const JournalList = memo(function JournalList({
   return (
     <>
       {!isNarrow && <View style={styles.fixedFilterBar}>{filterBar}</View>}
-      <FlashList
+      <AppList
         ref={listRef}
         data={items}
         renderItem={renderItem}
-        CellRendererComponent={ListCell}
         keyExtractor={getItemKey}
         getItemType={getItemType}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ ...padding, paddingTop: spacing.sm }}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AmountText } from '../../components/AmountText';
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { BottomSheet, type SheetProps } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -74,7 +74,7 @@ export function ProposalReviewSheet({
         </>
       }
     >
-      <FlashList
+      <AppList
         data={proposals}
         extraData={excludedIds}
         keyExtractor={({ entryId }) => String(entryId)}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppList } from '../../components/AppList';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { ListGroup } from '../../components/ListGroup';
@@ -53,7 +53,7 @@ export function ScheduleTable({ lines, view, onSelect }: ScheduleTableProps): Re
         {header}
         {header && <Divider />}
         <View style={styles.fill}>
-          <FlashList
+          <AppList
             data={lines}
             extraData={layout}
             keyExtractor={({ key }) => key}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { EmptyState } from '../../components/EmptyState';
@@ -35,7 +35,7 @@ export function RuleList({ rules, searchText, onPressRule }: RuleListProps): Rea
     );
 
   return (
-    <FlashList
+    <AppList
       data={rows}
       keyExtractor={({ rule }) => String(rule.id)}
       renderItem={({ item: { rule, account }, index }) => (
@@ -48,7 +48,6 @@ export function RuleList({ rules, searchText, onPressRule }: RuleListProps): Rea
           />
         </ListGroupItem>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={sheetPadding}
       ListHeaderComponent={

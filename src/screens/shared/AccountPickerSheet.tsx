@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppList } from '../../components/AppList';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { FilterChip, FilterChipRow } from '../../components/FilterChip';
-import { ListCell } from '../../components/ListCell';
 import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -150,14 +149,12 @@ function PickerContent({
           </FilterChipRow>
         )}
       </View>
-      <FlashList
+      <AppList
         key={type}
         data={listItems()}
         renderItem={renderItem}
-        CellRendererComponent={ListCell}
         keyExtractor={(item) => item.key}
         getItemType={(item) => ('heading' in item ? 'heading' : 'account')}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListEmptyComponent={
