@@ -6,7 +6,7 @@ const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const baseURL = `http://localhost:${process.env.PORT ?? 8081}`;
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(delimiter);
   const executablePath = CHROMIUM_COMMANDS.flatMap((command) =>
     directories.map((directory) => join(directory, command)),
   ).find(existsSync);

@@ -10,7 +10,10 @@ import { injectReadFaults } from './injectReadFaults';
 import { openIndexedDbFileStore } from './openIndexedDbFileStore';
 
 /** Each `deviceName` has its own files. `today`, as `YYYY-MM-DD`, stops the clock on that day. */
-export async function createPreviewServices(deviceName: string, today: string | null): Promise<PlatformServices> {
+export async function createPreviewServices(
+  deviceName: string,
+  today: string | null,
+): Promise<PlatformServices> {
   return {
     appearance: { setTheme: () => {} },
     appVersion: version,
