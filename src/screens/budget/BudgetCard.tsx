@@ -8,8 +8,15 @@ import { CategoryIcon } from '../../components/CategoryIcon';
 import { Divider } from '../../components/Divider';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { useFormatters } from '../../contexts/FormattersContext';
 import { useAccounts } from '../../contexts/LedgerContext';
-import { getSpentRatio, listLinesByUsage, type BudgetLine } from '../../domain/budget/budgetReport';
+import {
+  getSpentRatio,
+  listLinesByUsage,
+  type BudgetLine,
+  type BudgetReport,
+} from '../../domain/budget/budgetReport';
 import { toIsoMonth } from '../../domain/dates';
 import { useBudgetReport } from '../../hooks/budget/useBudgets';
 import { useToday } from '../../hooks/useToday';
@@ -23,42 +30,57 @@ const SHOWN_LINE_COUNT = 3;
 const ROUNDED = { isRounded: true };
 
 /** This month's budget on the dashboard, with the categories that have used most of theirs. */
-export function BudgetCard(): ReactElement | null {
+export function BudgetCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMonths, formatRemainder, formatUsage } = useBudgetTexts();
-  const { data: report, isError } = useBudgetReport(toIsoMonth(useToday()), 'month');
+  const { formatMonth } = useFormatters();
+  const month = toIsoMonth(useToday());
+  const { data: report, isError } = useBudgetReport(month, 'month');
   const cellStyle = useCellStyle('main');
   const openBudget = (): void => navigation.navigate('Budget');
-  if (!report && !isError) return null;
 
-  if (!report || report.lines.length === 0) {
+  if (isError || report?.lines.length === 0) {
     return (
       <PlanningPrompt
         icon="speedometer"
         color="violet"
         title={t('budget.card.promptTitle')}
-        message={t(report ? 'budget.card.promptMessage' : 'budget.card.failed')}
+        message={t(isError ? 'budget.card.failed' : 'budget.card.promptMessage')}
         onPress={openBudget}
         style={cellStyle}
       />
     );
   }
-
-  const isOverspent = report.remainingCents < 0;
-  const mostUsedLines = listLinesByUsage(report.lines).slice(0, SHOWN_LINE_COUNT);
   return (
     <Card style={cellStyle}>
       <SectionHeader
         variant="card"
         title={t('budget.title')}
-        subtitle={capitalize(formatMonths(report.range))}
+        subtitle={capitalize(formatMonth(month, 'long'))}
         action={{
           label: t('common.seeAll'),
           accessibilityLabel: t('budget.card.open'),
           onPress: openBudget,
         }}
       />
+      {report ? (
+        <BudgetSummary report={report} />
+      ) : (
+        <>
+          <Skeleton width="50%" height={26} />
+          <Skeleton height={136} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function BudgetSummary({ report }: { report: BudgetReport }): ReactElement {
+  const { formatRemainder, formatUsage } = useBudgetTexts();
+  const isOverspent = report.remainingCents < 0;
+  const mostUsedLines = listLinesByUsage(report.lines).slice(0, SHOWN_LINE_COUNT);
+  return (
+    <>
       <View accessible style={styles.figures}>
         <AppText variant="title2" color={isOverspent ? 'error' : 'text'} isTabular>
           {formatRemainder(report, ROUNDED)}
@@ -76,7 +98,7 @@ export function BudgetCard(): ReactElement | null {
       {mostUsedLines.map((line) => (
         <LineSummary key={line.accountId} line={line} />
       ))}
-    </Card>
+    </>
   );
 }
 
@@ -95,6 +117,7 @@ function LineSummary({ line }: { line: BudgetLine }): ReactElement | null {
         weight="semibold"
         color={line.remainingCents < 0 ? 'error' : 'text'}
         isTabular
+        style={styles.remainder}
       >
         {formatRemainder(line, ROUNDED)}
       </AppText>
@@ -110,6 +133,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  name: { flexGrow: 1, flexBasis: '35%' },
+  remainder: { marginLeft: 'auto' },
 });

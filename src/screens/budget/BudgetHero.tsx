@@ -25,6 +25,7 @@ const MAX_FUTURE_MONTH_COUNT = 12;
 
 interface BudgetHeroProps {
   report: BudgetReport | undefined;
+  isError: boolean;
   month: IsoMonth;
   onMonthChange: (month: IsoMonth) => void;
   period: BudgetPeriod;
@@ -32,7 +33,7 @@ interface BudgetHeroProps {
 }
 
 export function BudgetHero(props: BudgetHeroProps): ReactElement {
-  const { report, month, onMonthChange, period, onPeriodChange } = props;
+  const { report, isError, month, onMonthChange, period, onPeriodChange } = props;
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const { formatMonths } = useBudgetTexts();
@@ -74,6 +75,7 @@ export function BudgetHero(props: BudgetHeroProps): ReactElement {
         <HeaderFigure
           label={t(report && report.remainingCents < 0 ? 'budget.overBudget' : 'budget.remaining')}
           cents={report?.remainingCents}
+          isError={isError}
           sign="never"
         >
           {report && <BudgetTotals report={report} />}

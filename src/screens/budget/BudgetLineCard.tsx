@@ -10,7 +10,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { useAccounts } from '../../contexts/LedgerContext';
 import { getSpentRatio, type BudgetLine } from '../../domain/budget/budgetReport';
 import type { DateRange } from '../../domain/dates';
-import { sizes, spacing, useLayout } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { useBudgetTexts } from './useBudgetTexts';
 
 interface BudgetLineProps {
@@ -34,7 +34,6 @@ function BudgetLineRow({
   ...props
 }: BudgetLineProps & { parentName?: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { isNarrow } = useLayout();
   const { formatMonths, formatRemainder, formatUsage } = useBudgetTexts();
   const account = useAccounts().accountsById.get(line.accountId);
   if (!account) return null;
@@ -45,11 +44,6 @@ function BudgetLineRow({
     parentName && t('budget.within', { name: parentName }),
     months !== formatMonths(props.reportRange) && months,
   ].filter(Boolean);
-  const remainder = (
-    <AppText variant="footnote" weight="semibold" color={isOverspent ? 'error' : 'text'} isTabular>
-      {formatRemainder(line)}
-    </AppText>
-  );
 
   return (
     <>
@@ -75,9 +69,15 @@ function BudgetLineRow({
             <AppText weight="semibold" style={styles.name}>
               {account.name}
             </AppText>
-            {!isNarrow && remainder}
+            <AppText
+              variant="footnote"
+              weight="semibold"
+              color={isOverspent ? 'error' : 'text'}
+              isTabular
+            >
+              {formatRemainder(line)}
+            </AppText>
           </View>
-          {isNarrow && remainder}
           <ProgressBar
             progress={getSpentRatio(line)}
             color={isOverspent ? 'error' : account.color}
@@ -105,6 +105,12 @@ const styles = StyleSheet.create({
   },
   icon: { width: sizes.categoryIcon, alignItems: 'flex-end' },
   content: { flex: 1, gap: 6 },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  name: { flex: 1 },
+  // A remainder that would squeeze the name goes under it.
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -15,7 +15,7 @@ import type { BudgetProposal } from '../../domain/budget/budgetProposals';
 import type { IsoMonth } from '../../domain/dates';
 import { sumCents } from '../../domain/money';
 import { useSaveBudgets, type BudgetPlan } from '../../hooks/budget/useBudgets';
-import { spacing } from '../../theme';
+import { sizes, spacing, useLayout } from '../../theme';
 import { ErrorBanner } from '../shared/ErrorBanner';
 import { useToggleSet } from '../shared/useToggleSet';
 
@@ -96,6 +96,7 @@ interface ProposalRowProps {
 
 function ProposalRow({ proposal, isSelected, onPress }: ProposalRowProps): ReactElement | null {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const { formatAmount } = useFormatters();
   const account = useAccounts().accountsById.get(proposal.accountId);
   if (!account) return null;
@@ -107,7 +108,7 @@ function ProposalRow({ proposal, isSelected, onPress }: ProposalRowProps): React
       onPress={onPress}
       style={styles.row}
     >
-      <CategoryIcon icon={account.icon} color={account.color} />
+      {!isNarrow && <CategoryIcon icon={account.icon} color={account.color} />}
       <View style={styles.texts}>
         <AppText weight="semibold">{account.name}</AppText>
         {proposal.currentCents !== null && (
@@ -127,7 +128,13 @@ function ProposalRow({ proposal, isSelected, onPress }: ProposalRowProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   texts: { flex: 1 },
   total: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -57,6 +57,7 @@ export function BudgetScreen({ navigation }: StackScreenProps<'Budget'>): ReactE
       hero={
         <BudgetHero
           report={reportQuery.data}
+          isError={reportQuery.isError}
           month={month}
           onMonthChange={setMonth}
           period={period}

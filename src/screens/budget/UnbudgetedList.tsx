@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAccounts } from '../../contexts/LedgerContext';
 import type { BudgetReport, UnbudgetedLine } from '../../domain/budget/budgetReport';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 
 const COLLAPSED_LINE_COUNT = 5;
 
@@ -20,6 +20,7 @@ interface UnbudgetedListProps {
 
 export function UnbudgetedList({ report, onSelect }: UnbudgetedListProps): ReactElement | null {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const { accountsById } = useAccounts();
   const [isExpanded, setIsExpanded] = useState(false);
   const { unbudgetedLines, unbudgetedCents } = report;
@@ -33,7 +34,7 @@ export function UnbudgetedList({ report, onSelect }: UnbudgetedListProps): React
         trailing={<AmountText cents={unbudgetedCents} variant="footnote" color="textMuted" />}
         style={styles.header}
       />
-      <ListGroup>
+      <ListGroup dividerInset={isNarrow ? 'text' : 'icon'}>
         {shownLines.map((line) => {
           const account = accountsById.get(line.accountId);
           return (
@@ -41,7 +42,7 @@ export function UnbudgetedList({ report, onSelect }: UnbudgetedListProps): React
               <ListRow
                 key={account.id}
                 title={account.name}
-                leading={<CategoryIcon icon={account.icon} color={account.color} />}
+                leading={!isNarrow && <CategoryIcon icon={account.icon} color={account.color} />}
                 trailing={<AmountText cents={line.spentCents} />}
                 hasChevron={false}
                 onPress={() => onSelect(line)}

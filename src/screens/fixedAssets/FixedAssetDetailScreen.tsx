@@ -63,7 +63,6 @@ function FixedAssetDetail({ asset }: { asset: FixedAsset }): ReactElement {
             items={[
               { label: t('assets.cost'), value: formatAmount(asset.costCents) },
               { label: t('assets.gain'), value: gainText },
-              { label: t('assets.editor.kind'), value: t(`assets.kinds.${asset.kind}`) },
             ]}
           />
         </HeaderFigure>

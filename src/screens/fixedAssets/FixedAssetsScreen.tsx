@@ -49,6 +49,7 @@ export function FixedAssetsScreen(): ReactElement {
       label={t('assets.currentValue')}
       todayLabel={t('assets.valueToday')}
       totalCents={query.data && sumCents(query.data, calculateValueCents)}
+      isError={query.isError}
       addLabel={t('assets.addAsset')}
       onAdd={addAsset}
     >

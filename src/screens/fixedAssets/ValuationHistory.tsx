@@ -18,6 +18,7 @@ import {
   type ValueStep,
 } from '../../domain/fixedAssets/fixedAssets';
 import { useDeleteValuation } from '../../hooks/fixedAssets/useFixedAssets';
+import { useLayout } from '../../theme';
 import { useSheet } from '../shared/useSheet';
 
 interface ValuationHistoryProps {
@@ -28,6 +29,7 @@ interface ValuationHistoryProps {
 /** Newest first, down to the purchase. */
 export function ValuationHistory({ asset, onEdit }: ValuationHistoryProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const { formatDate } = useFormatters();
   const { lockedThroughDate } = useFiscalYears();
   const actionSheet = useSheet<Valuation>();
@@ -43,10 +45,12 @@ export function ValuationHistory({ asset, onEdit }: ValuationHistoryProps): Reac
         title={t(valuation.isSale ? 'assets.history.sale' : 'assets.history.valuation')}
         subtitle={formatDate(valuation.date, 'medium')}
         leading={
-          <CategoryIcon
-            icon={isLocked ? 'lock-closed' : trendIcon}
-            color={changeCents > 0 ? 'green' : 'slate'}
-          />
+          !isNarrow && (
+            <CategoryIcon
+              icon={isLocked ? 'lock-closed' : trendIcon}
+              color={changeCents > 0 ? 'green' : 'slate'}
+            />
+          )
         }
         trailing={
           <View style={styles.amounts}>
@@ -63,12 +67,12 @@ export function ValuationHistory({ asset, onEdit }: ValuationHistoryProps): Reac
   return (
     <>
       <SectionHeader title={t('assets.history.list')} />
-      <ListGroup>
+      <ListGroup dividerInset={isNarrow ? 'text' : 'icon'}>
         {listValueSteps(asset).reverse().map(renderStep)}
         <ListRow
           title={t('assets.history.purchase')}
           subtitle={formatDate(asset.acquiredOn, 'medium')}
-          leading={<CategoryIcon icon="key" color="blue" />}
+          leading={!isNarrow && <CategoryIcon icon="key" color="blue" />}
           trailing={<AmountText cents={asset.costCents} weight="semibold" />}
         />
       </ListGroup>

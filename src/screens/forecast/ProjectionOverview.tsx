@@ -13,7 +13,9 @@ import {
   type ReadyForecast,
 } from '../../domain/forecast/cashForecast';
 import { useToday } from '../../hooks/useToday';
+import { useLayout } from '../../theme';
 import { OpeningBalancesPrompt } from '../dashboard/OpeningBalancesPrompt';
+import { Footnote } from '../shared/Footnote';
 import { ForecastChart } from './ForecastChart';
 import { useForecastTexts } from './useForecastTexts';
 
@@ -29,6 +31,7 @@ interface ProjectionOverviewProps {
 export function ProjectionOverview(props: ProjectionOverviewProps): ReactElement {
   const { forecast, projection, onSelect } = props;
   const { t } = useTranslation();
+  const { hasRail } = useLayout();
   const { formatDate } = useFormatters();
   const { formatOverdraft, getProjectionName } = useForecastTexts();
   const isBehind = countDaysBetween(forecast.lastDate, useToday()) >= NOTICEABLE_DELAY_DAY_COUNT;
@@ -47,22 +50,20 @@ export function ProjectionOverview(props: ProjectionOverviewProps): ReactElement
         ))}
       </FilterChipRow>
       {overdraft && <Banner tone="warning" icon="warning" message={formatOverdraft(overdraft)} />}
-      {isBehind && (
-        <Banner
-          tone="info"
-          icon="time"
-          message={t('forecast.behind', { date: formatDate(forecast.lastDate, 'dayMonth') })}
-        />
-      )}
-      <OpeningBalancesPrompt />
       <Card>
         <SectionHeader
           variant="card"
           title={t('forecast.nextDays')}
           trailing={<Badge tone="info" label={t('forecast.estimate')} />}
         />
-        <ForecastChart projection={projection} height={180} />
+        <ForecastChart projection={projection} height={hasRail ? 240 : 180} />
       </Card>
+      {isBehind && (
+        <Footnote
+          text={t('forecast.behind', { date: formatDate(forecast.lastDate, 'dayMonth') })}
+        />
+      )}
+      <OpeningBalancesPrompt />
     </>
   );
 }

@@ -40,20 +40,24 @@ export function SeriesRow({ series, onPress }: SeriesRowProps): ReactElement {
       style={styles.row}
     >
       {!isNarrow && <PayeeIcon accountId={series.counterAccountId} />}
-      <View style={styles.texts}>
-        <AppText weight="semibold">{getPayeeName(series)}</AppText>
-        <AppText variant="footnote" color="textMuted">
-          {schedule.filter(Boolean).join(' · ')}
-        </AppText>
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <AppText weight="semibold" style={styles.name}>
+            {getPayeeName(series)}
+          </AppText>
+          <AmountText cents={series.amountCents} kind="signed" />
+        </View>
+        <View style={styles.line}>
+          <AppText variant="footnote" color="textMuted">
+            {schedule.filter(Boolean).join(' · ')}
+          </AppText>
+          <AppText variant="caption" color="textMuted" isTabular>
+            {t('forecast.recurring.perYear', {
+              amount: formatAmount(series.yearlyCents, { sign: 'never', isRounded: true }),
+            })}
+          </AppText>
+        </View>
         <SeriesBadge series={series} />
-      </View>
-      <View style={styles.amounts}>
-        <AmountText cents={series.amountCents} kind="signed" />
-        <AppText variant="caption" color="textMuted" isTabular>
-          {t('forecast.recurring.perYear', {
-            amount: formatAmount(series.yearlyCents, { sign: 'never' }),
-          })}
-        </AppText>
       </View>
     </AppPressable>
   );
@@ -88,7 +92,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1, gap: 1 },
-  amounts: { alignItems: 'flex-end', gap: 2 },
+  content: { flex: 1, gap: 2 },
+  // An amount that would squeeze the name goes under it.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexBasis: '55%' },
   badge: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.xs },
 });

@@ -93,7 +93,7 @@ export function SeriesSheet({ series, ...sheetProps }: SeriesSheetProps): ReactE
         .reverse()
         .map(({ entryId, date, amountCents }) => (
           <View key={entryId} accessible style={styles.row}>
-            <AppText style={styles.label}>{formatDate(date, 'long')}</AppText>
+            <AppText style={styles.label}>{formatDate(date, 'medium')}</AppText>
             <AmountText cents={amountCents} kind="signed" />
           </View>
         ))}

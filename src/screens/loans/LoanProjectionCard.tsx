@@ -16,7 +16,11 @@ import { useCellStyle } from '../dashboard/DashboardRow';
 const MAX_ANNOTATION_COUNT = 2;
 
 /** The debt from today to the last instalment. Renders nothing without a running loan. */
-export function LoanProjectionCard(): ReactElement | null {
+export function LoanProjectionCard({
+  chartHeight = 136,
+}: {
+  chartHeight?: number;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { formatAmount, formatMonth } = useFormatters();
   const today = useToday();
@@ -43,7 +47,7 @@ export function LoanProjectionCard(): ReactElement | null {
         }
       />
       <LineChart
-        height={136}
+        height={chartHeight}
         accessibilityLabel={t('loans.projection.chart', {
           amount: formatAmount(remainingCents, { isRounded: true }),
           month,

@@ -6,6 +6,7 @@ import { CardSkeleton } from '../../components/Skeleton';
 import { sumRemainingCents } from '../../domain/loans/loanProjection';
 import { isLoanRepaid, type LoanStatus } from '../../domain/loans/loanStatus';
 import { useInstalmentMatches, useLoanStatuses } from '../../hooks/loans/useLoanQueries';
+import { useLayout } from '../../theme';
 import { QueryContent } from '../shared/QueryContent';
 import { CardGrid } from '../wealth/CardGrid';
 import { WealthTabLayout } from '../wealth/WealthTabLayout';
@@ -16,6 +17,7 @@ import { ProposalCard } from './ProposalCard';
 export function LoansScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { hasRail } = useLayout();
   const query = useLoanStatuses();
   const { data: matches = [] } = useInstalmentMatches();
   const addLoan = (): void => navigation.navigate('LoanEditor');
@@ -39,7 +41,7 @@ export function LoansScreen(): ReactElement {
       <>
         <CardGrid cards={renderCards(false)} />
         <ProposalCard proposals={matches} />
-        <LoanProjectionCard />
+        <LoanProjectionCard chartHeight={hasRail ? 260 : undefined} />
         <CardGrid title={t('loans.card.repaidSection')} cards={renderCards(true)} />
       </>
     );
@@ -50,6 +52,7 @@ export function LoansScreen(): ReactElement {
       label={t('loans.leftToRepay')}
       todayLabel={t('loans.leftToRepayToday')}
       totalCents={query.data && sumRemainingCents(query.data)}
+      isError={query.isError}
       addLabel={t('loans.addLoan')}
       onAdd={addLoan}
     >

@@ -82,8 +82,8 @@ export function ProposalReviewSheet({
         renderItem={({ item }) => (
           <ListRow
             role="checkbox"
-            title={item.loanName}
-            subtitle={`${formatDate(item.date, 'medium')} · ${item.description}`}
+            title={formatDate(item.date, 'medium')}
+            subtitle={`${item.loanName} · ${item.description}`}
             trailing={<AmountText kind="expense" weight="semibold" cents={item.amountCents} />}
             isSelected={!excludedIds.has(item.entryId)}
             onPress={() => toggleEntry(item.entryId)}

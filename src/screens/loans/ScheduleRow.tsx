@@ -38,9 +38,11 @@ export function ScheduleHeader({ firstLabel, layout }: ScheduleHeaderProps): Rea
   const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.row}>
-      <AppText variant="caption2" color="textMuted" style={styles.firstCell}>
-        {firstLabel}
-      </AppText>
+      {layout.arrangement === 'beside' && (
+        <AppText variant="caption2" color="textMuted" style={styles.firstCell}>
+          {firstLabel}
+        </AppText>
+      )}
       {layout.columns.map(({ field, labelKey, width }) => (
         <AppText
           key={field}
@@ -58,7 +60,7 @@ export function ScheduleHeader({ firstLabel, layout }: ScheduleHeaderProps): Rea
 
 export function ScheduleRow(props: ScheduleRowProps): ReactElement {
   const { label, state, amounts, layout, onPress } = props;
-  const { columns, isStacked, textVariant } = layout;
+  const { columns, arrangement, textVariant } = layout;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatAmount } = useFormatters();
@@ -70,16 +72,35 @@ export function ScheduleRow(props: ScheduleRowProps): ReactElement {
     ...columns.map(({ field, labelKey }) => `${t(labelKey)} ${formatAmount(amounts[field])}`),
   ].join(', ');
   const isCurrent = state === 'next' || state === 'running';
+  const isBeside = arrangement === 'beside';
+  const isGrid = arrangement === 'grid';
   const style = [
     styles.row,
-    isStacked && styles.stackedRow,
+    !isBeside && styles.stackedRow,
     isCurrent && { backgroundColor: colors.primaryTint },
   ];
 
+  const amountCells = columns.map(({ field, labelKey, width }) => (
+    <View key={field} style={isGrid ? styles.gridCell : { flex: width }}>
+      {isGrid && (
+        <AppText variant="caption2" color="textMuted">
+          {t(labelKey)}
+        </AppText>
+      )}
+      <AppText
+        variant={textVariant}
+        weight={field === 'remainingCents' ? 'semibold' : 'regular'}
+        align={isGrid ? 'left' : 'right'}
+        isTabular
+      >
+        {formatAmount(amounts[field], { hasSymbol: false })}
+      </AppText>
+    </View>
+  ));
   const cells = (
     <>
-      <View style={isStacked ? styles.stackedFirstCell : styles.firstCell}>
-        <AppText variant="caption" weight="semibold">
+      <View style={isBeside ? styles.firstCell : styles.dateLine}>
+        <AppText variant={textVariant === 'footnote' ? 'footnote' : 'caption'} weight="semibold">
           {label}
         </AppText>
         <View style={styles.state}>
@@ -89,23 +110,7 @@ export function ScheduleRow(props: ScheduleRowProps): ReactElement {
           </AppText>
         </View>
       </View>
-      {columns.map(({ field, labelKey, width }) => (
-        <View key={field} style={isStacked ? styles.stackedCell : { flex: width }}>
-          {isStacked && (
-            <AppText variant="caption2" color="textMuted">
-              {t(labelKey)}
-            </AppText>
-          )}
-          <AppText
-            variant={textVariant}
-            weight={field === 'remainingCents' ? 'semibold' : 'regular'}
-            align={isStacked ? 'left' : 'right'}
-            isTabular
-          >
-            {formatAmount(amounts[field], { hasSymbol: false })}
-          </AppText>
-        </View>
-      ))}
+      {isBeside ? amountCells : <View style={styles.amountLines}>{amountCells}</View>}
     </>
   );
 
@@ -134,9 +139,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.field,
   },
-  stackedRow: { flexWrap: 'wrap', rowGap: spacing.xs },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
   firstCell: { flex: FIRST_COLUMN_WIDTH, gap: 2 },
-  stackedFirstCell: { width: '100%', flexDirection: 'row', justifyContent: 'space-between' },
-  stackedCell: { minWidth: '50%' },
+  dateLine: { flexDirection: 'row', justifyContent: 'space-between' },
+  amountLines: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  gridCell: { minWidth: '50%' },
   state: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

@@ -32,7 +32,7 @@ export function ScheduleTable({ lines, view, onSelect }: ScheduleTableProps): Re
   const years = view === 'years' ? listScheduleYears(lines, fiscalYearStartMonth) : null;
   const shownLines = view === 'nearby' ? selectNearbyLines(lines) : lines;
   const layout = useScheduleLayout(years ?? shownLines);
-  const header = !layout.isStacked && (
+  const header = layout.arrangement !== 'grid' && (
     <ScheduleHeader layout={layout} firstLabel={t(years ? 'loans.schedule.year' : 'common.date')} />
   );
 

@@ -13,15 +13,26 @@ const COLUMNS = [
 export interface ScheduleLayout {
   /** `width` is the least that the column needs, in points; spare room is shared in proportion. */
   columns: ((typeof COLUMNS)[number] & { width: number })[];
-  textVariant: 'caption' | 'caption2';
-  /** Five columns do not fit: the amounts go under the date, each with its label. */
-  isStacked: boolean;
+  textVariant: 'footnote' | 'caption' | 'caption2';
+  /** The amounts are beside the date, on one line under it, or in a grid with their own labels. */
+  arrangement: 'beside' | 'under' | 'grid';
 }
+
+type LayoutOption = Omit<ScheduleLayout, 'columns'>;
+
+/** In order of preference. The grid is used when none fits. */
+const LAYOUT_OPTIONS: readonly LayoutOption[] = [
+  { arrangement: 'beside', textVariant: 'footnote' },
+  { arrangement: 'beside', textVariant: 'caption' },
+  { arrangement: 'beside', textVariant: 'caption2' },
+  { arrangement: 'under', textVariant: 'footnote' },
+  { arrangement: 'under', textVariant: 'caption' },
+];
 
 // In points.
 export const FIRST_COLUMN_WIDTH = 72;
 const MIN_COLUMN_WIDTH = 52;
-const COLUMN_GAP = 6;
+const COLUMN_GAP = 8;
 const SIDE_MARGINS = 2 * (spacing.lg + spacing.md);
 
 // In ems, for Inter's tabular figures.
@@ -34,21 +45,25 @@ export function useScheduleLayout(rows: readonly ScheduleAmounts[]): ScheduleLay
   const { formatAmount } = useFormatters();
   const availableWidth = (Math.min(windowWidth, sizes.readableWidth) - SIDE_MARGINS) / fontScale;
 
-  function buildLayout(textVariant: ScheduleLayout['textVariant']): ScheduleLayout {
+  function buildLayout(option: LayoutOption): ScheduleLayout {
     const columns = COLUMNS.map((column) => {
       const largestCents = rows.reduce((cents, row) => Math.max(cents, row[column.field]), 0);
       const text = formatAmount(largestCents, { hasSymbol: false });
-      const textWidth = estimateAmountWidth(text) * typography[textVariant].fontSize;
+      const textWidth = estimateAmountWidth(text) * typography[option.textVariant].fontSize;
       return { ...column, width: Math.max(textWidth + COLUMN_GAP, MIN_COLUMN_WIDTH) };
     });
-    const requiredWidth = columns.reduce((total, { width }) => total + width, FIRST_COLUMN_WIDTH);
-    return { columns, textVariant, isStacked: requiredWidth > availableWidth };
+    return { ...option, columns };
   }
 
-  const layout = buildLayout('caption');
-  if (!layout.isStacked) return layout;
-  const compactLayout = buildLayout('caption2');
-  return compactLayout.isStacked ? layout : compactLayout;
+  return (
+    LAYOUT_OPTIONS.map(buildLayout).find((layout) => getRequiredWidth(layout) <= availableWidth) ??
+    buildLayout({ arrangement: 'grid', textVariant: 'caption' })
+  );
+}
+
+function getRequiredWidth({ columns, arrangement }: ScheduleLayout): number {
+  const dateWidth = arrangement === 'beside' ? FIRST_COLUMN_WIDTH : 0;
+  return columns.reduce((total, { width }) => total + width, dateWidth);
 }
 
 /** In ems. */

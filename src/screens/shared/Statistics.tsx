@@ -1,31 +1,37 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { spacing } from '../../theme';
-
-interface Statistic {
-  label: string;
-  value: string;
-}
+import { spacing, useLayout } from '../../theme';
 
 interface StatisticsProps {
-  items: readonly Statistic[];
+  items: readonly { label: string; value: string }[];
   /** On the dark header the value comes first. */
   isOnHeader?: boolean;
   trailing?: ReactNode;
 }
 
-/** A row of labelled figures, which wraps rather than truncates. */
+const MAX_NARROW_COLUMN_COUNT = 2;
+
+/** Labelled figures side by side, or one per line when a narrow window cannot hold them. */
 export function Statistics({ items, isOnHeader = false, trailing }: StatisticsProps): ReactElement {
+  const { isNarrow } = useLayout();
+  const isList = isNarrow && items.length > MAX_NARROW_COLUMN_COUNT;
+
+  function getItemStyle(): ViewStyle {
+    if (isList) return styles.line;
+    if (isOnHeader) return styles.headerColumn;
+    return trailing && !isNarrow ? styles.fixedColumn : styles.column;
+  }
+
   return (
-    <View style={[styles.row, isOnHeader && styles.headerRow]}>
+    <View style={[isList ? styles.list : styles.row, isOnHeader && styles.header]}>
       {items.map(({ label, value }) => (
-        <View
-          key={label}
-          accessible
-          style={[trailing ? styles.alignedItem : styles.item, isOnHeader && styles.headerItem]}
-        >
-          <AppText variant="caption" color={isOnHeader ? 'onHeaderMuted' : 'textMuted'}>
+        <View key={label} accessible style={getItemStyle()}>
+          <AppText
+            variant={isList ? 'footnote' : 'caption'}
+            color={isOnHeader ? 'onHeaderMuted' : 'textMuted'}
+            style={isList && styles.lineLabel}
+          >
             {label}
           </AppText>
           <AppText weight="semibold" color={isOnHeader ? 'onHeader' : 'text'} isTabular>
@@ -46,10 +52,13 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.sm,
   },
-  headerRow: { paddingTop: spacing.sm },
+  list: { gap: spacing.xs },
+  header: { paddingTop: spacing.sm },
+  column: { flexGrow: 1, gap: 2 },
+  headerColumn: { flexGrow: 1, minWidth: '28%', flexDirection: 'column-reverse' },
   // It does not grow, so that the figures of successive cards line up.
-  alignedItem: { minWidth: '32%', gap: 2 },
+  fixedColumn: { minWidth: '32%', gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  lineLabel: { flex: 1 },
   trailing: { marginLeft: 'auto' },
-  item: { flexGrow: 1, minWidth: '28%', gap: 2 },
-  headerItem: { flexDirection: 'column-reverse', gap: 0 },
 });

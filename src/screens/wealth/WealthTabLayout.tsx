@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { HeaderFigure } from '../../components/HeaderFigure';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -7,12 +8,14 @@ import { useFiscalYears } from '../../contexts/LedgerContext';
 import { isDateInRange } from '../../domain/dates';
 import { useToday } from '../../hooks/useToday';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
+import { useLayout } from '../../theme';
 
 interface WealthTabLayoutProps {
   label: string;
   /** Replaces `label` while another fiscal year is selected: the figures are always today's. */
   todayLabel: string;
   totalCents: number | undefined;
+  isError: boolean;
   addLabel: string;
   onAdd: () => void;
   children: ReactNode;
@@ -20,21 +23,25 @@ interface WealthTabLayoutProps {
 
 export function WealthTabLayout(props: WealthTabLayoutProps): ReactElement {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const isCurrentYear = isDateInRange(useToday(), useFiscalYears().selectedYear);
   const hero = (
-    <HeaderFigure
-      label={isCurrentYear ? props.label : props.todayLabel}
-      cents={props.totalCents}
-      accessory={
-        <Button
-          variant="header"
-          icon="add"
-          label={t('common.add')}
-          accessibilityLabel={props.addLabel}
-          onPress={props.onAdd}
-        />
-      }
-    />
+    <View style={isWide && styles.wideFigure}>
+      <HeaderFigure
+        label={isCurrentYear ? props.label : props.todayLabel}
+        cents={props.totalCents}
+        isError={props.isError}
+        accessory={
+          <Button
+            variant="header"
+            icon="add"
+            label={t('common.add')}
+            accessibilityLabel={props.addLabel}
+            onPress={props.onAdd}
+          />
+        }
+      />
+    </View>
   );
   return (
     <ScreenLayout isTab topBar={<TabScreenHeader />} hero={hero}>
@@ -42,3 +49,8 @@ export function WealthTabLayout(props: WealthTabLayoutProps): ReactElement {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the button beside the figure, away from the profile's controls.
+  wideFigure: { maxWidth: 380 },
+});
