@@ -8,6 +8,7 @@ import {
   applyCategoryKind,
   buildFormValues,
   changeSimpleKind,
+  clearTransitAccount,
   convertLinesToSimple,
   convertSimpleToLines,
   EMPTY_SIMPLE_VALUES,
@@ -117,5 +118,14 @@ describe('the kind', () => {
       kind: 'expense',
       isInflow: true,
     });
+  });
+});
+
+it('leaves the other account of a copied transfer side to be chosen', () => {
+  const values = openEntry(buildLinePair(ACCOUNT_IDS.transferClearing, checking, 30000));
+  expect(clearTransitAccount(values, accountsById).simple).toMatchObject({
+    kind: 'transfer',
+    accountId: checking,
+    counterAccountId: null,
   });
 });

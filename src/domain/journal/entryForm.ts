@@ -112,6 +112,25 @@ export function buildFormValues(
   };
 }
 
+/** A copy of one side of a pair has no other side: the user picks the real account instead. */
+export function clearTransitAccount(
+  values: EntryFormValues,
+  accountsById: AccountsById,
+): EntryFormValues {
+  const clearId = (accountId: number | null): number | null =>
+    findAccount(accountsById, accountId)?.role === 'transferClearing' ? null : accountId;
+  const { simple, lines } = values;
+  return {
+    ...values,
+    simple: {
+      ...simple,
+      accountId: clearId(simple.accountId),
+      counterAccountId: clearId(simple.counterAccountId),
+    },
+    lines: lines.map((line) => ({ ...line, accountId: clearId(line.accountId) })),
+  };
+}
+
 /** An unclassified entry keeps its direction, which is the bank's; any other drops its category. */
 export function changeSimpleKind(
   simple: SimpleValues,

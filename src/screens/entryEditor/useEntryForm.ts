@@ -9,6 +9,7 @@ import {
   applyCategoryKind,
   buildFormValues,
   changeSimpleKind,
+  clearTransitAccount,
   convertLinesToSimple,
   convertSimpleToLines,
   EMPTY_SIMPLE_VALUES,
@@ -61,7 +62,8 @@ export function useEntryForm({
     const values: EntryFormValues = sourceEntry
       ? { ...convertEntry(sourceEntry), date }
       : { mode: 'simple', date, description: '', simple, lines: convertSimpleToLines(simple) };
-    return { ...values, mode: initialMode ?? values.mode };
+    const startValues = editedEntry ? values : clearTransitAccount(values, accountsById);
+    return { ...startValues, mode: initialMode ?? values.mode };
   }
 
   const form = useForm<EntryFormValues>({

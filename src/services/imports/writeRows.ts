@@ -13,10 +13,16 @@ import {
 import { getLedgerDates } from '../../db/ledger/fiscalYears';
 import { yieldToEventLoop } from '../../domain/chunks';
 import { indexById } from '../../domain/collections';
+import type { Entry, EntryDraft, LineDraft } from '../../domain/entries';
 import { isDateLocked } from '../../domain/fiscalYears';
 import { adjustInstalmentLines } from '../../domain/imports/adjustInstalmentLines';
 import type { PreviewRow } from '../../domain/imports/importPreview';
-import { buildIdentityText, findNearerRows, getMatchRange } from '../../domain/imports/matchRows';
+import {
+  buildIdentityText,
+  findNearerRows,
+  getMatchRange,
+  type UnlinkedLine,
+} from '../../domain/imports/matchRows';
 import { assignBankLines, buildRowEntry } from '../../domain/imports/rowEntries';
 import type { StatementRow } from '../../domain/imports/statement';
 import type { CryptoProvider } from '../../platform/CryptoProvider';
@@ -74,20 +80,8 @@ export async function linkRows(
   );
   if (links.length === 0) return;
 
-  const { lockedThroughDate } = await getLedgerDates(db);
-  const adjustedLinks = links.filter(
-    ({ row, line }) =>
-      row.amountCents !== line.amountCents && !isDateLocked(line.date, lockedThroughDate),
-  );
-  const entryIds = adjustedLinks.map(({ line }) => line.entryId);
-  const entriesById = indexById(await listEntriesById(db, entryIds));
-  await replaceEntryLines(
-    db,
-    adjustedLinks.flatMap(({ row, line }) => {
-      const entry = entriesById.get(line.entryId);
-      return entry ? { entry, lines: adjustInstalmentLines(entry, line, row.amountCents) } : [];
-    }),
-  );
+  const differingLinks = links.filter(({ row, line }) => row.amountCents !== line.amountCents);
+  await adjustInstalments(db, context, batch, differingLinks);
   await saveIdentities(
     db,
     context,
@@ -99,6 +93,33 @@ export async function linkRows(
       isLinked: true,
     })),
   );
+}
+
+/** The difference goes to interest: in the instalment's entry, or in a new one if that is locked. */
+async function adjustInstalments(
+  db: Db,
+  { ledger }: ImportContext,
+  batch: Batch,
+  links: readonly { row: StatementRow; line: UnlinkedLine }[],
+): Promise<void> {
+  const { lockedThroughDate } = await getLedgerDates(db);
+  const entryIds = links.map(({ line }) => line.entryId);
+  const entriesById = indexById(await listEntriesById(db, entryIds));
+
+  const changes: { entry: Entry; lines: LineDraft[] }[] = [];
+  const drafts: EntryDraft[] = [];
+  for (const { row, line } of links) {
+    const entry = entriesById.get(line.entryId);
+    if (!entry || line.interestAccountId === null) continue;
+    if (isDateLocked(line.date, lockedThroughDate)) {
+      const difference = { ...row, amountCents: row.amountCents - line.amountCents };
+      drafts.push(buildRowEntry(difference, batch.accountId, line.interestAccountId));
+    } else {
+      changes.push({ entry, lines: adjustInstalmentLines(entry, line, row.amountCents) });
+    }
+  }
+  await replaceEntryLines(db, changes);
+  await insertEntries(db, drafts, { createdAt: ledger.clock.getNow(), importBatchId: batch.id });
 }
 
 /**

@@ -106,3 +106,15 @@ it('refuses to record an instalment that the bank debited early, in a locked yea
     code: 'yearLocked',
   });
 });
+
+it('takes the bank’s amount for an instalment recorded in a locked year', async () => {
+  const ledger = await createTestLedger({ today: '2025-12-15' });
+  const loan = await addLoan(ledger, { startDate: '2025-11-30' });
+  setToday(ledger, '2026-01-20');
+  await recordInstalment(ledger, { loanId: loan.id, period: 1 });
+  await lockFiscalYear(ledger, 2025);
+
+  await importRows(ledger, checking, [['2026-01-02', -995_50, 'ECH PRET']]);
+
+  expect(await getBalance(ledger, 'checking')).toBe(-995_50);
+});
