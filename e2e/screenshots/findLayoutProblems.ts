@@ -1,4 +1,4 @@
-import type { Box, MeasuredText, PageMeasurements } from './measurePage';
+import type { Box, MeasuredControl, MeasuredText, PageMeasurements } from './measurePage';
 
 const MINIMUM_TARGET_SIZE = 44;
 /** Twelve columns of a chart cannot each be 44 points wide; its arrows select them too. */
@@ -28,7 +28,8 @@ function findTextProblems(measured: MeasuredText): string[] {
   ].filter((problem) => problem !== false);
 }
 
-function findControlProblems({ name, width, height }: PageMeasurements['controls'][0]): string[] {
+function findControlProblems(control: MeasuredControl): string[] {
+  const { name, width, height, isOutsideWindow } = control;
   const size = `${Math.round(width)}x${Math.round(height)}`;
   const isTooSmall =
     Math.round(Math.min(width, height)) < MINIMUM_TARGET_SIZE &&
@@ -36,6 +37,7 @@ function findControlProblems({ name, width, height }: PageMeasurements['controls
   return [
     !/[\p{L}\d]/u.test(name) && `Control without an accessible name: ${size}`,
     UNTRANSLATED_PATTERN.test(name) && `Untranslated label: "${name}"`,
+    isOutsideWindow && `Outside the window: "${name}"`,
     isTooSmall && `Touch target of ${size}: "${name}"`,
   ].filter((problem) => problem !== false);
 }

@@ -17,9 +17,16 @@ export interface MeasuredText {
   brokenWords: string[];
 }
 
+export interface MeasuredControl {
+  name: string;
+  width: number;
+  height: number;
+  isOutsideWindow: boolean;
+}
+
 export interface PageMeasurements {
   texts: MeasuredText[];
-  controls: { name: string; width: number; height: number }[];
+  controls: MeasuredControl[];
 }
 
 /** Measures the topmost screen or sheet. It runs in the browser, so it can use no outer value. */
@@ -56,13 +63,30 @@ export function measurePage(): PageMeasurements {
     };
   }
 
+  /** The content of a horizontal list may extend past the window. */
+  function isOutsideWindow(element: Element | null, { left, right }: Box): boolean {
+    return (
+      (left < -1 || right > innerWidth + 1) &&
+      !listAncestors(element).some((ancestor) => getComputedStyle(ancestor).overflowX === 'auto')
+    );
+  }
+
+  function measureControl(element: Element): MeasuredControl {
+    const box = element.getBoundingClientRect();
+    return {
+      name: element.ariaLabel ?? element.textContent,
+      width: box.width,
+      height: box.height,
+      isOutsideWindow: isOutsideWindow(element, box),
+    };
+  }
+
   function measureText(node: Text): MeasuredText {
     const ancestors = listAncestors(node.parentElement).map((element) => ({
       element,
       style: getComputedStyle(element),
     }));
     const scrollIndex = ancestors.findIndex(({ style }) => style.overflow.includes('auto'));
-    const scrollsSideways = ancestors[scrollIndex]?.style.overflowX === 'auto';
     const clipBoxes = ancestors
       .slice(0, scrollIndex < 0 ? undefined : scrollIndex)
       .filter(({ style }) => style.overflowX !== 'visible')
@@ -83,8 +107,7 @@ export function measurePage(): PageMeasurements {
           box.right - box.left < lines[index]!.width - 1 ||
           box.bottom - box.top < lines[index]!.height / 2,
       ),
-      isOutsideWindow:
-        !scrollsSideways && lineBoxes.some((box) => box.left < -1 || box.right > innerWidth + 1),
+      isOutsideWindow: lineBoxes.some((box) => isOutsideWindow(node.parentElement, box)),
       brokenWords: [...node.data.matchAll(/[^ \n/–—-]+/g)]
         .filter(({ 0: word, index }) => {
           const tops = measureLines(node, index, index + word.length).map(({ top }) => top);
@@ -100,11 +123,6 @@ export function measurePage(): PageMeasurements {
       .flatMap((element) => [...element.childNodes])
       .filter((node): node is Text => node instanceof Text && /[\p{L}\d]/u.test(node.data))
       .map(measureText),
-    controls: elements
-      .filter((element) => element.matches(CONTROL_SELECTOR))
-      .map((element) => {
-        const { width, height } = element.getBoundingClientRect();
-        return { name: element.ariaLabel ?? element.textContent, width, height };
-      }),
+    controls: elements.filter((element) => element.matches(CONTROL_SELECTOR)).map(measureControl),
   };
 }

@@ -9,6 +9,7 @@ import {
 import { useTheme } from '../contexts/ThemeContext';
 import {
   DISABLED_OPACITY,
+  MAX_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -31,6 +32,9 @@ const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorToken; background
   surface: { foreground: 'text', background: 'surface' },
 };
 const DISABLED_COLORS: ColorPair<ColorToken> = { foreground: 'textMuted', background: 'border' };
+
+/** Header buttons share one line with a title or other buttons. */
+const HEADER_MAX_FONT_SCALE = 1.3;
 
 interface ButtonProps {
   label: string;
@@ -94,6 +98,7 @@ export function Button({
         weight="semibold"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={isOnHeader ? HEADER_MAX_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

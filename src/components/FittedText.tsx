@@ -27,8 +27,7 @@ export function FittedText({
   const { fontScale } = useLayout();
   const [availableWidth, handleLayout] = useMeasuredWidth();
   const { fontSize, lineHeight, letterSpacing } = typography[variant];
-  const naturalWidth =
-    estimateTextWidth(text, fontSize) + estimateTextWidth(minorText, fontSize * MINOR_SCALE);
+  const naturalWidth = estimateFittedWidth(variant, text, minorText);
   const scale =
     availableWidth > 0 ? Math.min(fontScale, MAX_FONT_SCALE, availableWidth / naturalWidth) : 1;
 
@@ -53,6 +52,12 @@ export function FittedText({
       </AppText>
     </View>
   );
+}
+
+/** The width, in points, below which a FittedText shrinks at a font scale of 1. */
+export function estimateFittedWidth(variant: TextVariant, text: string, minorText = ''): number {
+  const { fontSize } = typography[variant];
+  return estimateTextWidth(text, fontSize) + estimateTextWidth(minorText, fontSize * MINOR_SCALE);
 }
 
 function MinorText({

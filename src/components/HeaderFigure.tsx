@@ -2,10 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../contexts/FormattersContext';
 import type { AmountOptions } from '../i18n/formatAmounts';
-import { spacing, typography } from '../theme';
+import { spacing, typography, useLayout } from '../theme';
 import { AppText } from './AppText';
-import { FittedText } from './FittedText';
+import { estimateTextWidth } from './estimateTextWidth';
+import { estimateFittedWidth, FittedText } from './FittedText';
 import { Skeleton } from './Skeleton';
+
+/** Below this width, in points, the accessory moves under the figure. */
+const MIN_FIGURE_WIDTH = 150;
 
 interface HeaderFigureProps {
   label: string;
@@ -32,11 +36,24 @@ export function HeaderFigure({
 }: HeaderFigureProps): ReactElement {
   const { splitAmount } = useFormatters();
   const parts = cents === undefined ? undefined : splitAmount(cents, { sign });
+  const { isWide, fontScale } = useLayout();
+  // On a wide window the figure takes only the width it needs, so that the accessory stays near it.
+  const naturalWidth = Math.max(
+    estimateTextWidth(label, typography.footnote.fontSize),
+    estimateFittedWidth(variant, parts?.major ?? '', parts?.minor),
+  );
 
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <View accessible style={styles.figure}>
+        <View
+          accessible
+          style={[
+            styles.figure,
+            { minWidth: MIN_FIGURE_WIDTH * fontScale },
+            isWide && { maxWidth: naturalWidth * fontScale },
+          ]}
+        >
           <AppText variant="footnote" weight="medium" color="onHeaderMuted">
             {label}
           </AppText>
@@ -73,6 +90,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.sm,
   },
-  figure: { flex: 1, minWidth: 150 },
+  figure: { flex: 1 },
   skeleton: { marginVertical: spacing.xs },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
-import { DISABLED_OPACITY, sizes, spacing, type ColorToken } from '../theme';
+import { DISABLED_OPACITY, sizes, spacing, useLayout, type ColorToken } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+/** Below this width, in points, `value` and `trailing` move under the texts. */
+const MIN_TEXT_WIDTH = 100;
 
 interface ListRowProps {
   title: string;
@@ -50,7 +53,9 @@ export function ListRow({
   style,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useLayout();
   const isHighlighted = isSelected === true && role !== 'switch';
+  const hasEndContent = Boolean(value ?? trailing);
   const mainStyle = [
     styles.main,
     action ? styles.mainBeforeAction : null,
@@ -64,27 +69,29 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        {overline ? (
-          <AppText variant="caption" color="textMuted">
-            {overline}
+      <View style={styles.body}>
+        <View style={[styles.texts, hasEndContent && { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
+          {overline ? (
+            <AppText variant="caption" color="textMuted">
+              {overline}
+            </AppText>
+          ) : null}
+          <AppText weight="semibold" color={titleColor}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="footnote" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText color="textMuted" align="right" style={styles.value}>
+            {value}
           </AppText>
         ) : null}
-        <AppText weight="semibold" color={titleColor}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="footnote" color="textMuted">
-            {subtitle}
-          </AppText>
-        ) : null}
+        {trailing}
       </View>
-      {value ? (
-        <AppText color="textMuted" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
       {isHighlighted && <Icon name="checkmark-circle" size={22} color="primaryText" />}
       {hasChevron && <Icon name="chevron-forward" size={17} color="outline" />}
     </>
@@ -128,7 +135,15 @@ const styles = StyleSheet.create({
   },
   mainBeforeAction: { paddingRight: spacing.sm },
   disabled: { opacity: DISABLED_OPACITY },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
   texts: { flex: 1, gap: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '55%' },
   action: { paddingRight: spacing.md, paddingVertical: spacing.sm },
 });

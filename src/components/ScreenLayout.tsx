@@ -47,7 +47,7 @@ export function ScreenLayout({
   };
   const column = [styles.column, !isTab && styles.readable];
   const footerPadding = Math.max(insets.bottom, spacing.lg);
-  const isHeroBesideTopBar = isTab && isWide && Boolean(hero);
+  const isHeroBesideTopBar = isTab && isWide;
   const heroBlock =
     hero && !isHeroBesideTopBar ? (
       <View style={[styles.heroBackdrop, headerFill, sideInsets]}>
@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.lg,
   },
-  wideControls: { width: 360 },
+  wideControls: { maxWidth: 400 },
   wideHero: { flex: 1, gap: spacing.md },
   // It extends behind the sheet's rounded corners.
   heroBackdrop: { paddingBottom: radii.sheet, marginBottom: -radii.sheet },

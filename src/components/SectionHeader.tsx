@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { sizes, spacing } from '../theme';
+import { sizes, spacing, useLayout } from '../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+
+/** Below this width, in points, what follows the title moves to the next line. */
+const MIN_TITLE_WIDTH = 96;
 
 interface SectionHeaderProps {
   title: string;
@@ -22,10 +25,11 @@ export function SectionHeader({
   action,
   style,
 }: SectionHeaderProps): ReactElement {
+  const { fontScale } = useLayout();
   const isLabel = variant === 'label';
   return (
     <View style={[styles.row, isLabel && styles.label, style]}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { minWidth: MIN_TITLE_WIDTH * fontScale }]}>
         <AppText
           role="heading"
           variant={isLabel ? 'footnote' : 'headline'}
@@ -58,7 +62,7 @@ export function SectionHeader({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   label: { paddingHorizontal: spacing.xs },
   texts: { flex: 1, gap: 2 },
   // The negative margin keeps the full touch target without making the header taller.

@@ -10,7 +10,8 @@ const TAB_BAR_CLEARANCE = sizes.tabBarHeight + 32;
 
 /** The gap, in points, between the floating tab bar and the bottom of the screen. */
 export function useTabBarBottom(): number {
-  return Math.max(useSafeAreaInsets().bottom, 22);
+  const { isNarrow } = useLayout();
+  return Math.max(useSafeAreaInsets().bottom, isNarrow ? spacing.sm : 22);
 }
 
 /** The bottom padding, in points, that keeps content clear of the floating tab bar. */

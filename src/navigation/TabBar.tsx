@@ -8,7 +8,7 @@ import { Icon } from '../components/Icon';
 import { useTabBarBottom } from '../components/useSheetPadding';
 import { useTheme } from '../contexts/ThemeContext';
 import { useTourTarget } from '../screens/tour/tourTargets';
-import { radii, sizes, spacing } from '../theme';
+import { radii, sizes, spacing, useLayout } from '../theme';
 import { TAB_GROUPS, type TabGroup } from './tabs';
 import { useNewEntryAction } from './useNewEntryAction';
 
@@ -19,6 +19,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const { colors } = useTheme();
   const bottom = useTabBarBottom();
+  const margin = { marginHorizontal: useLayout().isNarrow ? spacing.sm : spacing.lg };
   const newEntry = useNewEntryAction();
   const tabsRef = useTourTarget('tabs');
   const journalTabRef = useTourTarget('journalTab');
@@ -72,7 +73,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       />
       <View
         role="tablist"
-        style={[styles.bar, { backgroundColor: colors.tabBar, borderColor: colors.tabBarBorder }]}
+        style={[
+          styles.bar,
+          margin,
+          { backgroundColor: colors.tabBar, borderColor: colors.tabBarBorder },
+        ]}
       >
         <View style={styles.half}>{TAB_GROUPS.slice(0, 2).map(renderGroup)}</View>
         <View style={styles.centerGap} />
@@ -80,7 +85,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       </View>
       <View
         ref={tabsRef}
-        style={[styles.tourTarget, { bottom, left: insets.left, right: insets.right }]}
+        style={[styles.tourTarget, margin, { bottom, left: insets.left, right: insets.right }]}
       />
       <View style={[styles.centerRing, { backgroundColor: colors.tabBar }]}>
         <AppPressable
@@ -117,14 +122,13 @@ const styles = StyleSheet.create({
   bar: {
     height: sizes.tabBarHeight,
     flexDirection: 'row',
-    marginHorizontal: spacing.lg,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     borderRadius: radii.full,
     borderWidth: 1,
     boxShadow: '0 10px 18px #00000033',
   },
   // It spans the bar and the raised centre button.
-  tourTarget: { position: 'absolute', top: 0, marginHorizontal: spacing.lg, pointerEvents: 'none' },
+  tourTarget: { position: 'absolute', top: 0, pointerEvents: 'none' },
   half: { flex: 1, flexDirection: 'row' },
   tab: {
     flexGrow: 1,

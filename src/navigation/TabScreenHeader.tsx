@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { useLedger } from '../contexts/LedgerContext';
 import { useProfile } from '../hooks/session/useProfiles';
 import { ProfileAvatar } from '../screens/shared/ProfileAvatar';
 import { useTourTarget } from '../screens/tour/tourTargets';
@@ -18,7 +19,10 @@ export function TabScreenHeader(): ReactElement {
   const navigation = useNavigation();
   const tabName = useRoute().name as TabName;
   const profile = useProfile();
-  const { hasRail } = useLayout();
+  const { hasRail, isWide, isNarrow } = useLayout();
+  const { fiscalYearStartMonth } = useLedger();
+  // A label such as "2026–2027" leaves a narrow window no room for the name.
+  const hasRoomForName = !isNarrow || fiscalYearStartMonth === 1;
   const group = findTabGroup(tabName);
   const settingsRef = useTourTarget('settings');
 
@@ -26,8 +30,14 @@ export function TabScreenHeader(): ReactElement {
     <View style={styles.header}>
       <View style={styles.bar}>
         <ProfileAvatar profile={profile} />
-        <AppText weight="semibold" color="onHeader" numberOfLines={2} style={styles.name}>
-          {profile.name}
+        <AppText
+          weight="semibold"
+          color="onHeader"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={[styles.name, isWide ? styles.wideName : styles.fill]}
+        >
+          {hasRoomForName && profile.name}
         </AppText>
         <FiscalYearSelector />
         <IconButton
@@ -54,5 +64,7 @@ export function TabScreenHeader(): ReactElement {
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1, marginLeft: 2 },
+  name: { minWidth: 0, marginLeft: 2 },
+  fill: { flex: 1 },
+  wideName: { flexShrink: 1, marginRight: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { AppText } from '../AppText';
 import { FittedText } from '../FittedText';
 import { ChartCanvas } from './ChartCanvas';
@@ -32,10 +32,14 @@ export function DonutChart({
 }: DonutChartProps): ReactElement {
   const { colors, palette } = useTheme();
   const { formatAmount } = useFormatters();
+  const { isWide } = useLayout();
   const [width, handleLayout] = useMeasuredWidth();
   const besideWidth = width - SIZE - spacing.md;
   const gridWidth = useLegendGridWidth(slices);
   const isStacked = width > 0 && besideWidth < gridWidth;
+  const legendWidth = isStacked ? width : besideWidth;
+  // Beside the ring on a wide window, the card has the height for a list.
+  const isGrid = legendWidth >= gridWidth && (isStacked || !isWide);
   const values = slices.map(({ cents }) => cents);
   const paths = createDonutPaths(values, SIZE / 2, THICKNESS);
 
@@ -90,7 +94,7 @@ export function DonutChart({
           onResponderRelease={handleRingPress}
         />
       </ChartCanvas>
-      <DonutLegend slices={slices} width={isStacked ? width : besideWidth} />
+      <DonutLegend slices={slices} width={legendWidth} isGrid={isGrid} />
     </View>
   );
 }

@@ -30,20 +30,14 @@ export function useLegendGridWidth(slices: readonly DonutSlice[]): number {
   return 2 * (Math.max(0, ...amountWidths) + PERCENTAGE_WIDTH) * useLayout().fontScale;
 }
 
-/**
- * Each item is a touch target, so a phone puts them in two columns to keep the card short. A wide
- * window has the height for a list.
- */
-export function DonutLegend({
-  slices,
-  width,
-}: {
+interface DonutLegendProps {
   slices: readonly DonutSlice[];
   width: number;
-}): ReactElement {
-  const { isWide } = useLayout();
-  const gridWidth = useLegendGridWidth(slices);
-  const isGrid = !isWide && width >= gridWidth;
+  /** Two columns, which halve the height that the items' touch targets take. */
+  isGrid: boolean;
+}
+
+export function DonutLegend({ slices, width, isGrid }: DonutLegendProps): ReactElement {
   const percentages = calculatePercentages(slices.map(({ cents }) => cents));
   return (
     <View style={[{ width: Math.max(width, 0) }, isGrid && styles.grid]}>

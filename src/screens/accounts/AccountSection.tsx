@@ -16,6 +16,8 @@ import { useBanks } from '../../hooks/accounts/useAccountQueries';
 import { sizes, spacing, useLayout } from '../../theme';
 
 const MAX_INDENT_DEPTH = 3;
+/** Below this width, in points, the balance moves under the name. */
+const MIN_NAME_WIDTH = 104;
 
 interface AccountSectionProps {
   section: OutlineSection;
@@ -47,7 +49,7 @@ export function AccountSection({
       >
         <CategoryIcon {...getTypeAppearance(section.type)} size={32} />
         <View style={styles.content}>
-          <AppText weight="semibold" style={styles.name}>
+          <AppText weight="semibold" style={styles.typeName}>
             {t(`common.accountTypes.${section.type}`)}
           </AppText>
           <AmountText cents={section.balanceCents} style={styles.amount} />
@@ -84,7 +86,7 @@ function AccountRow({ row, bankName, isCollapsed, onToggle }: AccountRowProps): 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { isNarrow } = useLayout();
+  const { isNarrow, fontScale } = useLayout();
   const { account, depth, balanceCents, hasChildren } = row;
   const details = [account.code, bankName, account.isArchived && t('accounts.archived')];
 
@@ -101,7 +103,7 @@ function AccountRow({ row, bankName, isCollapsed, onToggle }: AccountRowProps): 
         style={styles.rowButton}
       >
         <View style={styles.content}>
-          <View style={styles.name}>
+          <View style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
             <AppText
               variant="footnote"
               weight={depth === 0 ? 'semibold' : 'medium'}
@@ -156,7 +158,8 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingVertical: 6,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  typeName: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
   amount: { marginLeft: 'auto' },
   chevron: { width: sizes.touchTarget, alignItems: 'center' },
   rows: { paddingBottom: spacing.sm },

@@ -1,61 +1,71 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { SearchField } from '../../components/SearchField';
 import { useAccounts, useFiscalYears } from '../../contexts/LedgerContext';
-import type { AccountType } from '../../domain/accounts';
+import type { OutlineSection } from '../../domain/accountOutline';
+import { isBalanceSheetType, type AccountType } from '../../domain/accounts';
 import { useAccountOutline } from '../../hooks/accounts/useAccountOutline';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { QueryContent } from '../shared/QueryContent';
 import { useSheet } from '../shared/useSheet';
 import { useToggleSet } from '../shared/useToggleSet';
 import { AccountEditorSheet } from './AccountEditorSheet';
 import { AccountSection } from './AccountSection';
+import { AccountTools } from './AccountTools';
 import { OpeningBalancesLink } from './OpeningBalancesLink';
 
 export function AccountsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isWide } = useLayout();
   const { selectedYear } = useFiscalYears();
   const archivedCount = useAccounts().accounts.filter(({ isArchived }) => isArchived).length;
   const [searchText, setSearchText] = useState('');
   const [showsArchived, setShowsArchived] = useState(false);
-  const [expandedTypes, toggleType] = useToggleSet<AccountType>(['asset']);
+  const [expandedTypes, toggleType] = useToggleSet<AccountType>(
+    isWide ? ['asset', 'income', 'expense'] : ['asset'],
+  );
   const [collapsedIds, toggleAccount] = useToggleSet<number>([]);
   const outline = useAccountOutline({ searchText, showsArchived, collapsedIds });
   const editor = useSheet();
   const isSearching = searchText.trim() !== '';
 
   const hero = (
-    <View style={styles.tools}>
-      <SearchField
-        variant="header"
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t('common.search')}
-        style={styles.search}
-      />
-      <Button
-        variant="header"
-        icon="business"
-        label={t('accounts.banks.title')}
-        onPress={() => navigation.navigate('Banks')}
-      />
-      <Button
-        variant="header"
-        icon="add"
-        label={t('common.add')}
-        accessibilityLabel={t('accounts.newAccount')}
-        onPress={() => editor.open()}
-      />
-    </View>
+    <AccountTools searchText={searchText} onSearch={setSearchText} onAdd={() => editor.open()} />
   );
+
+  function renderSection(section: OutlineSection): ReactElement {
+    return (
+      <AccountSection
+        key={section.type}
+        section={section}
+        isExpanded={isSearching || expandedTypes.has(section.type)}
+        onToggle={() => toggleType(section.type)}
+        collapsedIds={collapsedIds}
+        onToggleAccount={toggleAccount}
+      />
+    );
+  }
+
+  function renderSections(sections: OutlineSection[]): ReactNode {
+    if (!isWide || isSearching) return sections.map(renderSection);
+    return (
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          {sections.filter(({ type }) => isBalanceSheetType(type)).map(renderSection)}
+        </View>
+        <View style={styles.column}>
+          {sections.filter(({ type }) => !isBalanceSheetType(type)).map(renderSection)}
+        </View>
+      </View>
+    );
+  }
 
   return (
     <ScreenLayout isTab topBar={<TabScreenHeader />} hero={hero}>
@@ -74,16 +84,7 @@ export function AccountsScreen(): ReactElement {
               }}
             />
           ) : (
-            sections.map((section) => (
-              <AccountSection
-                key={section.type}
-                section={section}
-                isExpanded={isSearching || expandedTypes.has(section.type)}
-                onToggle={() => toggleType(section.type)}
-                collapsedIds={collapsedIds}
-                onToggleAccount={toggleAccount}
-              />
-            ))
+            renderSections(sections)
           )
         }
       </QueryContent>
@@ -118,6 +119,6 @@ export function AccountsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  columns: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1, gap: spacing.md },
 });

@@ -16,15 +16,18 @@ import { negateCents } from '../../domain/money';
 import { getNetFlowCents, hasCashFlow, type MonthlyCashFlow } from '../../domain/reports/dashboard';
 import { capitalize } from '../../i18n/formatDates';
 import { useOpenJournal } from '../../navigation/useOpenJournal';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useLayout } from '../../theme';
 import { useCellStyle } from './DashboardRow';
 
 const BAR_COLORS = ['green', 'blue'] as const;
+/** Makes the card as tall as the list of top expenses beside it. */
+const WIDE_CHART_HEIGHT = 210;
 
 export function CashFlowCard({ flows }: { flows: MonthlyCashFlow[] }): ReactElement | null {
   const { t } = useTranslation();
   const { formatAmount, formatMonth } = useFormatters();
   const openJournal = useOpenJournal();
+  const { isWide } = useLayout();
   const cellStyle = useCellStyle('main');
   const [chosenIndex, setChosenIndex] = useState<number>();
   const selectedIndex = chosenIndex ?? flows.findLastIndex(hasCashFlow);
@@ -76,6 +79,7 @@ export function CashFlowCard({ flows }: { flows: MonthlyCashFlow[] }): ReactElem
         />
       </View>
       <BarChart
+        height={isWide ? WIDE_CHART_HEIGHT : undefined}
         colors={BAR_COLORS}
         accessibilityLabel={t('dashboard.cashFlow.chart')}
         selectedIndex={selectedIndex}
@@ -103,6 +107,7 @@ interface FlowFigureProps {
 
 function FlowFigure({ label, cents, color, onPress }: FlowFigureProps): ReactElement {
   const { formatAmount } = useFormatters();
+  const { isNarrow } = useLayout();
   return (
     <AppPressable
       role="button"
@@ -116,7 +121,7 @@ function FlowFigure({ label, cents, color, onPress }: FlowFigureProps): ReactEle
           {label}
         </AppText>
       </View>
-      <AmountText cents={cents} kind="signed" />
+      <AmountText cents={cents} kind="signed" variant={isNarrow ? 'footnote' : 'body'} />
     </AppPressable>
   );
 }
@@ -125,7 +130,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.lg },
   title: { flexGrow: 1, flexBasis: 110 },
   monthSelector: { flexDirection: 'row', alignItems: 'center', margin: -spacing.md },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   figure: { flexGrow: 1, minHeight: sizes.touchTarget, justifyContent: 'center', gap: 2 },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

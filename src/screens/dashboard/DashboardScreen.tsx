@@ -4,6 +4,7 @@ import { useFiscalYears } from '../../contexts/LedgerContext';
 import { hasCashFlow, type Dashboard } from '../../domain/reports/dashboard';
 import { useDashboard } from '../../hooks/dashboard/useDashboard';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
+import { useLayout } from '../../theme';
 import { BackupReminder } from '../backup/BackupReminder';
 import { LoanProjectionCard } from '../loans/LoanProjectionCard';
 import { LockedYearBanner } from '../shared/LockedYearBanner';
@@ -17,7 +18,7 @@ import { EmptyDashboard } from './EmptyDashboard';
 import { OpeningBalancesPrompt } from './OpeningBalancesPrompt';
 import { PlanningRow } from './PlanningRow';
 import { TopExpensesCard } from './TopExpensesCard';
-import { YearFigures } from './YearFigures';
+import { YearFigures, YearFiguresPeriod } from './YearFigures';
 import { YearTrendCard } from './YearTrendCard';
 
 export function DashboardScreen(): ReactElement {
@@ -40,14 +41,18 @@ export function DashboardScreen(): ReactElement {
 function DashboardCards({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { fiscalYears, selectedYear } = useFiscalYears();
   const hasEarlierYear = fiscalYears.some(({ id }) => id < selectedYear.id);
+  const { isWide } = useLayout();
+  const period = <YearFiguresPeriod dashboard={dashboard} />;
   return (
     <>
       {hasActivity(dashboard) ? (
         <>
           <DashboardRow>
             <YearFigures dashboard={dashboard} />
+            {!isWide && period}
             <ClassifyPrompt />
           </DashboardRow>
+          {isWide && period}
           <OpeningBalancesPrompt />
           <DashboardRow>
             <CashFlowCard key={dashboard.yearRange.startDate} flows={dashboard.monthlyCashFlows} />

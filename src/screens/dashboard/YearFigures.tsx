@@ -21,10 +21,10 @@ const FIGURES = [
 export function YearFigures({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAmount, formatDate, formatPercent } = useFormatters();
+  const { formatAmount, formatPercent } = useFormatters();
   const { fiscalYears } = useFiscalYears();
   const { hasRail } = useLayout();
-  const { range, priorRange, isElapsedPeriod } = dashboard;
+  const { priorRange } = dashboard;
   const priorYear = fiscalYears.find(({ startDate }) => startDate === priorRange?.startDate);
 
   function renderFigure({
@@ -56,23 +56,35 @@ export function YearFigures({ dashboard }: { dashboard: Dashboard }): ReactEleme
   }
 
   return (
-    <View style={[styles.figures, useCellStyle('main')]}>
-      <View style={[styles.cards, { gap: hasRail ? spacing.md : spacing.sm }]}>
-        {FIGURES.map(renderFigure)}
-      </View>
-      {isElapsedPeriod && (
-        <AppText variant="caption" color="textMuted" align="center">
-          {t(priorYear ? 'dashboard.figures.samePeriod' : 'dashboard.figures.period', {
-            start: formatDate(range.startDate, 'dayMonthShort'),
-            end: formatDate(range.endDate, 'dayMonthShort'),
-          })}
-        </AppText>
-      )}
+    <View style={[styles.cards, { gap: hasRail ? spacing.md : spacing.sm }, useCellStyle('main')]}>
+      {FIGURES.map(renderFigure)}
     </View>
   );
 }
 
+/** Names the period of the figures while the year is running. */
+export function YearFiguresPeriod({ dashboard }: { dashboard: Dashboard }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { isWide } = useLayout();
+  const { range, priorRange, isElapsedPeriod } = dashboard;
+  if (!isElapsedPeriod) return null;
+  return (
+    <AppText
+      variant="caption"
+      color="textMuted"
+      align={isWide ? 'left' : 'center'}
+      style={styles.period}
+    >
+      {t(priorRange ? 'dashboard.figures.samePeriod' : 'dashboard.figures.period', {
+        start: formatDate(range.startDate, 'dayMonthShort'),
+        end: formatDate(range.endDate, 'dayMonthShort'),
+      })}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
-  figures: { gap: spacing.sm },
-  cards: { flexGrow: 1, flexDirection: 'row' },
+  cards: { flexDirection: 'row' },
+  period: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg },
 });

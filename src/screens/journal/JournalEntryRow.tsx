@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
-import { AppText } from '../../components/AppText';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { Icon } from '../../components/Icon';
 import { ListGroupItem } from '../../components/ListGroupItem';
@@ -13,9 +12,9 @@ import type { NamedAccount } from '../../domain/accounts';
 import { sumLines, type Entry } from '../../domain/entries';
 import { findMainAccount, listSideAccounts } from '../../domain/journal/categories';
 import type { JournalRow } from '../../domain/journal/journal';
-import { DISABLED_OPACITY, sizes, spacing, useLayout } from '../../theme';
-import { EntrySides } from './EntrySides';
+import { DISABLED_OPACITY, sizes, spacing } from '../../theme';
 import { getEntryTitle } from './getEntryTitle';
+import { JournalRowTexts } from './JournalRowTexts';
 
 interface JournalEntryRowProps {
   row: JournalRow;
@@ -41,7 +40,6 @@ export const JournalEntryRow = memo(function JournalEntryRow({
 }: JournalEntryRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isNarrow } = useLayout();
   const { formatAmount } = useFormatters();
   const { accountsById } = useAccounts();
   const { amountCents, balanceCents, lines } = row;
@@ -93,28 +91,14 @@ export const JournalEntryRow = memo(function JournalEntryRow({
         ) : (
           <CategoryIcon icon={icon} color={color} />
         )}
-        <View style={styles.texts}>
-          <View style={styles.line}>
-            <AppText weight="semibold" numberOfLines={isNarrow ? 2 : 1} style={styles.fill}>
-              {title}
-            </AppText>
-            <AppText weight="semibold" isTabular color={isMoneyReceived ? 'positive' : 'text'}>
-              {amount}
-            </AppText>
-          </View>
-          <View style={styles.line}>
-            <EntrySides
-              debitAccounts={debitAccounts}
-              creditAccounts={creditAccounts}
-              style={styles.fill}
-            />
-            {balance && (
-              <AppText variant="caption" color="textMuted" isTabular>
-                {balance}
-              </AppText>
-            )}
-          </View>
-        </View>
+        <JournalRowTexts
+          title={title}
+          amount={amount}
+          isMoneyReceived={isMoneyReceived}
+          balance={balance}
+          debitAccounts={debitAccounts}
+          creditAccounts={creditAccounts}
+        />
       </AppPressable>
     </ListGroupItem>
   );
@@ -135,7 +119,4 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: DISABLED_OPACITY },
   checkbox: { width: sizes.categoryIcon, alignItems: 'center' },
-  texts: { flex: 1, gap: spacing.xs },
-  line: { flexDirection: 'row', gap: spacing.sm },
-  fill: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { CategoryIcon } from '../../components/CategoryIcon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useClassifiableCount } from '../../hooks/dashboard/useDashboard';
+import { useLayout } from '../../theme';
 import { useTourTarget } from '../tour/tourTargets';
 
 /** Renders nothing when no entry waits for a category. */
@@ -13,6 +14,7 @@ export function UnclassifiedPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const classifyRef = useTourTarget('classify');
   const navigation = useNavigation();
+  const { isNarrow } = useLayout();
   const count = useClassifiableCount();
   if (count === 0) return null;
   return (
@@ -20,7 +22,7 @@ export function UnclassifiedPrompt(): ReactElement | null {
       <ListRow
         title={t('journal.unclassified.title', { count })}
         subtitle={t('journal.unclassified.message', { count })}
-        leading={<CategoryIcon icon="pricetags" color="amber" />}
+        leading={!isNarrow && <CategoryIcon icon="pricetags" color="amber" />}
         action={
           <Button
             ref={classifyRef}

@@ -92,7 +92,8 @@ function RowContent({
   indent,
   expansionIcon,
 }: RowState & { row: DisplayRow; share: string | undefined }): ReactElement {
-  const variant = depth === 0 ? 'body' : 'footnote';
+  const { isNarrow } = useLayout();
+  const variant = depth === 0 && !isNarrow ? 'body' : 'footnote';
   return (
     <View style={[styles.row, { paddingLeft: indent }]}>
       {depth === 0 && <LegendMarker color={row.amountCents > 0 ? row.color : 'other'} />}

@@ -66,6 +66,7 @@ export function ProfitAndLossScreen(): ReactElement {
           ]}
           value={basis}
           onChange={setBasis}
+          style={styles.basis}
         />
       )}
       {report?.isElapsedPeriod && (
@@ -172,6 +173,7 @@ function chooseLayout({ contentWidth, columnWidth }: TableWidths): ProfitAndLoss
 }
 
 const styles = StyleSheet.create({
+  basis: { width: '100%', maxWidth: 420, alignSelf: 'center' },
   comparison: { alignItems: 'flex-end' },
   table: { gap: spacing.lg, paddingTop: spacing.xs },
 });

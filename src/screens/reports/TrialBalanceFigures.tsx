@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormatters } from '../../contexts/FormattersContext';
 import type { TrialBalanceAmounts, TrialBalanceYears } from '../../domain/reports/trialBalance';
 import { FigureLine, NO_FIGURE, type Figure } from './FigureLine';
@@ -15,6 +16,8 @@ export interface TrialBalanceLayout {
   /** Three, two or one amount per line. */
   mode: 'yearRows' | 'yearColumns' | 'list';
   columnWidth: number;
+  /** The account's name fits left of its figures. */
+  isNameInline: boolean;
 }
 
 interface TrialBalanceFiguresProps {
@@ -66,11 +69,11 @@ export function TrialBalanceFigures({ years, layout }: TrialBalanceFiguresProps)
   }
 
   return (
-    <>
+    <View>
       {buildLines().map((line, index) => (
         <FigureLine key={index} {...line} columnWidth={layout.columnWidth} />
       ))}
-    </>
+    </View>
   );
 }
 

@@ -66,11 +66,11 @@ export function AccountRow({
       accessibilityLabel={describeRow(row.name, row)}
       feedback="highlight"
       onPress={() => openJournal(row.drillDown)}
-      style={styles.row}
+      style={[styles.row, layout.isNameInline && styles.inlineRow]}
     >
-      <View style={styles.titleLine}>
+      <View style={[styles.titleLine, layout.isNameInline && styles.inlineTitle]}>
         <CategoryIcon icon={row.icon} color={row.color} size={26} />
-        <AppText weight="semibold" style={styles.name}>
+        <AppText weight="semibold" style={layout.isNameInline ? styles.inlineName : styles.name}>
           {row.name}
         </AppText>
         <AppText variant="caption" color="textMuted" isTabular>
@@ -93,8 +93,10 @@ export function TotalCard({
   const describeRow = useTrialBalanceDescription();
   const isBalanced = total.current.balanceCents === 0;
   return (
-    <Card isPadded={false} style={styles.row}>
-      <View style={[styles.titleLine, styles.totalTitleLine]}>
+    <Card isPadded={false} style={[styles.row, layout.isNameInline && styles.inlineRow]}>
+      <View
+        style={[styles.titleLine, layout.isNameInline ? styles.inlineTitle : styles.totalTitleLine]}
+      >
         <AppText role="heading" variant="headline">
           {t('common.total')}
         </AppText>
@@ -126,6 +128,14 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   totalTitleLine: { justifyContent: 'space-between', marginBottom: spacing.sm },
+  inlineRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+  },
+  inlineTitle: { flex: 1, minWidth: 200, marginBottom: 0 },
+  inlineName: { flexShrink: 1 },
   name: { flex: 1 },
   badge: { flexShrink: 1 },
 });

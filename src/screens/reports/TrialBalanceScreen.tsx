@@ -27,16 +27,26 @@ import { UnclassifiedNotice } from './UnclassifiedNotice';
 import { COLUMN_GAP, useTableWidths, type TableWidths } from './useTableWidths';
 import { useYearLabels } from './useYearLabels';
 
-const MAX_COLUMN_WIDTH = 150;
+const MAX_COLUMN_WIDTH = 130;
+/** The icon, a name of usual length and its code, in points. */
+const MIN_INLINE_NAME_WIDTH = 260;
 /** The longest of Debit, Credit and Balance in either language, in points. */
 const AMOUNT_TITLE_WIDTH = 48;
 
 export function TrialBalanceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { hasRail } = useLayout();
   const query = useTrialBalance();
   const report = query.isError ? undefined : query.data;
   const hasRows = report !== undefined && report.rows.length > 0;
+  // On a phone, the header's segments name the report.
+  const title = hasRail && (
+    <AppText role="heading" variant="title1" color="onHeader" style={styles.title}>
+      {t('navigation.tabs.TrialBalance')}
+    </AppText>
+  );
   return (
-    <ScreenLayout isTab isList={hasRows} topBar={<TabScreenHeader />}>
+    <ScreenLayout isTab isList={hasRows} topBar={<TabScreenHeader />} hero={title}>
       {hasRows ? (
         <TrialBalanceTable report={report} />
       ) : (
@@ -126,13 +136,20 @@ function chooseLayout(
   const availableWidth = Math.floor((contentWidth - yearWidth) / 3 - COLUMN_GAP);
   if (availableWidth >= columnWidth) {
     const width = Math.max(columnWidth, Math.min(availableWidth, MAX_COLUMN_WIDTH));
-    return { mode: 'yearRows', columnWidth: width };
+    const figuresWidth = yearWidth + 3 * (width + COLUMN_GAP);
+    const isNameInline = contentWidth - figuresWidth >= MIN_INLINE_NAME_WIDTH * fontScale;
+    return { mode: 'yearRows', columnWidth: width, isNameInline };
   }
   const twoColumnsWidth = AMOUNT_TITLE_WIDTH * fontScale + 2 * (columnWidth + COLUMN_GAP);
-  return { mode: twoColumnsWidth <= contentWidth ? 'yearColumns' : 'list', columnWidth };
+  return {
+    mode: twoColumnsWidth <= contentWidth ? 'yearColumns' : 'list',
+    columnWidth,
+    isNameInline: false,
+  };
 }
 
 const styles = StyleSheet.create({
+  title: { padding: spacing.xs },
   list: { paddingTop: 0 },
   listHeader: { gap: spacing.md, paddingBottom: spacing.md },
   listFooter: { gap: spacing.xs, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
