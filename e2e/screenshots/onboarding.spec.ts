@@ -1,4 +1,5 @@
-import { openSettings } from '../support/profileSteps';
+import { DEMO_PASSWORD } from '../../dev/demoLogin';
+import { openSettings, pressRow, toggleSetting } from '../support/profileSteps';
 import { test } from './fixtures';
 
 test('first launch', async ({ app, capture }) => {
@@ -8,9 +9,12 @@ test('first launch', async ({ app, capture }) => {
 
   await app.getButton(t('profiles.create')).click();
   await capture('create-profile');
-  await app.getButton(new RegExp(`^${t('profiles.currency')}`)).click();
+  await pressRow(app, t('profiles.currency'));
   await capture('create-profile-currency');
   await app.chooseOption('EUR (€)');
+  await pressRow(app, t('profiles.yearStart'));
+  await capture('create-profile-year-start');
+  await app.closeSheet();
   await app.getField(t('profiles.confirmPassword')).fill('short');
   await app.getButton(t('profiles.submit')).click();
   await capture('create-profile-errors');
@@ -29,6 +33,19 @@ test('unlock', async ({ app, capture }) => {
 
   await app.getButton(app.t('profiles.unlock.switchProfile')).click();
   await capture('profile-picker');
+});
+
+test('unlock with biometrics', async ({ app, capture }) => {
+  const { t } = app;
+  await app.openEmptyProfile();
+  await openSettings(app);
+  await toggleSetting(app, t('profiles.biometricUnlock'));
+  await app.submitPassword(DEMO_PASSWORD);
+  await app.waitForSheetsToClose();
+  await pressRow(app, t('settings.lockNow'));
+  await capture('unlock-biometrics');
+  await app.failPassword(5);
+  await capture('unlock-biometrics-lockout');
 });
 
 test('fiscal year selector', async ({ app, capture }) => {

@@ -2,17 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useFormatters } from '../../contexts/FormattersContext';
 import type { BackupSummary } from '../../domain/backups';
 import { toIsoDate } from '../../domain/dates';
-import { useOpenProfile } from '../../hooks/session/useProfiles';
-import type { RestoreFlow } from '../../hooks/session/useRestore';
-import { ErrorBanner } from '../shared/ErrorBanner';
-import { useSheet } from '../shared/useSheet';
-import { ReplaceProfileSheet } from './ReplaceProfileSheet';
 import { SUMMARY_FIELDS, useSummaryValues } from './useSummaryValues';
 
 export function RestoreReview({ summary }: { summary: BackupSummary }): ReactElement {
@@ -45,45 +39,6 @@ export function RestoreReview({ summary }: { summary: BackupSummary }): ReactEle
         title={t('backup.restore.access.title')}
         message={t('backup.restore.access.message')}
       />
-    </>
-  );
-}
-
-export function RestoreActions({
-  flow: { restoreAsNew, replaceProfile },
-  summary,
-}: {
-  flow: RestoreFlow;
-  summary: BackupSummary;
-}): ReactElement {
-  const { t } = useTranslation();
-  const canReplace = useOpenProfile() !== null;
-  const replaceSheet = useSheet();
-  return (
-    <>
-      <ErrorBanner message={restoreAsNew.errorMessage} />
-      <Button
-        label={t('backup.restore.asNew')}
-        isDisabled={replaceProfile.isPending}
-        isLoading={restoreAsNew.isPending}
-        onPress={() => restoreAsNew.run()}
-      />
-      {canReplace && (
-        <>
-          <Button
-            variant="secondary"
-            label={t('backup.replace.action')}
-            isDisabled={restoreAsNew.isPending}
-            onPress={replaceSheet.open}
-          />
-          <ReplaceProfileSheet
-            isVisible={replaceSheet.isVisible}
-            onClose={replaceSheet.close}
-            summary={summary}
-            action={replaceProfile}
-          />
-        </>
-      )}
     </>
   );
 }

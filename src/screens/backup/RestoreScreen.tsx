@@ -16,7 +16,8 @@ import { hasErrorCode } from '../../domain/errors';
 import { useRestoreFlow, type RestoreFlow } from '../../hooks/session/useRestore';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ErrorBanner } from '../shared/ErrorBanner';
-import { RestoreActions, RestoreReview } from './RestoreReview';
+import { RestoreActions } from './RestoreActions';
+import { RestoreReview } from './RestoreReview';
 
 const STEPS = ['file', 'password', 'review'] as const;
 

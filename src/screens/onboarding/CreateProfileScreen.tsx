@@ -5,26 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { boolean, number, object, string } from 'yup';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CategoryIcon } from '../../components/CategoryIcon';
 import { FormTextField } from '../../components/FormTextField';
 import { StackScreenLayout } from '../../components/StackScreenLayout';
-import { SwitchRow } from '../../components/Switch';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { DEFAULT_CURRENCY_CODE } from '../../domain/currencies';
 import { MAX_PROFILE_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '../../domain/profiles';
-import { useBiometricKind, useCreateProfile } from '../../hooks/session/useUnlock';
+import { useCreateProfile } from '../../hooks/session/useUnlock';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { ErrorBanner } from '../shared/ErrorBanner';
 import { useFieldSchemas } from '../shared/useFieldSchemas';
 import { useFormGuard } from '../shared/useFormGuard';
-import { BIOMETRIC_ICONS } from './biometricIcons';
+import { BiometricSwitchRow } from './BiometricSwitchRow';
 import { LanguageControl } from './LanguageControl';
 import { LedgerOptionFields } from './LedgerOptionFields';
 import { NewPasswordFields } from './NewPasswordFields';
+import { PasswordWarning } from './PasswordWarning';
 import { useNewPasswordSchemas } from './useNewPasswordSchemas';
 
 const DEFAULT_VALUES = {
@@ -41,7 +39,6 @@ export function CreateProfileScreen({
 }: StackScreenProps<'CreateProfile'>): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormatters();
-  const biometricKind = useBiometricKind();
   const createProfile = useCreateProfile();
   const schema = object({
     name: useFieldSchemas().requiredText(MAX_PROFILE_NAME_LENGTH),
@@ -96,29 +93,16 @@ export function CreateProfileScreen({
             control={form.control}
             name="hasBiometrics"
             render={({ field }) => (
-              <SwitchRow
-                title={t('profiles.biometricUnlock')}
-                subtitle={biometricKind ? undefined : t('profiles.biometricsUnavailable')}
-                leading={
-                  <CategoryIcon
-                    icon={BIOMETRIC_ICONS[biometricKind ?? 'fingerprint']}
-                    color="blue"
-                  />
-                }
+              <BiometricSwitchRow
                 value={field.value}
                 onValueChange={field.onChange}
-                isDisabled={!biometricKind}
                 style={styles.biometricRow}
               />
             )}
           />
         </Card>
       </FormProvider>
-      <Banner
-        tone="warning"
-        title={t('profiles.passwordWarning.title')}
-        message={t('profiles.passwordWarning.message')}
-      />
+      <PasswordWarning />
       {guardSheet}
     </StackScreenLayout>
   );

@@ -7,6 +7,7 @@ import { useFormatters } from '../../contexts/FormattersContext';
 import { toIsoDate } from '../../domain/dates';
 import type { Profile } from '../../domain/profiles';
 import { useToday } from '../../hooks/useToday';
+import { useLayout } from '../../theme';
 import { ProfileAvatar } from '../shared/ProfileAvatar';
 import { ProfileMenu } from './ProfileMenu';
 
@@ -18,6 +19,7 @@ interface ProfileCardProps {
 export function ProfileCard({ profile, onOpen }: ProfileCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
+  const { isNarrow } = useLayout();
   const openedAt = new Date(profile.lastOpenedAt);
   const subtitle =
     toIsoDate(openedAt) === useToday()
@@ -29,7 +31,7 @@ export function ProfileCard({ profile, onOpen }: ProfileCardProps): ReactElement
       <ListRow
         title={profile.name}
         subtitle={subtitle}
-        leading={<ProfileAvatar profile={profile} size={52} />}
+        leading={<ProfileAvatar profile={profile} size={isNarrow ? 40 : 52} />}
         onPress={onOpen}
         action={<ProfileMenu profile={profile} onOpen={onOpen} />}
         style={styles.row}

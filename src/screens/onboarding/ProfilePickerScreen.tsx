@@ -51,7 +51,7 @@ export function ProfilePickerScreen({
       </ListGroup>
       <View style={styles.note}>
         <Icon name="shield-checkmark" size={16} color="textMuted" />
-        <AppText variant="footnote" color="textMuted">
+        <AppText variant="footnote" color="textMuted" style={styles.noteText}>
           {t('profiles.picker.note')}
         </AppText>
       </View>
@@ -69,4 +69,5 @@ const styles = StyleSheet.create({
     marginTop: 'auto',
     paddingTop: spacing.lg,
   },
+  noteText: { flexShrink: 1 },
 });

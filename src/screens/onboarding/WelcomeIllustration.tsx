@@ -25,7 +25,7 @@ export function WelcomeIllustration(): ReactElement {
     <View aria-hidden style={styles.frame}>
       <Card style={styles.chartCard}>
         <View style={styles.titleRow}>
-          <View>
+          <View style={styles.figure}>
             <AppText variant="caption" color="textMuted">
               {t('profiles.welcome.exampleSurplus')}
             </AppText>
@@ -41,7 +41,7 @@ export function WelcomeIllustration(): ReactElement {
           })}
         </View>
       </Card>
-      <Card isPadded={false} style={styles.entryCard}>
+      <Card isPadded={false} style={[styles.entryCard, { borderColor: colors.border }]}>
         <ListRow
           title={t('profiles.welcome.exampleEntry')}
           subtitle={groceries[language]}
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   frame: { width: '100%', maxWidth: 380, alignSelf: 'center', paddingTop: spacing.md },
   chartCard: { width: '78%', marginLeft: spacing.md, transform: [{ rotate: '-4deg' }] },
   titleRow: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
+  figure: { gap: spacing.xs },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 10, paddingBottom: spacing.sm },
   bar: { flex: 1, borderRadius: radii.small },
   entryCard: {
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     marginTop: -spacing.lg,
     marginRight: spacing.xs,
+    borderWidth: 1,
     boxShadow: '0 4px 16px #00000040',
     transform: [{ rotate: '3deg' }],
   },

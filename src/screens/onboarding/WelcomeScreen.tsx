@@ -7,7 +7,7 @@ import { CategoryIcon } from '../../components/CategoryIcon';
 import { ListRow } from '../../components/ListRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import type { StackScreenProps } from '../../navigation/routes';
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 import { BrandMark } from '../shared/BrandMark';
 import { LanguageControl } from './LanguageControl';
 import { WelcomeIllustration } from './WelcomeIllustration';
@@ -17,9 +17,13 @@ const BENEFITS = [
   { key: 'anyBank', icon: 'download', color: 'teal' },
   { key: 'fullPicture', icon: 'stats-chart', color: 'violet' },
 ] as const;
+const MAX_ILLUSTRATION_FONT_SCALE = 1.15;
 
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow, fontScale } = useLayout();
+  // Without the room for both, the benefits matter more than the picture.
+  const hasIllustration = !isNarrow && fontScale <= MAX_ILLUSTRATION_FONT_SCALE;
   return (
     <ScreenLayout
       sheetColor="surface"
@@ -30,19 +34,19 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
         </View>
       }
       hero={
-        <>
-          <WelcomeIllustration />
+        <View style={styles.column}>
+          {hasIllustration && <WelcomeIllustration />}
           <AppText role="heading" variant="title1" color="onHeader" style={styles.headline}>
             {t('profiles.welcome.headline')}
-            {'\n'}
+            {isNarrow ? ' ' : '\n'}
             <AppText variant="title1" color="onHeaderAccent">
               {t('profiles.welcome.headlineAccent')}
             </AppText>
           </AppText>
-        </>
+        </View>
       }
       footer={
-        <>
+        <View style={styles.column}>
           <Button
             label={t('profiles.create')}
             onPress={() => navigation.navigate('CreateProfile')}
@@ -52,18 +56,20 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
             label={t('backup.restore.title')}
             onPress={() => navigation.navigate('Restore')}
           />
-        </>
+        </View>
       }
     >
-      <View style={styles.benefits}>
-        {BENEFITS.map(({ key, icon, color }) => (
-          <ListRow
-            key={key}
-            title={t(`profiles.welcome.${key}.title`)}
-            subtitle={t(`profiles.welcome.${key}.subtitle`)}
-            leading={<CategoryIcon icon={icon} color={color} />}
-          />
-        ))}
+      <View style={styles.column}>
+        <View style={styles.benefits}>
+          {BENEFITS.map(({ key, icon, color }) => (
+            <ListRow
+              key={key}
+              title={t(`profiles.welcome.${key}.title`)}
+              subtitle={t(`profiles.welcome.${key}.subtitle`)}
+              leading={<CategoryIcon icon={icon} color={color} />}
+            />
+          ))}
+        </View>
       </View>
     </ScreenLayout>
   );
@@ -72,6 +78,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>): Reac
 const styles = StyleSheet.create({
   topBar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   language: { width: 104 },
-  headline: { marginTop: spacing.md, marginHorizontal: spacing.xs },
+  column: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: spacing.sm },
+  headline: { marginTop: spacing.lg, marginHorizontal: spacing.xs },
   benefits: { marginHorizontal: -spacing.md },
 });

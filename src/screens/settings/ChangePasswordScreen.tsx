@@ -15,6 +15,7 @@ import { useChangePassword } from '../../hooks/session/useProfileSettings';
 import { useLockoutSeconds } from '../../hooks/session/useUnlock';
 import type { StackScreenProps } from '../../navigation/routes';
 import { NewPasswordFields } from '../onboarding/NewPasswordFields';
+import { PasswordWarning } from '../onboarding/PasswordWarning';
 import { useNewPasswordSchemas } from '../onboarding/useNewPasswordSchemas';
 import { ErrorBanner } from '../shared/ErrorBanner';
 import { LockoutBanner } from '../shared/LockoutBanner';
@@ -83,11 +84,7 @@ export function ChangePasswordScreen({
         title={t('settings.password.oldBackups.title')}
         message={t('settings.password.oldBackups.message')}
       />
-      <Banner
-        tone="warning"
-        title={t('profiles.passwordWarning.title')}
-        message={t('profiles.passwordWarning.message')}
-      />
+      <PasswordWarning />
       {guardSheet}
     </StackScreenLayout>
   );

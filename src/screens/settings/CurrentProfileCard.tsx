@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { CategoryIcon } from '../../components/CategoryIcon';
 import { Icon } from '../../components/Icon';
+import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useLedger } from '../../contexts/LedgerContext';
 import { shiftMonth } from '../../domain/dates';
 import { useProfile, useSessionActions } from '../../hooks/session/useProfiles';
-import { spacing, useLayout } from '../../theme';
+import { sizes, spacing, useLayout } from '../../theme';
 import { ProfileAvatar } from '../shared/ProfileAvatar';
 import { useSheet } from '../shared/useSheet';
 import { RenameProfileSheet } from './RenameProfileSheet';
@@ -26,34 +27,53 @@ export function CurrentProfileCard(): ReactElement {
     currencyCode: currency.code,
     month: formatMonth(shiftMonth('2000-01', fiscalYearStartMonth - 1), 'name'),
   });
+  const switchProfile = (): void => void lockProfile('switch');
+  const switchLabel = t('profiles.unlock.switchProfile');
 
   return (
-    <Card isPadded={false}>
-      <ListRow
-        title={profile.name}
-        subtitle={subtitle}
-        accessibilityLabel={`${t('profiles.rename.title')}, ${profile.name}, ${subtitle}`}
-        leading={!isNarrow && <ProfileAvatar profile={profile} />}
-        trailing={<Icon name="pencil" size={17} color="textMuted" />}
-        onPress={renameSheet.open}
-        action={
-          <Button
-            variant="text"
-            label={t('settings.switch')}
-            accessibilityLabel={t('profiles.unlock.switchProfile')}
-            onPress={() => void lockProfile('switch')}
-            style={styles.switchButton}
+    <>
+      <ListGroup>
+        <ListRow
+          title={profile.name}
+          subtitle={subtitle}
+          accessibilityLabel={`${t('profiles.rename.title')}, ${profile.name}, ${subtitle}`}
+          leading={
+            <ProfileAvatar
+              profile={profile}
+              size={isNarrow ? sizes.categoryIcon : sizes.touchTarget}
+            />
+          }
+          trailing={<Icon name="create-outline" size={20} color="textMuted" />}
+          hasChevron={false}
+          onPress={renameSheet.open}
+          action={
+            !isNarrow && (
+              <Button
+                variant="text"
+                label={t('settings.switch')}
+                accessibilityLabel={switchLabel}
+                onPress={switchProfile}
+                style={styles.switchButton}
+              />
+            )
+          }
+          style={styles.row}
+        />
+        {isNarrow && (
+          <ListRow
+            title={switchLabel}
+            leading={<CategoryIcon icon="people" color="blue" />}
+            onPress={switchProfile}
           />
-        }
-        style={styles.row}
-      />
+        )}
+      </ListGroup>
       <RenameProfileSheet
         key={renameSheet.key}
         isVisible={renameSheet.isVisible}
         onClose={renameSheet.close}
         profile={profile}
       />
-    </Card>
+    </>
   );
 }
 

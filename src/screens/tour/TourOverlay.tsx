@@ -4,7 +4,12 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radii, spacing } from '../../theme';
-import { buildCutoutPath, calculateCutout, placeCard, type Frame } from './tourGeometry';
+import {
+  buildCutoutPath,
+  calculateCardPlacement,
+  calculateCutout,
+  type Frame,
+} from './tourGeometry';
 
 const MAX_CARD_WIDTH = 380;
 const ARROW_SIZE = 16;
@@ -31,7 +36,11 @@ export function TourOverlay({ targetFrame, children }: TourOverlayProps): ReactE
   const cardWidth = Math.min(bounds.width, MAX_CARD_WIDTH);
   const cutout = targetFrame && calculateCutout(targetFrame, { width, height });
   const cutoutPath = cutout ? buildCutoutPath(cutout) : '';
-  const { x, y, arrow } = placeCard(cutout, { width: cardWidth, height: cardHeight }, bounds);
+  const { x, y, arrow } = calculateCardPlacement(
+    cutout,
+    { width: cardWidth, height: cardHeight },
+    bounds,
+  );
   const backgroundColor = colors.surface;
 
   return (

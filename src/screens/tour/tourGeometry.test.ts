@@ -1,4 +1,4 @@
-import { calculateCutout, placeCard } from './tourGeometry';
+import { calculateCardPlacement, calculateCutout } from './tourGeometry';
 
 const CARD = { width: 350, height: 200 };
 const PHONE_BOUNDS = { x: 20, y: 60, width: 350, height: 740 };
@@ -35,5 +35,5 @@ it.each([
   ],
   ['in the centre without a target', null, PHONE_BOUNDS, { x: 20, y: 330, arrow: null }],
 ])('places the card %s', (_, cutout, bounds, expectedPlacement) => {
-  expect(placeCard(cutout, CARD, bounds)).toEqual(expectedPlacement);
+  expect(calculateCardPlacement(cutout, CARD, bounds)).toEqual(expectedPlacement);
 });

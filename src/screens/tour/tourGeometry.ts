@@ -46,8 +46,8 @@ export function buildCutoutPath({ x, y, width, height }: Frame): string {
   ].join('');
 }
 
-/** Keeps the card inside `bounds`: beside a target in the rail, or else on its roomier side. */
-export function placeCard(
+/** Keeps the card inside `bounds`: beside a target in the rail, or else on its larger side. */
+export function calculateCardPlacement(
   cutout: Frame | null,
   card: Pick<Frame, 'width' | 'height'>,
   bounds: Frame,
