@@ -35,6 +35,7 @@ export function StepIndicator({ labels, currentIndex }: StepIndicatorProps): Rea
           <AppText
             variant="caption"
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
             weight={index === currentIndex ? 'semibold' : 'regular'}
             color={index === currentIndex ? 'onHeader' : 'onHeaderMuted'}
           >

@@ -56,6 +56,8 @@ interface LineChartProps {
 
 const SIDE_PADDING = 8;
 const VALUE_FONT_SIZE = 12;
+/** A label that is a point too narrow wraps after its minus sign. */
+const POINT_LABEL_MARGIN = 6;
 const MAX_MARKER_COUNT = 16;
 
 export function LineChart({
@@ -104,7 +106,7 @@ export function LineChart({
         estimateTextWidth(
           point.label,
           index < valueLabels.length ? VALUE_FONT_SIZE : AXIS_FONT_SIZE,
-        ),
+        ) + POINT_LABEL_MARGIN,
         plot.right - plot.left,
       ),
       isAfterPoint: index >= valueLabels.length && !point.isBelow,
