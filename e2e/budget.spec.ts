@@ -1,6 +1,6 @@
 import { addEntry } from './support/entrySteps';
 import { expect, test } from './support/fixtures';
-import { setBudget } from './support/planningSteps';
+import { setBudget, waitForPlanningCards } from './support/planningSteps';
 
 test('a budget shows what remains after an expense', async ({ app }) => {
   const { t } = app;
@@ -22,6 +22,7 @@ test('a budget shows what remains after an expense', async ({ app }) => {
 test('a dismissed recurring payment can be restored', async ({ app }) => {
   const { t } = app;
   await app.openDemo();
+  await waitForPlanningCards(app);
   await app.getButton(t('forecast.card.open')).click();
   await app.getButton(new RegExp(`^${t('forecast.recurring.title')}`)).click();
   const dismissedChip = app.getButton(t('forecast.recurring.groups.dismissed'));

@@ -1,14 +1,14 @@
 import { DEMO_PASSWORD } from '../../dev/demoLogin';
 import { addEntry } from '../support/entrySteps';
 import { lockYear } from '../support/lockSteps';
-import { setBudget } from '../support/planningSteps';
+import { setBudget, waitForPlanningCards } from '../support/planningSteps';
 import { goBack, pressRow } from '../support/profileSteps';
 import { test } from './fixtures';
 
 test('budget', async ({ app, page, capture }) => {
   const { t } = app;
   await app.openDemo();
-  await app.getText(new RegExp(`^${t('forecast.lowestPoint')},`)).waitFor();
+  await waitForPlanningCards(app);
   await app.scrollToTop(app.getText(t('budget.title')));
   await capture('planning-cards');
 
@@ -42,6 +42,9 @@ test('read states of the budget', async ({ app, captureReadStates }) => {
 test('budget in the millions', async ({ app, capture, captureScrolled }) => {
   const { t } = app;
   await app.openDemo('/?extreme');
+  await waitForPlanningCards(app);
+  await app.scrollToTop(app.getText(t('budget.title')));
+  await capture('extreme-planning-cards');
   await app.getButton(t('budget.card.open')).click();
   await setBudget(app, 'schooling', '1500000');
   await captureScrolled('extreme-budget', 3);

@@ -1,11 +1,13 @@
 import { DEMO_PASSWORD } from '../../dev/demoLogin';
 import { addEntry } from '../support/entrySteps';
+import { waitForPlanningCards } from '../support/planningSteps';
 import { goBack, pressRow } from '../support/profileSteps';
 import { test } from './fixtures';
 
 test('forecast', async ({ app, capture, captureScrolled }) => {
   const { t } = app;
   await app.openDemo();
+  await waitForPlanningCards(app);
   await app.getButton(t('forecast.card.open')).click();
   await app.getText(t('forecast.nextDays')).waitFor();
   await capture('forecast');
@@ -33,6 +35,7 @@ test('read states of the forecast', async ({ app, captureReadStates }) => {
 test('forecast in the millions', async ({ app, capture, captureScrolled }) => {
   const { t } = app;
   await app.openDemo('/?extreme');
+  await waitForPlanningCards(app);
   await app.getButton(t('forecast.card.open')).click();
   await app.getText(t('forecast.nextDays')).waitFor();
   await captureScrolled('extreme-forecast', 3);

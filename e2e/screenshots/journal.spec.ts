@@ -1,16 +1,6 @@
-import type { AppDriver } from '../support/AppDriver';
 import { fillLine, getJournalRows, openNewEntry } from '../support/entrySteps';
+import { lockYear } from '../support/lockSteps';
 import { test } from './fixtures';
-
-/** Locks `year` from the balance sheet, and opens the Journal on it. */
-async function lockYear(app: AppDriver, year: string) {
-  await app.selectYear(year);
-  await app.openTab('BalanceSheet');
-  await app.getButton(app.t('reports.lock.button')).click();
-  await app.page.getByRole('dialog').getByRole('button', { name: /\d/ }).click();
-  await app.waitForSheetsToClose();
-  await app.openTab('Journal');
-}
 
 test('empty journal', async ({ app, capture }) => {
   await app.openEmptyProfile();
@@ -56,6 +46,7 @@ test('journal', async ({ app, page, capture }) => {
   await capture('journal-running-balance');
 
   await lockYear(app, '2022');
+  await app.openTab('Journal');
   await capture('journal-locked-year');
   await page
     .getByRole('button', { name: `, ${t('common.debit')} ` })
@@ -68,6 +59,7 @@ test('entry editor', async ({ app, page, capture }) => {
   const { t } = app;
   await app.openDemo();
   await lockYear(app, '2022');
+  await app.openTab('Journal');
   await app.selectYear('2026');
   await page
     .getByRole('button', { name: `, ${t('common.debit')} ` })
