@@ -45,13 +45,13 @@ export function SeriesRow({ series, onPress }: SeriesRowProps): ReactElement {
           <AppText weight="semibold" style={styles.name}>
             {getPayeeName(series)}
           </AppText>
-          <AmountText cents={series.amountCents} kind="signed" />
+          <AmountText cents={series.amountCents} kind="signed" style={styles.amount} />
         </View>
         <View style={styles.line}>
           <AppText variant="footnote" color="textMuted">
             {schedule.filter(Boolean).join(' · ')}
           </AppText>
-          <AppText variant="caption" color="textMuted" isTabular>
+          <AppText variant="caption" color="textMuted" isTabular style={styles.amount}>
             {t('forecast.recurring.perYear', {
               amount: formatAmount(series.yearlyCents, { sign: 'never', isRounded: true }),
             })}
@@ -98,9 +98,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
   name: { flexGrow: 1, flexBasis: '55%' },
+  amount: { marginLeft: 'auto' },
   badge: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.xs },
 });

@@ -18,21 +18,20 @@ export interface ScheduleLayout {
   arrangement: 'beside' | 'under' | 'grid';
 }
 
-type LayoutOption = Omit<ScheduleLayout, 'columns'>;
+type LayoutOption = Omit<ScheduleLayout, 'columns'> & { columnGap: number };
 
 /** In order of preference. The grid is used when none fits. */
 const LAYOUT_OPTIONS: readonly LayoutOption[] = [
-  { arrangement: 'beside', textVariant: 'footnote' },
-  { arrangement: 'beside', textVariant: 'caption' },
-  { arrangement: 'beside', textVariant: 'caption2' },
-  { arrangement: 'under', textVariant: 'footnote' },
-  { arrangement: 'under', textVariant: 'caption' },
+  { arrangement: 'beside', textVariant: 'footnote', columnGap: spacing.lg },
+  { arrangement: 'beside', textVariant: 'caption', columnGap: spacing.sm },
+  { arrangement: 'beside', textVariant: 'caption2', columnGap: spacing.sm },
+  { arrangement: 'under', textVariant: 'caption', columnGap: spacing.sm },
+  { arrangement: 'under', textVariant: 'caption2', columnGap: spacing.sm },
 ];
 
 // In points.
 export const FIRST_COLUMN_WIDTH = 72;
 const MIN_COLUMN_WIDTH = 52;
-const COLUMN_GAP = 8;
 const SIDE_MARGINS = 2 * (spacing.lg + spacing.md);
 
 // In ems, for Inter's tabular figures.
@@ -45,19 +44,19 @@ export function useScheduleLayout(rows: readonly ScheduleAmounts[]): ScheduleLay
   const { formatAmount } = useFormatters();
   const availableWidth = (Math.min(windowWidth, sizes.readableWidth) - SIDE_MARGINS) / fontScale;
 
-  function buildLayout(option: LayoutOption): ScheduleLayout {
+  function buildLayout({ columnGap, ...option }: LayoutOption): ScheduleLayout {
     const columns = COLUMNS.map((column) => {
       const largestCents = rows.reduce((cents, row) => Math.max(cents, row[column.field]), 0);
       const text = formatAmount(largestCents, { hasSymbol: false });
       const textWidth = estimateAmountWidth(text) * typography[option.textVariant].fontSize;
-      return { ...column, width: Math.max(textWidth + COLUMN_GAP, MIN_COLUMN_WIDTH) };
+      return { ...column, width: Math.max(textWidth + columnGap, MIN_COLUMN_WIDTH) };
     });
     return { ...option, columns };
   }
 
   return (
     LAYOUT_OPTIONS.map(buildLayout).find((layout) => getRequiredWidth(layout) <= availableWidth) ??
-    buildLayout({ arrangement: 'grid', textVariant: 'caption' })
+    buildLayout({ arrangement: 'grid', textVariant: 'caption', columnGap: 0 })
   );
 }
 

@@ -11,11 +11,15 @@ interface StatisticsProps {
 }
 
 const MAX_NARROW_COLUMN_COUNT = 2;
+/** In characters: three longer values, such as millions with cents, overflow a phone's width. */
+const MAX_COLUMN_VALUE_LENGTH = 12;
 
-/** Labelled figures side by side, or one per line when a narrow window cannot hold them. */
+/** Labelled figures side by side, or one per line when the window cannot hold them. */
 export function Statistics({ items, isOnHeader = false, trailing }: StatisticsProps): ReactElement {
-  const { isNarrow } = useLayout();
-  const isList = isNarrow && items.length > MAX_NARROW_COLUMN_COUNT;
+  const { isNarrow, hasRail } = useLayout();
+  const hasLongValues = items.every(({ value }) => value.length > MAX_COLUMN_VALUE_LENGTH);
+  const isList =
+    items.length > MAX_NARROW_COLUMN_COUNT && (isNarrow || (hasLongValues && !hasRail));
 
   function getItemStyle(): ViewStyle {
     if (isList) return styles.line;
