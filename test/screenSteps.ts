@@ -1,15 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { DEMO_PASSWORD } from '../dev/demoLogin';
 
 /** Presses the last matching control, which is the one in the topmost sheet. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   const control = (await screen.findAllByRole(role, { name })).at(-1)!;
-  await act(async () => fireEvent.press(control));
+  await userEvent.press(control);
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 export async function submitPassword(

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useFiscalYears } from '../../contexts/LedgerContext';
 import type { JournalFilter } from '../../domain/journal/journal';
@@ -10,6 +10,7 @@ import {
 } from '../../domain/journal/journalChoices';
 import { parseJournalSearch } from '../../domain/journal/parseJournalSearch';
 import type { JournalDrillDown } from '../../domain/journal/journalDrillDown';
+import { useResumableState } from '../session/useResume';
 
 export interface JournalFilterControls {
   choices: JournalChoices;
@@ -29,15 +30,21 @@ interface JournalFilterState {
 export function useJournalFilter(drillDown: JournalDrillDown | undefined): JournalFilterState {
   const { dateOrder, currency } = useFormatters();
   const { selectedYear } = useFiscalYears();
-  const [searchText, setSearchText] = useState('');
-  const [storedChoices, setStoredChoices] = useState<JournalChoices>({});
+  const [searchText, setSearchText] = useResumableState('journal/searchText', '');
+  const [storedChoices, setStoredChoices] = useResumableState<JournalChoices>(
+    'journal/choices',
+    {},
+  );
 
-  const [appliedYearId, setAppliedYearId] = useState(selectedYear.id);
+  const [appliedYearId, setAppliedYearId] = useResumableState('journal/yearId', selectedYear.id);
   if (selectedYear.id !== appliedYearId) {
     setAppliedYearId(selectedYear.id);
     setStoredChoices({ ...storedChoices, month: undefined, range: undefined });
   }
-  const [appliedDrillDown, setAppliedDrillDown] = useState<JournalDrillDown>();
+  const [appliedDrillDown, setAppliedDrillDown] = useResumableState<JournalDrillDown | null>(
+    'journal/drillDown',
+    null,
+  );
   if (drillDown && drillDown !== appliedDrillDown) {
     setAppliedDrillDown(drillDown);
     setStoredChoices(convertDrillDown(drillDown, selectedYear));

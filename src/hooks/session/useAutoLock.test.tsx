@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { DEMO_PASSWORD } from '../../../dev/demoLogin';
 import { buildOfxText } from '../../../test/buildOfxText';
+import { getBalance, postEntry } from '../../../test/createTestLedger';
 import { createTestProfile } from '../../../test/createTestProfile';
 import { mockAppState } from '../../../test/fakes/mockAppState';
 import { renderProfileApp } from '../../../test/renderProfileApp';
@@ -10,15 +11,26 @@ import { createSessionActions } from './createSessionActions';
 
 const UNLOCK_TEXT = 'Enter your password to open this profile';
 
-async function renderApp() {
+async function renderApp(arrange?) {
   const setAppState = mockAppState();
-  const app = await renderProfileApp();
+  const app = await renderProfileApp(arrange);
   async function leaveApp(seconds: number, state: 'background' | 'inactive' = 'background') {
     await setAppState(state);
     app.platform.clock.advanceSeconds(seconds);
     await setAppState('active');
   }
   return { ...app, setAppState, leaveApp };
+}
+
+async function openNewAccountSheet() {
+  await pressControl('Wealth', 'tab');
+  await pressControl('Accounts', 'tab');
+  await pressControl('New account');
+}
+
+async function postRentAndGroceries(ledger) {
+  await postEntry(ledger, '2026-03-02', 'rent', 'checking', 40_000, 'March rent');
+  await postEntry(ledger, '2026-04-03', 'groceries', 'checking', 1000, 'Bakery');
 }
 
 async function renderAppWithBiometrics() {
@@ -111,6 +123,83 @@ describe('unlocking after auto-lock', () => {
     expect(await screen.findByDisplayValue('Bakery')).toBeOnTheScreen();
     await pressControl('Close');
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('reopens a sheet with its text, which still asks before it is discarded', async () => {
+    const { leaveApp } = await renderApp();
+    await openNewAccountSheet();
+    await fillField('Name', 'Joint account');
+    await leaveApp(60);
+
+    await submitPassword();
+
+    expect(await screen.findByDisplayValue('Joint account')).toBeOnTheScreen();
+    await pressControl('Close');
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('saves an opening balance that was typed before the lock', async () => {
+    const { leaveApp, session } = await renderApp();
+    await pressControl(/opening balances/i);
+    await pressControl(/^Checking/);
+    await fillField('Balance', '1250');
+    await leaveApp(60);
+    await submitPassword();
+
+    await pressControl('Save');
+
+    const { ledger } = session.store.getState().openProfile!;
+    await waitFor(async () => expect(await getBalance(ledger, 'checking')).toBe(125_000));
+  });
+
+  it('does not restore the text of a discarded sheet', async () => {
+    const { leaveApp } = await renderApp();
+    await openNewAccountSheet();
+    await fillField('Name', 'Joint account');
+    await pressControl('Close');
+    await pressControl('Discard');
+    await leaveApp(60);
+    await submitPassword();
+
+    await pressControl('New account');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+  });
+
+  it('restores the search of the Journal', async () => {
+    const { leaveApp } = await renderApp(postRentAndGroceries);
+    await pressControl('Journal', 'tab');
+    await userEvent.paste(await screen.findByRole('searchbox'), 'bakery');
+    await leaveApp(60);
+
+    await submitPassword();
+
+    expect(await screen.findByText('Bakery')).toBeOnTheScreen();
+    expect(screen.queryByText('March rent')).toBeNull();
+  });
+
+  it('restores the filters of the Journal', async () => {
+    const { leaveApp } = await renderApp(postRentAndGroceries);
+    await pressControl('Journal', 'tab');
+    await pressControl(/^Month/);
+    await pressControl(/^March/, 'radio');
+    await leaveApp(60);
+
+    await submitPassword();
+
+    expect(await screen.findByText('March rent')).toBeOnTheScreen();
+    expect(screen.queryByText('Bakery')).toBeNull();
+  });
+
+  it('does not apply again a drill-down that the user removed', async () => {
+    const { leaveApp } = await renderApp(postRentAndGroceries);
+    await pressControl(/^Housing/);
+    await pressControl('Remove filter: Housing');
+    await leaveApp(60);
+
+    await submitPassword();
+
+    expect(await screen.findByText('Bakery')).toBeOnTheScreen();
   });
 
   it('restores no password', async () => {

@@ -21,7 +21,7 @@ import { useBankAccounts } from '../../hooks/accounts/useBankAccounts';
 import { useAccountLinks } from '../../hooks/linkedAccounts/useLinkedAccounts';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useOpenJournal } from '../../navigation/useOpenJournal';
-import { useSheet } from '../shared/useSheet';
+import { useResumableSheet, useSheet } from '../shared/useSheet';
 import { AccountEditorSheet } from './AccountEditorSheet';
 import { AccountOwnerRow } from './AccountOwnerRow';
 import { KnownBalanceList } from './KnownBalanceList';
@@ -51,7 +51,7 @@ function AccountDetail({ account }: { account: NamedAccount }): ReactElement {
   const ownerLink = useAccountLinks().find(
     ({ accountId, use }) => accountId === account.id && use !== 'loanPayment',
   );
-  const editor = useSheet<NamedAccount | NewAccountSubject>();
+  const editor = useResumableSheet<NamedAccount | NewAccountSubject>('accountEditor');
 
   return (
     <StackScreenLayout

@@ -59,7 +59,7 @@ export function AccountEditorSheet({
     <FormSheet
       {...sheetProps}
       title={t(account ? 'accounts.editAccount' : 'accounts.newAccount')}
-      isDirty={form.formState.isDirty}
+      form={form}
       action={saveAccount}
       onSubmit={submitForm}
     >

@@ -13,7 +13,7 @@ import { useAccountOutline } from '../../hooks/accounts/useAccountOutline';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
 import { spacing, useLayout } from '../../theme';
 import { QueryContent } from '../shared/QueryContent';
-import { useSheet } from '../shared/useSheet';
+import { useResumableSheet } from '../shared/useSheet';
 import { useToggleSet } from '../shared/useToggleSet';
 import { AccountEditorSheet } from './AccountEditorSheet';
 import { AccountSection } from './AccountSection';
@@ -33,7 +33,7 @@ export function AccountsScreen(): ReactElement {
   );
   const [collapsedIds, toggleAccount] = useToggleSet<number>([]);
   const outline = useAccountOutline({ searchText, showsArchived, collapsedIds });
-  const editor = useSheet();
+  const editor = useResumableSheet('accountEditor');
   const isSearching = searchText.trim() !== '';
 
   const hero = (

@@ -42,7 +42,7 @@ export function BankEditorSheet({
     <FormSheet
       {...sheetProps}
       title={t(bank ? 'accounts.banks.renameTitle' : 'accounts.banks.add')}
-      isDirty={form.formState.isDirty}
+      form={form}
       action={saveBank}
       onSubmit={submitForm}
     >

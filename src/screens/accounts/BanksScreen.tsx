@@ -13,7 +13,7 @@ import { useDeleteBank } from '../../hooks/accounts/useAccountMutations';
 import { useBanks } from '../../hooks/accounts/useAccountQueries';
 import type { StackScreenProps } from '../../navigation/routes';
 import { QueryContent } from '../shared/QueryContent';
-import { useSheet } from '../shared/useSheet';
+import { useResumableSheet, useSheet } from '../shared/useSheet';
 import { BankEditorSheet } from './BankEditorSheet';
 
 export function BanksScreen({ navigation }: StackScreenProps<'Banks'>): ReactElement {
@@ -21,7 +21,7 @@ export function BanksScreen({ navigation }: StackScreenProps<'Banks'>): ReactEle
   const { accounts } = useAccounts();
   const query = useBanks();
   const deleteBank = useDeleteBank();
-  const editor = useSheet<Bank | undefined>();
+  const editor = useResumableSheet<Bank | undefined>('bankEditor');
   const menu = useSheet<Bank>();
 
   function describeAccounts(bank: Bank): string {

@@ -16,7 +16,7 @@ import { useDeleteKnownBalance } from '../../hooks/accounts/useAccountMutations'
 import { useKnownBalances } from '../../hooks/accounts/useAccountQueries';
 import { spacing } from '../../theme';
 import { QueryContent } from '../shared/QueryContent';
-import { useSheet } from '../shared/useSheet';
+import { useResumableSheet, useSheet } from '../shared/useSheet';
 import { KnownBalanceSheet, type KnownBalanceSubject } from './KnownBalanceSheet';
 
 /** The opening balance of an account, and its checks against the bank. */
@@ -24,7 +24,7 @@ export function KnownBalanceList({ account }: { account: NamedAccount }): ReactE
   const { t } = useTranslation();
   const query = useKnownBalances();
   const deleteBalance = useDeleteKnownBalance();
-  const editor = useSheet<KnownBalanceSubject>();
+  const editor = useResumableSheet<KnownBalanceSubject>('balanceEditor');
   const menu = useSheet<KnownBalance>();
 
   function listActions(knownBalance: KnownBalance): SheetAction[] {

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { AppText } from '../../components/AppText';
@@ -10,7 +10,7 @@ import type { NamedAccount } from '../../domain/accounts';
 import type { KnownBalance } from '../../domain/openingEntries';
 import { useSaveKnownBalance } from '../../hooks/accounts/useAccountMutations';
 import { useToday } from '../../hooks/useToday';
-import { DateField } from '../shared/DateField';
+import { FormDateField } from '../shared/FormDateField';
 import { FormSheet } from '../shared/FormSheet';
 import { useFieldSchemas } from '../shared/useFieldSchemas';
 
@@ -61,7 +61,7 @@ export function KnownBalanceSheet({
     <FormSheet
       {...sheetProps}
       title={account.name}
-      isDirty={isDirty}
+      form={form}
       action={saveBalance}
       onSubmit={submitForm}
     >
@@ -77,13 +77,7 @@ export function KnownBalanceSheet({
           account.type === 'liability' ? 'accounts.detail.amountOwed' : 'accounts.detail.balance',
         )}
       />
-      <Controller
-        control={form.control}
-        name="date"
-        render={({ field }) => (
-          <DateField label={t('common.date')} value={field.value} onChange={field.onChange} />
-        )}
-      />
+      <FormDateField control={form.control} name="date" label={t('common.date')} />
     </FormSheet>
   );
 }

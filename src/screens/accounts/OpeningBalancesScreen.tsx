@@ -15,7 +15,7 @@ import { useKnownBalances } from '../../hooks/accounts/useAccountQueries';
 import { useBankAccounts } from '../../hooks/accounts/useBankAccounts';
 import type { StackScreenProps } from '../../navigation/routes';
 import { QueryContent } from '../shared/QueryContent';
-import { useSheet } from '../shared/useSheet';
+import { useResumableSheet } from '../shared/useSheet';
 import { AccountEditorSheet } from './AccountEditorSheet';
 import { KnownBalanceSheet, type KnownBalanceSubject } from './KnownBalanceSheet';
 
@@ -26,8 +26,8 @@ export function OpeningBalancesScreen({
   const { formatDate } = useFormatters();
   const accounts = useBankAccounts();
   const query = useKnownBalances();
-  const balanceEditor = useSheet<KnownBalanceSubject>();
-  const accountEditor = useSheet();
+  const balanceEditor = useResumableSheet<KnownBalanceSubject>('balanceEditor');
+  const accountEditor = useResumableSheet('accountEditor');
 
   function renderAccount(account: NamedAccount, balances: KnownBalance[]): ReactElement {
     const knownBalance = balances.find((item) => item.isOpening && item.accountId === account.id);

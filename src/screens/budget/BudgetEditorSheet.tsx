@@ -12,7 +12,7 @@ import { shiftMonth, type IsoMonth } from '../../domain/dates';
 import { isDateLocked } from '../../domain/fiscalYears';
 import { useSaveBudgets, type BudgetPlan } from '../../hooks/budget/useBudgets';
 import { capitalize } from '../../i18n/formatDates';
-import { AccountField } from '../shared/AccountField';
+import { FormAccountField } from '../shared/FormAccountField';
 import { FormSheet } from '../shared/FormSheet';
 import { OptionField } from '../shared/OptionField';
 import { useFieldSchemas } from '../shared/useFieldSchemas';
@@ -79,25 +79,18 @@ export function BudgetEditorSheet({
     <FormSheet
       {...sheetProps}
       title={fixedAccount?.name ?? t('budget.editor.title')}
-      isDirty={form.formState.isDirty}
+      form={form}
       action={saveBudgets}
       onSubmit={submitForm}
     >
       {fixedAccountId === null && (
-        <Controller
+        <FormAccountField
           control={control}
           name="accountId"
-          render={({ field, fieldState }) => (
-            <AccountField
-              label={t('budget.editor.category')}
-              placeholder={t('budget.editor.chooseCategory')}
-              hint={t('budget.editor.categoryHint')}
-              types={['expense']}
-              value={field.value ?? null}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          label={t('budget.editor.category')}
+          placeholder={t('budget.editor.chooseCategory')}
+          hint={t('budget.editor.categoryHint')}
+          types={['expense']}
         />
       )}
       <FormAmountField

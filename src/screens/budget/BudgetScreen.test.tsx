@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { pressControl } from '../../../test/screenSteps';
 import { lockFiscalYear } from '../../services/yearLock/yearLock';
 
 async function postGroceries(ledger) {
@@ -9,15 +10,15 @@ async function postGroceries(ledger) {
 }
 
 async function openBudget() {
-  await userEvent.press(await screen.findByRole('button', { name: /Are you on track/ }));
+  await pressControl(/Are you on track/);
 }
 
 it('sets the proposed budgets and shows what is left', async () => {
   await renderProfileApp(postGroceries);
   await openBudget();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Suggest amounts' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Set 1 budget' }));
+  await pressControl('Suggest amounts');
+  await pressControl('Set 1 budget');
 
   expect(await screen.findByRole('button', { name: /Groceries, €357\.50 left/ })).toBeOnTheScreen();
 });

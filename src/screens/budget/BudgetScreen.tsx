@@ -12,10 +12,11 @@ import { findBudgetCents, type BudgetPeriod } from '../../domain/budget/budgetRe
 import { toIsoMonth } from '../../domain/dates';
 import { isDateLocked } from '../../domain/fiscalYears';
 import { useBudgetPlan, useBudgetReport } from '../../hooks/budget/useBudgets';
+import { useResumableState } from '../../hooks/session/useResume';
 import { useToday } from '../../hooks/useToday';
 import type { StackScreenProps } from '../../navigation/routes';
 import { QueryContent } from '../shared/QueryContent';
-import { useSheet } from '../shared/useSheet';
+import { useResumableSheet, useSheet } from '../shared/useSheet';
 import { BudgetActionSheet, type BudgetSubject } from './BudgetActionSheet';
 import { BudgetEditorSheet } from './BudgetEditorSheet';
 import { BudgetHero } from './BudgetHero';
@@ -24,15 +25,15 @@ import { BudgetProposalSheet } from './BudgetProposalSheet';
 import { UnbudgetedList } from './UnbudgetedList';
 import { UnclassifiedSpendingNotice } from './UnclassifiedSpendingNotice';
 
-export function BudgetScreen({ navigation }: StackScreenProps<'Budget'>): ReactElement {
+export function BudgetScreen({ navigation, route }: StackScreenProps<'Budget'>): ReactElement {
   const { t } = useTranslation();
-  const [month, setMonth] = useState(toIsoMonth(useToday()));
+  const [month, setMonth] = useResumableState(`${route.key}/month`, toIsoMonth(useToday()));
   const [period, setPeriod] = useState<BudgetPeriod>('month');
   const reportQuery = useBudgetReport(month, period);
   const planQuery = useBudgetPlan(month);
   const isLocked = isDateLocked(`${month}-01`, useFiscalYears().lockedThroughDate);
   const actionSheet = useSheet<BudgetSubject>();
-  const editorSheet = useSheet<number | null>();
+  const editorSheet = useResumableSheet<number | null>('budgetEditor');
   const proposalSheet = useSheet();
 
   const plan = planQuery.data;

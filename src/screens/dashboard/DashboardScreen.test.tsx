@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ACCOUNT_IDS, postEntry } from '../../../test/createTestLedger';
 import { importRows } from '../../../test/importRows';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { pressControl } from '../../../test/screenSteps';
 import { setOpeningBalances } from '../../services/accounts/knownBalances';
 import { lockFiscalYear } from '../../services/yearLock/yearLock';
 
@@ -29,7 +30,7 @@ it('compares the running year with the same period of the prior year', async () 
 it('shows the figures of the month that the arrows select', async () => {
   await renderProfileApp(postTwoYears);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Previous month' }));
+  await pressControl('Previous month');
 
   expect(screen.getByRole('button', { name: /Money in.*\+€2,500\.00/ })).toBeOnTheScreen();
 });

@@ -1,33 +1,26 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ACCOUNT_IDS, getBalance, postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { fillField, pressControl } from '../../../test/screenSteps';
 import { setOpeningBalances } from '../../services/accounts/knownBalances';
 import { getJournalPage } from '../../services/journal/journal';
 
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function typeInField(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
 async function openNewEntry(arrange?) {
   const { ledger } = await renderProfileApp(arrange);
-  await pressControl('button', 'New entry');
-  await typeInField('Amount', '12,5');
+  await pressControl('New entry');
+  await fillField('Amount', '12,5');
   return ledger;
 }
 
 async function openEntry(name, arrange) {
   const { ledger } = await renderProfileApp(arrange);
-  await pressControl('tab', 'Journal');
-  await pressControl('button', name);
+  await pressControl('Journal', 'tab');
+  await pressControl(name);
   return ledger;
 }
 
 async function saveEntry() {
-  await pressControl('button', 'Save entry');
+  await pressControl('Save entry');
   await waitFor(() => expect(screen.queryByText('Save entry')).toBeNull());
 }
 
@@ -41,7 +34,7 @@ const postMarket = (ledger) =>
 describe('a new entry', () => {
   it('is saved once by a double tap', async () => {
     const ledger = await openNewEntry();
-    await pressControl('radio', 'Groceries');
+    await pressControl('Groceries', 'radio');
 
     const saveButton = screen.getByRole('button', { name: 'Save entry' });
     fireEvent.press(saveButton);
@@ -56,19 +49,19 @@ describe('a new entry', () => {
   it('asks before its changes are lost', async () => {
     await openNewEntry();
 
-    await pressControl('button', 'Close');
-    await pressControl('button', 'Keep editing');
+    await pressControl('Close');
+    await pressControl('Keep editing');
 
     expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('12,5');
   });
 
   it('closes without asking when only its kind and mode changed', async () => {
     await renderProfileApp();
-    await pressControl('button', 'New entry');
-    await pressControl('tab', 'Income');
-    await pressControl('button', 'Lines');
+    await pressControl('New entry');
+    await pressControl('Income', 'tab');
+    await pressControl('Lines');
 
-    await pressControl('button', 'Close');
+    await pressControl('Close');
 
     await waitFor(() => expect(screen.queryByText('Save entry')).toBeNull());
   });
@@ -76,24 +69,24 @@ describe('a new entry', () => {
   it('needs a category', async () => {
     await openNewEntry();
 
-    await pressControl('button', 'Save entry');
+    await pressControl('Save entry');
 
     expect(await screen.findByText('Choose a category')).toBeOnTheScreen();
   });
 
   it('names the line that has no account', async () => {
     await openNewEntry();
-    await pressControl('button', 'Lines');
+    await pressControl('Lines');
 
-    await pressControl('button', 'Save entry');
+    await pressControl('Save entry');
 
     expect(await screen.findByText('Choose an account')).toBeOnTheScreen();
   });
 
   it('credits its category when it is a refund', async () => {
     const ledger = await openNewEntry();
-    await pressControl('radio', 'Groceries');
-    await pressControl('button', 'Refund');
+    await pressControl('Groceries', 'radio');
+    await pressControl('Refund');
 
     await saveEntry();
 
@@ -105,9 +98,9 @@ describe('a new entry', () => {
       await postMarket(books);
       await postEntry(books, '2026-06-02', 'fuel', 'checking', 100);
     });
-    await typeInField('Description', 'marc');
+    await fillField('Description', 'marc');
 
-    await pressControl('button', 'Use “Marché”');
+    await pressControl('Use “Marché”');
     await saveEntry();
 
     expect(await getBalance(ledger, 'groceries')).toBe(4250);
@@ -118,12 +111,12 @@ describe('a new entry', () => {
 describe('a saved entry', () => {
   it('is split in the lines mode without changing its payment', async () => {
     const ledger = await openEntry(/^Marché,/, postMarket);
-    await pressControl('button', 'Lines');
-    await pressControl('button', 'Add a line');
-    await pressControl('radio', /^Housing,/);
-    await typeInField('Debit of line 3', '10');
+    await pressControl('Lines');
+    await pressControl('Add a line');
+    await pressControl(/^Housing,/, 'radio');
+    await fillField('Debit of line 3', '10');
 
-    await pressControl('button', 'Take €10.00 off Groceries');
+    await pressControl('Take €10.00 off Groceries');
     await saveEntry();
 
     expect(await getBalance(ledger, 'groceries')).toBe(2000);
@@ -133,7 +126,7 @@ describe('a saved entry', () => {
   it('is duplicated to today', async () => {
     const ledger = await openEntry(/^Marché,/, postMarket);
 
-    await pressControl('button', 'Duplicate');
+    await pressControl('Duplicate');
     await screen.findByRole('heading', { name: 'New entry' });
     await saveEntry();
 
@@ -146,8 +139,8 @@ describe('a saved entry', () => {
   it('is deleted after a confirmation', async () => {
     await openEntry(/^Marché,/, postMarket);
 
-    await pressControl('button', 'Delete entry');
-    await pressControl('button', 'Delete');
+    await pressControl('Delete entry');
+    await pressControl('Delete');
 
     expect(await screen.findByText('No entries yet')).toBeOnTheScreen();
   });

@@ -6,13 +6,13 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { findSale, type FixedAsset } from '../../domain/fixedAssets/fixedAssets';
 import { useCancelSale } from '../../hooks/fixedAssets/useFixedAssets';
-import { useSheet } from '../shared/useSheet';
+import { useResumableSheet, useSheet } from '../shared/useSheet';
 import { AccountEntriesRow } from '../wealth/AccountEntriesRow';
 import { SaleSheet } from './SaleSheet';
 
 export function FixedAssetActions({ asset }: { asset: FixedAsset }): ReactElement {
   const { t } = useTranslation();
-  const saleSheet = useSheet();
+  const saleSheet = useResumableSheet('sale');
   const cancellationSheet = useSheet();
   const cancelSale = useCancelSale();
 

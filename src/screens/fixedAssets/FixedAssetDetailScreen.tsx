@@ -16,7 +16,7 @@ import {
 import { useFixedAssets } from '../../hooks/fixedAssets/useFixedAssets';
 import type { StackScreenProps } from '../../navigation/routes';
 import { Statistics } from '../shared/Statistics';
-import { useSheet } from '../shared/useSheet';
+import { useResumableSheet } from '../shared/useSheet';
 import { PendingScreen } from '../wealth/PendingScreen';
 import { FixedAssetActions } from './FixedAssetActions';
 import { ValuationHistory } from './ValuationHistory';
@@ -37,7 +37,7 @@ function FixedAssetDetail({ asset }: { asset: FixedAsset }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount } = useFormatters();
-  const valuationSheet = useSheet<Valuation | undefined>();
+  const valuationSheet = useResumableSheet<Valuation | undefined>('valuation');
   const isSold = findSale(asset) !== null;
   const gainText = formatAmount(calculateGainCents(asset), { sign: 'always' });
 

@@ -38,7 +38,7 @@ export function SaleSheet({ asset, ...sheetProps }: SaleSheetProps): ReactElemen
   const { t } = useTranslation();
   const { amount, toCents } = useFieldSchemas();
   const sellAsset = useSellFixedAsset();
-  const { control, formState, handleSubmit } = useForm<SaleFormValues>({
+  const form = useForm<SaleFormValues>({
     resolver: yupResolver(
       object({
         price: amount({ minimumCents: 0 }),
@@ -54,6 +54,7 @@ export function SaleSheet({ asset, ...sheetProps }: SaleSheetProps): ReactElemen
       isNewEntry: false,
     },
   });
+  const { control, handleSubmit } = form;
 
   const [price, date, receivingAccountId] = useWatch({
     control,
@@ -70,7 +71,7 @@ export function SaleSheet({ asset, ...sheetProps }: SaleSheetProps): ReactElemen
     <FormSheet
       {...sheetProps}
       title={t('assets.sale.title')}
-      isDirty={formState.isDirty}
+      form={form}
       action={sellAsset}
       submitLabel={t('assets.sale.submit')}
       onSubmit={submitForm}

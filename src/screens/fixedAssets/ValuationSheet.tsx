@@ -30,7 +30,7 @@ export function ValuationSheet({
   const { formatAmountInput } = useFormatters();
   const { amount, toCents } = useFieldSchemas();
   const revalueAsset = useRevalueFixedAsset();
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: yupResolver(
       object({
         value: amount({ minimumCents: 0 }),
@@ -42,6 +42,7 @@ export function ValuationSheet({
       date: valuation?.date ?? today,
     },
   });
+  const { control, handleSubmit } = form;
 
   const submitForm = handleSubmit(({ value, date }) => {
     const input = { fixedAssetId: asset.id, date, valueCents: toCents(value) };
@@ -52,7 +53,7 @@ export function ValuationSheet({
     <FormSheet
       {...sheetProps}
       title={t('assets.valuation.title')}
-      isDirty={formState.isDirty}
+      form={form}
       action={revalueAsset}
       onSubmit={submitForm}
     >

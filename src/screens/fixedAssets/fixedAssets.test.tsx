@@ -6,8 +6,8 @@ import { addFixedAsset } from '../../../test/wealthFixtures';
 
 async function openFixedAssets(arrange) {
   const app = await renderProfileApp(arrange);
-  await userEvent.press(screen.getByRole('tab', { name: 'Wealth' }));
-  await userEvent.press(await screen.findByRole('tab', { name: 'Fixed assets' }));
+  await pressControl('Wealth', 'tab');
+  await pressControl('Fixed assets', 'tab');
   return app;
 }
 

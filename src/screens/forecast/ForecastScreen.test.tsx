@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { pressControl } from '../../../test/screenSteps';
 
 async function postRent(ledger) {
   await postEntry(ledger, '2026-01-02', 'checking', 'openingBalance', 400_000);
@@ -12,7 +13,7 @@ async function postRent(ledger) {
 it('explains that it needs three months of history', async () => {
   await renderProfileApp((ledger) => postEntry(ledger, '2026-06-02', 'rent', 'checking', 900));
 
-  await userEvent.press(await screen.findByRole('button', { name: /Will it last until payday/ }));
+  await pressControl(/Will it last until payday/);
 
   expect(await screen.findByText('Not enough history yet')).toBeOnTheScreen();
 });

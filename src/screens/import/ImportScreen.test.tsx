@@ -1,37 +1,33 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildOfxText } from '../../../test/buildOfxText';
 import { getBalance, postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { pressControl } from '../../../test/screenSteps';
 import { importTestStatement } from '../../../test/statementFiles';
 import { yieldToEventLoop } from '../../domain/chunks';
 import type { Ledger } from '../../services/ledger/Ledger';
 
 const ROW: [string, number, string, string] = ['2026-06-10', -900, 'CB FOURNIL', 'F1'];
 
-async function press(name: string | RegExp, role: 'button' | 'radio' | 'tab' = 'button') {
-  const control = (await screen.findAllByRole(role, { name })).at(-1)!;
-  await act(async () => fireEvent.press(control));
-}
-
 async function openImport(arrange?: (ledger: Ledger) => Promise<unknown>) {
   const app = await renderProfileApp(arrange);
-  await press('Journal', 'tab');
-  await press(/^Import/);
+  await pressControl('Journal', 'tab');
+  await pressControl(/^Import/);
   return app;
 }
 
 async function pickFile(text: string, arrange?: (ledger: Ledger) => Promise<unknown>) {
   const { ledger, platform } = await openImport(arrange);
   platform.userFiles.fileToPick = { name: 'statement', bytes: Buffer.from(text) };
-  await press('Choose a file');
+  await pressControl('Choose a file');
   await act(yieldToEventLoop);
   return ledger;
 }
 
 async function chooseChecking() {
-  await press(/^Import into/);
-  await press(/^Checking/, 'radio');
-  await press('Continue');
+  await pressControl(/^Import into/);
+  await pressControl(/^Checking/, 'radio');
+  await pressControl('Continue');
 }
 
 describe('Import', () => {
@@ -39,7 +35,7 @@ describe('Import', () => {
     const { platform } = await openImport();
     platform.userFiles.fileToPick = { name: 'big.csv', bytes: new Uint8Array(), sizeBytes: 11e6 };
 
-    await press('Choose a file');
+    await pressControl('Choose a file');
 
     expect(await screen.findByText(/The limit is 10 MB/)).toBeOnTheScreen();
   });
@@ -58,7 +54,7 @@ describe('Import', () => {
     );
     await chooseChecking();
 
-    await press('Review rows');
+    await pressControl('Review rows');
 
     expect(await screen.findByRole('button', { name: 'Import 1 entry' })).toBeDisabled();
   });
@@ -69,18 +65,18 @@ describe('Import', () => {
     );
     await chooseChecking();
 
-    await press(/^CB FOURNIL.*Linked$/);
-    await press(/^Import as a new entry/, 'radio');
+    await pressControl(/^CB FOURNIL.*Linked$/);
+    await pressControl(/^Import as a new entry/, 'radio');
 
     expect(await screen.findByRole('button', { name: 'Import 1 entry' })).toBeEnabled();
   });
 
   it('deletes an import from the history', async () => {
     const { ledger } = await openImport((newLedger) => importTestStatement(newLedger, [ROW]));
-    await press('Import history');
+    await pressControl('Import history');
 
-    await press('Delete the import of statement.ofx');
-    await press('Delete this import');
+    await pressControl('Delete the import of statement.ofx');
+    await pressControl('Delete this import');
 
     expect(await screen.findByText('No imports yet')).toBeOnTheScreen();
     expect(await getBalance(ledger, 'checking')).toBe(0);

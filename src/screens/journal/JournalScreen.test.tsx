@@ -2,11 +2,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { getBalance, postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { pressControl } from '../../../test/screenSteps';
 import { lockFiscalYear } from '../../services/yearLock/yearLock';
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function postEntries(ledger) {
   await postEntry(ledger, '2026-03-02', 'rent', 'checking', 40_000, 'March rent');
@@ -16,13 +13,13 @@ async function postEntries(ledger) {
 
 async function openJournal(arrange = postEntries) {
   const { ledger } = await renderProfileApp(arrange);
-  await pressControl('tab', 'Journal');
+  await pressControl('Journal', 'tab');
   return ledger;
 }
 
 async function openHousingDrillDown() {
   await renderProfileApp(postEntries);
-  await pressControl('button', /^Housing/);
+  await pressControl(/^Housing/);
 }
 
 it('shows the entries and the total of a drill-down', async () => {
@@ -35,7 +32,7 @@ it('shows the entries and the total of a drill-down', async () => {
 it('shows the other entries once the chip of a drill-down is removed', async () => {
   await openHousingDrillDown();
 
-  await pressControl('button', 'Remove filter: Housing');
+  await pressControl('Remove filter: Housing');
 
   expect(await screen.findByText('Saving')).toBeOnTheScreen();
 });
@@ -55,12 +52,12 @@ it('disables undo, redo and Import in a locked year', async () => {
 it('leaves a selected transfer out of a recategorisation, and says so first', async () => {
   const ledger = await openJournal();
   await userEvent.longPress(await screen.findByRole('button', { name: /^Keys,/ }));
-  await pressControl('checkbox', /^Saving,/);
-  await pressControl('button', 'Recategorise');
-  await pressControl('radio', /^Groceries,/);
+  await pressControl(/^Saving,/, 'checkbox');
+  await pressControl('Recategorise');
+  await pressControl(/^Groceries,/, 'radio');
 
   await screen.findByText('Move 1 entry to Groceries?');
-  await userEvent.press(screen.getAllByRole('button', { name: 'Recategorise' }).at(-1));
+  await pressControl('Recategorise');
 
   await screen.findByText('Entry recategorised');
   expect(await getBalance(ledger, 'groceries')).toBe(1000);

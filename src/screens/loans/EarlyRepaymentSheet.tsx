@@ -38,7 +38,7 @@ export function EarlyRepaymentSheet({
   const repayLoanEarly = useRepayLoanEarly();
   // The loan as it was on opening, so that the closing sheet does not simulate a second repayment.
   const [loan] = useState(currentLoan);
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: yupResolver(
       object({
         amount: schemas.amount(),
@@ -56,6 +56,7 @@ export function EarlyRepaymentSheet({
       isNewEntry: false,
     },
   });
+  const { control, handleSubmit } = form;
 
   const [amount, fee, date] = useWatch({ control, name: ['amount', 'fee', 'date'] });
   const amountCents = schemas.toCents(amount);
@@ -75,7 +76,7 @@ export function EarlyRepaymentSheet({
     <FormSheet
       {...sheetProps}
       title={t('loans.repayment.title')}
-      isDirty={formState.isDirty}
+      form={form}
       action={repayLoanEarly}
       submitLabel={t('loans.repayment.submit')}
       onSubmit={submitForm}

@@ -4,7 +4,7 @@ import { CategoryIcon } from '../../components/CategoryIcon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import type { LoanStatus } from '../../domain/loans/loanStatus';
-import { useSheet } from '../shared/useSheet';
+import { useResumableSheet } from '../shared/useSheet';
 import { AccountEntriesRow } from '../wealth/AccountEntriesRow';
 import { EarlyRepaymentSheet } from './EarlyRepaymentSheet';
 import { RateChangeSheet } from './RateChangeSheet';
@@ -12,8 +12,8 @@ import { RevisionList } from './RevisionList';
 
 export function LoanActions({ status }: { status: LoanStatus }): ReactElement {
   const { t } = useTranslation();
-  const repaymentSheet = useSheet();
-  const rateSheet = useSheet();
+  const repaymentSheet = useResumableSheet('repayment');
+  const rateSheet = useResumableSheet('rateChange');
   const { loan } = status;
   const isRunning = status.nextInstalment !== null;
 

@@ -19,7 +19,7 @@ import { useLoanStatuses } from '../../hooks/loans/useLoanQueries';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing, useLayout } from '../../theme';
 import { Footnote } from '../shared/Footnote';
-import { useSheet } from '../shared/useSheet';
+import { useResumableSheet } from '../shared/useSheet';
 import { PendingScreen } from '../wealth/PendingScreen';
 import { InstalmentSheet } from './InstalmentSheet';
 import { LoanActions } from './LoanActions';
@@ -43,7 +43,7 @@ function LoanSchedule({ status }: { status: LoanStatus }): ReactElement {
   const { isNarrow } = useLayout();
   const { formatAmount, formatDate } = useFormatters();
   const [view, setView] = useState<ScheduleView>('nearby');
-  const instalmentSheet = useSheet<Instalment>();
+  const instalmentSheet = useResumableSheet<Instalment>('instalment');
   const lines = useMemo(() => listScheduleLines(status), [status]);
   const payableInstalment = findPayableInstalment(status, useFiscalYears().lockedThroughDate);
   const listPadding = useSheetPadding(payableInstalment ? 'footer' : 'safeArea');

@@ -34,10 +34,11 @@ export function RateChangeSheet({
   const changeLoanRate = useChangeLoanRate();
   // The loan as it was on opening, so that the comparison holds while the sheet closes.
   const [loan] = useState(currentLoan);
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: yupResolver(object({ rate: useRateSchema(), date: string().required() })),
     defaultValues: { rate: '', date: getLaterDate(today, loan.startDate) },
   });
+  const { control, handleSubmit } = form;
 
   const [rate, date] = useWatch({ control, name: ['rate', 'date'] });
   const annualRatePct = parseRatePct(rate);
@@ -55,7 +56,7 @@ export function RateChangeSheet({
     <FormSheet
       {...sheetProps}
       title={t('loans.rateChange.title')}
-      isDirty={formState.isDirty}
+      form={form}
       action={changeLoanRate}
       submitLabel={t('loans.rateChange.submit')}
       onSubmit={submitForm}

@@ -36,7 +36,7 @@ export function RecordPaymentSheet({
   const { currency, formatAmountInput } = useFormatters();
   const schemas = useFieldSchemas();
   const recordInstalment = useRecordInstalment();
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: yupResolver(
       object({
         date: string().required(),
@@ -50,6 +50,7 @@ export function RecordPaymentSheet({
       isNewEntry: false,
     },
   });
+  const { control, handleSubmit } = form;
   const [date, amount, isNewEntry] = useWatch({ control, name: ['date', 'amount', 'isNewEntry'] });
   const amountCents = schemas.toCents(amount);
   const debit = buildExpectedDebit(loan, date, amountCents, getInstalmentToleranceCents(currency));
@@ -64,7 +65,7 @@ export function RecordPaymentSheet({
   return (
     <FormSheet
       {...sheetProps}
-      isDirty={formState.isDirty}
+      form={form}
       action={recordInstalment}
       submitLabel={t('loans.payment.submit')}
       onSubmit={submitForm}

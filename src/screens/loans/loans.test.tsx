@@ -7,8 +7,8 @@ import { lockFiscalYear } from '../../services/yearLock/yearLock';
 
 async function openLoans(arrange?) {
   const app = await renderProfileApp(arrange);
-  await userEvent.press(screen.getByRole('tab', { name: 'Wealth' }));
-  await userEvent.press(await screen.findByRole('tab', { name: 'Loans' }));
+  await pressControl('Wealth', 'tab');
+  await pressControl('Loans', 'tab');
   return app;
 }
 
@@ -53,7 +53,7 @@ it('applies an early repayment with the chosen effect', async () => {
   await pressControl(/^Mortgage/);
   await pressControl(/^Repay early/);
   await userEvent.paste(await screen.findByLabelText('Amount to repay'), '20000');
-  await userEvent.press(await screen.findByRole('radio', { name: /Lower payment/ }));
+  await pressControl(/Lower payment/, 'radio');
 
   await pressControl('Apply repayment');
 

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { DEMO_PASSWORD } from '../../../dev/demoLogin';
 import { postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { pressControl } from '../../../test/screenSteps';
 import { getFiscalCalendar } from '../../services/ledger/fiscalYears';
 import type { Ledger } from '../../services/ledger/Ledger';
 import { lockFiscalYear } from '../../services/yearLock/yearLock';
@@ -15,14 +16,10 @@ async function postTwoYears(ledger: Ledger): Promise<void> {
   await postEntry(ledger, '2026-03-04', 'suspense', 'checking', 500);
 }
 
-async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function openReport(tabName: string, arrange = postTwoYears) {
   const app = await renderProfileApp(arrange);
-  await pressControl('tab', 'Reports');
-  await pressControl('tab', tabName);
+  await pressControl('Reports', 'tab');
+  await pressControl(tabName, 'tab');
   return app;
 }
 
@@ -30,7 +27,7 @@ describe('balance sheet', () => {
   it('lists retained earnings under equity', async () => {
     await openReport('Balance sheet');
 
-    await pressControl('button', /^Equity,/);
+    await pressControl(/^Equity,/);
 
     expect(screen.getByRole('button', { name: 'Retained earnings, €1,600.00' })).toBeOnTheScreen();
   });
@@ -57,7 +54,7 @@ describe('P&L', () => {
   it('compares the same period on request', async () => {
     await openReport('P&L');
 
-    await pressControl('radio', 'Same period');
+    await pressControl('Same period', 'radio');
 
     const name = 'Salaries, 2026 €1,200.00, 2025 €1,000.00, Change +€200.00, +20.0%';
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
@@ -66,7 +63,7 @@ describe('P&L', () => {
   it('gives the lines of a parent account their own row', async () => {
     await openReport('P&L');
 
-    await pressControl('button', /^Housing, 2026 €410.00/);
+    await pressControl(/^Housing, 2026 €410.00/);
 
     const name = /^Housing, no sub-account, 2026 €10.00/;
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
@@ -77,7 +74,7 @@ describe('trial balance', () => {
   it('sorts by the pressed column, largest first', async () => {
     await openReport('Trial balance');
 
-    await pressControl('button', 'Sort by Debit');
+    await pressControl('Sort by Debit');
 
     const rows = screen.getAllByRole('button', { name: /\. 2026, Debit/ });
     expect(rows[1]).toHaveAccessibleName(/^Rent and charges/);
@@ -90,7 +87,7 @@ describe('year lock', () => {
     async (expectedWarning) => {
       await openReport('Balance sheet');
 
-      await pressControl('button', 'Lock year');
+      await pressControl('Lock year');
 
       expect(await screen.findByText(expectedWarning)).toBeOnTheScreen();
     },
@@ -100,9 +97,9 @@ describe('year lock', () => {
     const { ledger } = await openReport('Balance sheet', (emptyLedger) =>
       lockFiscalYear(emptyLedger, 2026),
     );
-    await pressControl('button', 'Unlock');
+    await pressControl('Unlock');
     await userEvent.paste(await screen.findByLabelText('Password'), password);
-    await pressControl('button', 'Unlock 2026');
+    await pressControl('Unlock 2026');
     return ledger;
   }
 

@@ -16,8 +16,8 @@ import {
 } from '../../domain/classify/rules';
 import { useDeleteRule, useSaveRule } from '../../hooks/classify/useRules';
 import { spacing } from '../../theme';
-import { AccountField } from '../shared/AccountField';
 import { ErrorBanner } from '../shared/ErrorBanner';
+import { FormAccountField } from '../shared/FormAccountField';
 import { FormSheet } from '../shared/FormSheet';
 import { useFieldSchemas } from '../shared/useFieldSchemas';
 
@@ -33,7 +33,7 @@ export function RuleEditorSheet({ rule, ...sheetProps }: RuleEditorSheetProps): 
   const { requiredText } = useFieldSchemas();
   const saveRule = useSaveRule();
   const deleteRule = useDeleteRule();
-  const { control, formState, handleSubmit } = useForm<RuleDraft>({
+  const form = useForm<RuleDraft>({
     resolver: yupResolver(
       object({
         pattern: requiredText(MAX_RULE_PATTERN_LENGTH).when(
@@ -53,12 +53,13 @@ export function RuleEditorSheet({ rule, ...sheetProps }: RuleEditorSheetProps): 
       isMerchantOnly: rule?.isMerchantOnly ?? false,
     },
   });
+  const { control, handleSubmit } = form;
 
   return (
     <FormSheet
       {...sheetProps}
       title={t(rule ? 'classify.rules.edit' : 'classify.rules.add')}
-      isDirty={formState.isDirty}
+      form={form}
       action={saveRule}
       onSubmit={handleSubmit((draft) =>
         saveRule.run({ ...draft, id: rule?.id }, sheetProps.onClose),
@@ -73,18 +74,11 @@ export function RuleEditorSheet({ rule, ...sheetProps }: RuleEditorSheetProps): 
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <Controller
+      <FormAccountField
         control={control}
         name="accountId"
-        render={({ field, fieldState }) => (
-          <AccountField
-            label={t('classify.rules.account')}
-            placeholder={t('classify.group.choose')}
-            value={field.value ?? null}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        label={t('classify.rules.account')}
+        placeholder={t('classify.group.choose')}
       />
       <Controller
         control={control}

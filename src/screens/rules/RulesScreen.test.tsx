@@ -1,11 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { ACCOUNT_IDS } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
+import { pressControl } from '../../../test/screenSteps';
 import { getRules, saveRule } from '../../services/classify/rules';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openRules() {
   const { ledger } = await renderProfileApp(async (newLedger) => {
@@ -20,8 +17,8 @@ async function openRules() {
       isMerchantOnly: true,
     });
   });
-  await pressButton('Settings');
-  await pressButton(/^Rules/);
+  await pressControl('Settings');
+  await pressControl(/^Rules/);
   await screen.findByText('LIDL');
   return ledger;
 }
@@ -35,19 +32,19 @@ it('finds a rule by the name of its account', async () => {
 
 it('says why a pattern that another rule has is refused', async () => {
   await openRules();
-  await pressButton('LIDL, Groceries');
+  await pressControl('LIDL, Groceries');
   await userEvent.paste(await screen.findByLabelText('Description contains'), 'edf');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText(/already a rule for “edf”/)).toBeOnTheScreen();
 });
 
 it('deletes a rule', async () => {
   const ledger = await openRules();
-  await pressButton('LIDL, Groceries');
+  await pressControl('LIDL, Groceries');
 
-  await pressButton('Delete this rule');
+  await pressControl('Delete this rule');
 
   await screen.findByText('Rule deleted');
   expect(await getRules(ledger)).toMatchObject([{ pattern: 'EDF' }]);

@@ -8,7 +8,7 @@ import { StackScreenLayout } from '../../components/StackScreenLayout';
 import type { ClassifyRule } from '../../domain/classify/rules';
 import { useRules } from '../../hooks/classify/useRules';
 import { QueryContent } from '../shared/QueryContent';
-import { useSheet } from '../shared/useSheet';
+import { useResumableSheet } from '../shared/useSheet';
 import { RuleEditorSheet } from './RuleEditorSheet';
 import { RuleList } from './RuleList';
 
@@ -16,7 +16,7 @@ export function RulesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useRules();
-  const editor = useSheet<ClassifyRule | undefined>();
+  const editor = useResumableSheet<ClassifyRule | undefined>('ruleEditor');
   const [searchText, setSearchText] = useState('');
   const hasRules = !query.isError && Boolean(query.data?.length);
   const addRule = (): void => editor.open(undefined);

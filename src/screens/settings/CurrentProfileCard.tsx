@@ -12,7 +12,7 @@ import { shiftMonth } from '../../domain/dates';
 import { useProfile, useSessionActions } from '../../hooks/session/useProfiles';
 import { sizes, spacing, useLayout } from '../../theme';
 import { ProfileAvatar } from '../shared/ProfileAvatar';
-import { useSheet } from '../shared/useSheet';
+import { useResumableSheet } from '../shared/useSheet';
 import { RenameProfileSheet } from './RenameProfileSheet';
 
 export function CurrentProfileCard(): ReactElement {
@@ -22,7 +22,7 @@ export function CurrentProfileCard(): ReactElement {
   const { currency, fiscalYearStartMonth } = useLedger();
   const profile = useProfile();
   const { lockProfile } = useSessionActions();
-  const renameSheet = useSheet();
+  const renameSheet = useResumableSheet('rename');
   const subtitle = t('settings.profileSummary', {
     currencyCode: currency.code,
     month: formatMonth(shiftMonth('2000-01', fiscalYearStartMonth - 1), 'name'),

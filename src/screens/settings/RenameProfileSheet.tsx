@@ -24,7 +24,7 @@ export function RenameProfileSheet({
     <FormSheet
       {...sheetProps}
       title={t('profiles.rename.title')}
-      isDirty={form.formState.isDirty}
+      form={form}
       action={renameProfile}
       onSubmit={submitForm}
     >

@@ -1,13 +1,8 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  useRoute,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useCaptureOnLock, useResumedValue } from '../../hooks/session/useResume';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { useFormResume } from './useFormResume';
 
 interface FormGuard {
   /** Render it anywhere in the screen. */
@@ -29,13 +24,7 @@ export function useFormGuard<Values extends FieldValues, Output>(
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeaving = useRef(false);
 
-  const resumeKey = `${useRoute().key}/form`;
-  const resumedValues = useResumedValue<Values>(resumeKey);
-  useCaptureOnLock(resumeKey, () => (isDirty && !hasPassword ? form.getValues() : undefined));
-  const { reset } = form;
-  useEffect(() => {
-    if (resumedValues) reset(resumedValues, { keepDefaultValues: true });
-  }, [reset, resumedValues]);
+  useFormResume('screen', form, isDirty && !hasPassword);
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isLeaving.current) navigation.dispatch(data.action);

@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useState, type Dispatch, type SetStateAction } from 'react';
+import { useResumableState } from '../../hooks/session/useResume';
 
 export interface SheetState<Subject> {
   isVisible: boolean;
@@ -10,16 +12,27 @@ export interface SheetState<Subject> {
   close(): void;
 }
 
+type SheetValues<Subject> = Pick<SheetState<Subject>, 'isVisible' | 'subject' | 'key'>;
+
+const CLOSED_SHEET = { isVisible: false, subject: undefined, key: 0 };
+
 export function useSheet<Subject = void>(): SheetState<Subject> {
-  const [state, setState] = useState<{ isVisible: boolean; subject?: Subject; key: number }>({
-    isVisible: false,
-    key: 0,
-  });
+  return buildSheetState(...useState<SheetValues<Subject>>(CLOSED_SHEET));
+}
+
+/** A sheet that opens again after an automatic lock. `name` identifies it within its screen. */
+export function useResumableSheet<Subject = void>(name: string): SheetState<Subject> {
+  const resumeKey = `${useRoute().key}/sheet/${name}`;
+  return buildSheetState(...useResumableState<SheetValues<Subject>>(resumeKey, CLOSED_SHEET));
+}
+
+function buildSheetState<Subject>(
+  values: SheetValues<Subject>,
+  setValues: Dispatch<SetStateAction<SheetValues<Subject>>>,
+): SheetState<Subject> {
   return {
-    isVisible: state.isVisible,
-    subject: state.subject,
-    key: state.key,
-    open: (subject) => setState(({ key }) => ({ isVisible: true, subject, key: key + 1 })),
-    close: () => setState((current) => ({ ...current, isVisible: false })),
+    ...values,
+    open: (subject) => setValues(({ key }) => ({ isVisible: true, subject, key: key + 1 })),
+    close: () => setValues((current) => ({ ...current, isVisible: false })),
   };
 }

@@ -5,7 +5,8 @@ import {
   getBalance,
   postEntry,
 } from '../../../test/createTestLedger';
-import { importRows, type TestRow } from '../../../test/importRows';
+import { importRows } from '../../../test/importRows';
+import type { RowTuple } from '../../../test/statementFiles';
 import { addLoan, setToday } from '../../../test/wealthFixtures';
 import { saveRule } from '../classify/rules';
 import { deleteImport } from '../imports/importHistory';
@@ -14,8 +15,8 @@ import { recordInstalment } from './instalments';
 
 const { checking, housing } = ACCOUNT_IDS;
 const KNOWN_DEBT_CENTS = 146_160_69;
-const JUNE_DEBIT: TestRow = ['2026-06-05', -995_09, 'ECH PRET'];
-const JULY_DEBIT: TestRow = ['2026-07-05', -995_09, 'ECH PRET'];
+const JUNE_DEBIT: RowTuple = ['2026-06-05', -995_09, 'ECH PRET'];
+const JULY_DEBIT: RowTuple = ['2026-07-05', -995_09, 'ECH PRET'];
 const RULE = { pattern: 'ECH PRET', accountId: housing, isMerchantOnly: false };
 
 describe('a rule that matches an instalment', () => {
