@@ -1,4 +1,4 @@
-import type { Language } from '../../src/domain/text';
+import { getLocaleLanguage, type Language } from '../../src/domain/text';
 import type { CryptoProvider } from '../../src/platform/CryptoProvider';
 import type { PlatformServices } from '../../src/platform/PlatformServices';
 import { getToday, type Ledger } from '../../src/services/ledger/Ledger';
@@ -32,7 +32,7 @@ export async function seedDemoProfile(
 ): Promise<void> {
   const registry = await openProfileRegistry(platformServices);
   if ((await listProfiles(registry)).length === 0) {
-    const language = platformServices.locale.languageTag.startsWith('fr') ? 'fr' : 'en';
+    const language = getLocaleLanguage(platformServices.locale.languageTag);
     const openProfile = await createProfile(registry, {
       name: variant === 'extreme' ? EXTREME_PROFILE_NAME : DEMO_PROFILE_NAME,
       password: DEMO_PASSWORD,

@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { getLocaleLanguage } from '../../src/domain/text';
 import { AppDriver } from './AppDriver';
 
 /** The date of the design boards. The clock runs on from it. */
@@ -14,7 +15,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
     page.on('pageerror', (error) => consoleProblems.push(String(error)));
     await page.clock.setSystemTime(START_TIME);
 
-    await provide(new AppDriver(page, locale?.startsWith('fr') ? 'fr' : 'en'));
+    await provide(new AppDriver(page, getLocaleLanguage(locale ?? 'en')));
 
     expect(consoleProblems).toEqual([]);
   },

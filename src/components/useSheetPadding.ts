@@ -15,7 +15,7 @@ export function useTabBarBottom(): number {
 }
 
 /** The bottom padding, in points, that keeps content clear of the floating tab bar. */
-export function useTabBarInset(): number {
+function useTabBarInset(): number {
   const { hasRail } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const tabBarBottom = useTabBarBottom();

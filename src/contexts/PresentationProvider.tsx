@@ -4,7 +4,7 @@ import { useColorScheme } from 'react-native';
 import { DEFAULT_CURRENCY_CODE, getCurrency, type Currency } from '../domain/currencies';
 import { getDateOrder } from '../domain/dates';
 import type { ThemePreference } from '../domain/profiles';
-import type { Language } from '../domain/text';
+import { getLocaleLanguage, type Language } from '../domain/text';
 import { createI18n } from '../i18n/createI18n';
 import { createAmountFormatters } from '../i18n/formatAmounts';
 import { createDateFormatters } from '../i18n/formatDates';
@@ -24,7 +24,7 @@ interface PresentationProviderProps {
 /** Provides the theme, the translations and the formatters. Each default follows the device. */
 export function PresentationProvider({
   locale,
-  language = locale.languageTag.startsWith('fr') ? 'fr' : 'en',
+  language = getLocaleLanguage(locale.languageTag),
   theme = 'system',
   currency = getCurrency(DEFAULT_CURRENCY_CODE),
   areAmountsHidden = false,

@@ -16,6 +16,16 @@ export async function getRow<Row>(db: Db, sql: string, params?: readonly SqlValu
   return row;
 }
 
+/** For a query that returns one column, named `id`. */
+export async function listIds(
+  db: Db,
+  sql: string,
+  params?: readonly SqlValue[],
+): Promise<number[]> {
+  const rows = await db.getAll<{ id: number }>(sql, params);
+  return rows.map(({ id }) => id);
+}
+
 export async function insertRow(
   db: Db,
   table: string,

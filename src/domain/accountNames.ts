@@ -4,7 +4,7 @@ import { normalizeSearchText, type Language } from './text';
 
 const seedsByKey: Record<string, SeedAccount> = SEED_ACCOUNTS;
 
-export function getAccountName(account: Account, language: Language): string {
+function getAccountName(account: Account, language: Language): string {
   return account.customName ?? seedsByKey[account.seedKey ?? '']?.[language] ?? account.code;
 }
 

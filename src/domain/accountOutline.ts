@@ -1,13 +1,12 @@
 import { searchAccounts } from './accountNames';
 import {
   ACCOUNT_TYPES,
-  calculateAccountBalance,
+  sumBalances,
   type AccountType,
   type DebitCredit,
   type NamedAccount,
 } from './accounts';
 import { buildAccountTree, listSubtreeIds, type AccountNode } from './accountTree';
-import { sumCents } from './money';
 
 export interface OutlineRow {
   account: NamedAccount;
@@ -77,8 +76,4 @@ export function calculateSubtreeBalance(
     accounts.filter(({ id }) => subtreeIds.includes(id)),
     getTotals,
   );
-}
-
-function sumBalances(accounts: readonly NamedAccount[], getTotals: GetTotals): number {
-  return sumCents(accounts, (account) => calculateAccountBalance(account.type, getTotals(account)));
 }

@@ -1,4 +1,4 @@
-import { negateCents } from './money';
+import { negateCents, sumCents } from './money';
 
 export const ACCOUNT_TYPES = ['asset', 'liability', 'equity', 'income', 'expense'] as const;
 export type AccountType = (typeof ACCOUNT_TYPES)[number];
@@ -57,6 +57,16 @@ export function isBalanceSheetType(type: AccountType): boolean {
   return type !== 'income' && type !== 'expense';
 }
 
+/** What money was for: an income or expense account, or suspense while that is unknown. */
+export function isCategoryAccount({ type, role }: Account): boolean {
+  return type === 'income' || type === 'expense' || role === 'suspense';
+}
+
+/** Where money is held or owed. */
+export function isPaymentAccount({ type }: Pick<Account, 'type'>): boolean {
+  return type === 'asset' || type === 'liability';
+}
+
 /** Converts debit minus credit to the balance of an account of `type`, and the reverse. */
 export function applyAccountSign(type: AccountType, cents: number): number {
   return type === 'asset' || type === 'expense' ? cents : negateCents(cents);
@@ -64,6 +74,13 @@ export function applyAccountSign(type: AccountType, cents: number): number {
 
 export function calculateAccountBalance(type: AccountType, totals?: DebitCredit): number {
   return totals ? applyAccountSign(type, totals.debitCents - totals.creditCents) : 0;
+}
+
+export function sumBalances<Item extends Account>(
+  accounts: readonly Item[],
+  getTotals: (account: Item) => DebitCredit | undefined,
+): number {
+  return sumCents(accounts, (account) => calculateAccountBalance(account.type, getTotals(account)));
 }
 
 export function getSystemAccount<Item extends Account>(

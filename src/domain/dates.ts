@@ -12,7 +12,7 @@ export interface DateRange {
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 const MONTH_FIRST_REGIONS = ['US', 'AS', 'FM', 'GU', 'MH', 'MP', 'PH', 'PR', 'UM', 'VI'];
 
 export function getDateOrder(regionCode: string | null): DateOrder {
@@ -71,6 +71,12 @@ export function addMonths(date: IsoDate, monthCount: number): IsoDate {
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return toDayNumber(endDate) - toDayNumber(startDate);
+}
+
+/** Sorts the earlier date first. */
+export function compareDates(first: IsoDate, second: IsoDate): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }
 
 export function getEarlierDate(first: IsoDate, second: IsoDate): IsoDate {

@@ -1,7 +1,7 @@
 import type { DebitCredit } from './accounts';
 import { isIsoDate, type IsoDate } from './dates';
 import { AppError } from './errors';
-import { MAX_AMOUNT_CENTS, negateCents, sumCents } from './money';
+import { isValidAmount, negateCents, sumCents } from './money';
 
 export const MAX_DESCRIPTION_LENGTH = 500;
 
@@ -70,9 +70,8 @@ export function assertValidEntry({ date, lines }: EntryDraft): void {
 }
 
 function isValidLine({ debitCents, creditCents }: LineDraft): boolean {
-  const amountCents = Math.max(debitCents, creditCents);
-  const hasOneSide = Math.min(debitCents, creditCents) === 0 && amountCents > 0;
-  return hasOneSide && Number.isInteger(amountCents) && amountCents <= MAX_AMOUNT_CENTS;
+  const hasEmptySide = Math.min(debitCents, creditCents) === 0;
+  return hasEmptySide && isValidAmount(Math.max(debitCents, creditCents), 1);
 }
 
 /**

@@ -41,3 +41,18 @@ export function buildFiscalYears(
 export function isDateLocked(date: IsoDate, lockedThroughDate: IsoDate | null): boolean {
   return lockedThroughDate !== null && date <= lockedThroughDate;
 }
+
+/** Undefined when no year is locked. */
+export function findFirstUnlockedDate(lockedThroughDate: IsoDate | null): IsoDate | undefined {
+  return lockedThroughDate === null ? undefined : addDays(lockedThroughDate, 1);
+}
+
+/** Locking a year locks every earlier one, whose entries would otherwise change its balances. */
+export function listYearsToLock(fiscalYears: readonly FiscalYear[], id: number): FiscalYear[] {
+  return fiscalYears.filter((fiscalYear) => fiscalYear.id <= id && !fiscalYear.isLocked);
+}
+
+/** Unlocking a year unlocks every later one, for the same reason. */
+export function listYearsToUnlock(fiscalYears: readonly FiscalYear[], id: number): FiscalYear[] {
+  return fiscalYears.filter((fiscalYear) => fiscalYear.id >= id && fiscalYear.isLocked);
+}

@@ -1,6 +1,11 @@
 /** Limit of one line. It keeps the total of any realistic ledger an exact JavaScript integer. */
 export const MAX_AMOUNT_CENTS = 999_999_999_999;
 
+/** True for a whole number from `minimumCents` to `MAX_AMOUNT_CENTS`. */
+export function isValidAmount(cents: number, minimumCents: number): boolean {
+  return Number.isInteger(cents) && cents >= minimumCents && cents <= MAX_AMOUNT_CENTS;
+}
+
 /** Converts the digits on each side of a decimal separator to cents, rounding half up. */
 export function convertDigitsToCents(
   integerDigits: string,

@@ -1,5 +1,5 @@
-import { addDays, getEarlierDate, getLaterDate, type IsoDate } from './dates';
-import { isDateLocked } from './fiscalYears';
+import { getEarlierDate, getLaterDate, type IsoDate } from './dates';
+import { findFirstUnlockedDate, isDateLocked } from './fiscalYears';
 import { sumCents } from './money';
 
 /** The opening entry that an account needs. */
@@ -87,7 +87,7 @@ export function planOpeningEntries(state: OpeningState): {
 /** The first day of the books: that of the earliest other entry, never after today or locked. */
 function getOpeningDate({ firstEntryDate, today, lockedThroughDate }: OpeningState): IsoDate {
   const firstDate = getEarlierDate(firstEntryDate ?? today, today);
-  return lockedThroughDate ? getLaterDate(firstDate, addDays(lockedThroughDate, 1)) : firstDate;
+  return getLaterDate(firstDate, findFirstUnlockedDate(lockedThroughDate) ?? firstDate);
 }
 
 function includesEntry(entries: readonly NewOpeningEntry[], entry: NewOpeningEntry): boolean {

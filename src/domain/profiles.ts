@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_DAY } from './dates';
 import { normalizeSearchText, type Language } from './text';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -7,7 +8,7 @@ export const LOCKOUT_SECONDS = 30;
 export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
 export const AUTO_LOCK_SECONDS_OPTIONS = [0, 60, 300, 900, 3600] as const;
 
-const REMINDER_INTERVAL_MILLISECONDS = 30 * 86_400_000;
+const REMINDER_INTERVAL_MILLISECONDS = 30 * MILLISECONDS_PER_DAY;
 
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 

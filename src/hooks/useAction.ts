@@ -10,6 +10,9 @@ export interface ActionOptions {
   runsOnce?: boolean;
 }
 
+/** For the action that submits a form or a sheet, which then closes. */
+export const SUBMIT_OPTIONS: ActionOptions = { hasInlineError: true, runsOnce: true };
+
 export interface Action<Input, Result> {
   /** Does nothing while an earlier call is pending, so a double tap acts once. */
   run(input: Input, onSuccess?: (result: Result) => void): void;

@@ -41,7 +41,7 @@ export function clampLabelLeft(x: number, width: number, minX: number, maxX: num
   return Math.max(minX, Math.min(x - width / 2, maxX - width));
 }
 
-export function doLabelsOverlap(first: LabelBox, second: LabelBox): boolean {
+function doLabelsOverlap(first: LabelBox, second: LabelBox): boolean {
   return (
     first.left < second.left + second.width &&
     second.left < first.left + first.width &&

@@ -1,7 +1,7 @@
 import type { Account, AccountRole } from '../../domain/accounts';
 import { SEED_ACCOUNTS, type SeedAccount } from '../../domain/seedAccounts';
 import type { Db, SqlValue } from '../Db';
-import { findRow, getRow, insertRow, insertRows, updateRow } from '../queries';
+import { findRow, getRow, insertRow, insertRows, listIds, updateRow } from '../queries';
 
 export type AccountFields = Omit<Account, 'id' | 'seedKey' | 'role'>;
 
@@ -36,11 +36,11 @@ export async function getSystemAccountId(db: Db, role: AccountRole): Promise<num
 }
 
 /** The accounts of the most recently written lines, newest first, with repeats. */
-export async function listRecentAccountIds(db: Db): Promise<number[]> {
-  const rows = await db.getAll<{ id: number }>(
+export function listRecentAccountIds(db: Db): Promise<number[]> {
+  return listIds(
+    db,
     'SELECT account_id AS id FROM entry_line ORDER BY entry_line.id DESC LIMIT 200',
   );
-  return rows.map(({ id }) => id);
 }
 
 export async function insertSeedAccounts(db: Db): Promise<void> {

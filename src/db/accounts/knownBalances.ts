@@ -1,7 +1,7 @@
 import type { AccountType } from '../../domain/accounts';
 import type { IsoDate } from '../../domain/dates';
 import type { Db } from '../Db';
-import { findRow, getRow, insertRow, updateRow } from '../queries';
+import { findRow, getRow, insertRow, listIds, updateRow } from '../queries';
 
 export interface NewKnownBalance {
   accountId: number;
@@ -53,15 +53,15 @@ export async function hasKnownBalanceRow(db: Db): Promise<boolean> {
 }
 
 /** The imported accounts, and the cash accounts in use, that have no known balance. */
-export async function listAccountIdsWithoutKnownBalance(db: Db): Promise<number[]> {
-  const rows = await db.getAll<{ id: number }>(
+export function listAccountIdsWithoutKnownBalance(db: Db): Promise<number[]> {
+  return listIds(
+    db,
     `SELECT id FROM account AS a
      WHERE id NOT IN (SELECT account_id FROM known_balance) AND role IS NULL
        AND (id IN (SELECT account_id FROM import_batch)
          OR (is_cash AND EXISTS (SELECT 1 FROM account_month_total
                                  WHERE account_id = a.id AND line_count > 0)))`,
   );
-  return rows.map(({ id }) => id);
 }
 
 // Most statements close at a month's end, so the sum goes back from there and reads no line.
@@ -97,13 +97,13 @@ export async function getTimingCents(db: Db, accountId: number, date: IsoDate): 
 }
 
 /** The lines dated on the day of the account's opening balance that come after it. */
-export async function listLaterTypedLineIds(db: Db, accountId: number): Promise<number[]> {
-  const rows = await db.getAll<{ id: number }>(
+export function listLaterTypedLineIds(db: Db, accountId: number): Promise<number[]> {
+  return listIds(
+    db,
     `SELECT l.id FROM known_balance AS k CROSS JOIN ${LATER_TYPED_LINES}
        AND k.account_id = ? AND k.is_opening`,
     [accountId],
   );
-  return rows.map(({ id }) => id);
 }
 
 /** Replaces the account's opening balance, or its assertion of the same date. */

@@ -2,7 +2,7 @@ import type { DirectTransfer, ImportedSide, TransferPair } from '../../domain/cl
 import { MATCH_WINDOW_DAYS } from '../../domain/matchWindow';
 import type { Db } from '../Db';
 import { insertRows } from '../queries';
-import { LOCKED_THROUGH_DATE } from './unclassifiedEntries';
+import { LOCKED_THROUGH_DATE } from '../subqueries';
 
 const PAIR_COLUMNS = 'outgoing_entry_id AS outgoingEntryId, incoming_entry_id AS incomingEntryId';
 

@@ -1,12 +1,7 @@
 import type { UnclassifiedEntry } from '../../domain/classify/classifyQueue';
 import type { Db } from '../Db';
 import { getRow } from '../queries';
-
-const SUSPENSE_ACCOUNT_ID = "(SELECT id FROM account WHERE role = 'suspense')";
-
-/** Sorts before every date while no year is locked. */
-export const LOCKED_THROUGH_DATE =
-  "(SELECT coalesce(max(end_date), '') FROM fiscal_year WHERE locked_at IS NOT NULL)";
+import { LOCKED_THROUGH_DATE, SUSPENSE_ACCOUNT_ID } from '../subqueries';
 
 /** The accounts of an entry besides that of `s`, its suspense line. */
 const OTHER_ACCOUNT_IDS = `SELECT l.account_id FROM entry_line AS l

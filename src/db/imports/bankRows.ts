@@ -1,9 +1,9 @@
 import type { DateRange, IsoDate } from '../../domain/dates';
 import type { ImportedLine, UnlinkedLine } from '../../domain/imports/matchRows';
 import type { StatementRow } from '../../domain/imports/statement';
-import { LOCKED_THROUGH_DATE } from '../classify/unclassifiedEntries';
 import type { Db, SqlValue } from '../Db';
 import { insertRows } from '../queries';
+import { LOCKED_THROUGH_DATE } from '../subqueries';
 
 /** A statement row, as the identity of the line that stands for it. */
 export interface BankRow extends Omit<StatementRow, 'rowNumber'> {

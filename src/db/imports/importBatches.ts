@@ -2,7 +2,7 @@ import type { IsoDate } from '../../domain/dates';
 import type { ImportBatch } from '../../domain/imports/importBatch';
 import type { StatementFormat } from '../../domain/imports/statement';
 import type { Db } from '../Db';
-import { findRow, insertRow, updateRow } from '../queries';
+import { findRow, insertRow, listIds, updateRow } from '../queries';
 
 interface NewImportBatch {
   fileName: string;
@@ -68,11 +68,8 @@ export async function getAccountIdsByNumber(db: Db): Promise<Map<string, number>
   return new Map(rows.map(({ accountNumber, accountId }) => [accountNumber, accountId]));
 }
 
-export async function listBatchEntryIds(db: Db, batchId: number): Promise<number[]> {
-  const rows = await db.getAll<{ id: number }>('SELECT id FROM entry WHERE import_batch_id = ?', [
-    batchId,
-  ]);
-  return rows.map(({ id }) => id);
+export function listBatchEntryIds(db: Db, batchId: number): Promise<number[]> {
+  return listIds(db, 'SELECT id FROM entry WHERE import_batch_id = ?', [batchId]);
 }
 
 export function detachEntryFromBatch(db: Db, entryId: number): Promise<void> {

@@ -1,8 +1,9 @@
 import { addDays } from '../../domain/dates';
 import type { ExpectedPayment, PaymentMatch } from '../../domain/linkedAccounts/matchPayments';
 import { MATCH_WINDOW_DAYS } from '../../domain/matchWindow';
-import { LOCKED_THROUGH_DATE } from '../classify/unclassifiedEntries';
 import type { Db } from '../Db';
+import { listIds } from '../queries';
+import { LOCKED_THROUGH_DATE } from '../subqueries';
 
 /**
  * The entries that could be one of `payments`. The other side of such an entry is a single line
@@ -59,11 +60,11 @@ export async function listPaymentCandidates(
 }
 
 /** Those of `entryIds` that have a line with a statement row's identity. */
-export async function listImportedEntryIds(db: Db, entryIds: readonly number[]): Promise<number[]> {
-  const rows = await db.getAll<{ id: number }>(
+export function listImportedEntryIds(db: Db, entryIds: readonly number[]): Promise<number[]> {
+  return listIds(
+    db,
     `SELECT DISTINCT l.entry_id AS id FROM entry_line AS l CROSS JOIN bank_row AS r ON r.id = l.id
      WHERE l.entry_id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(entryIds)],
   );
-  return rows.map(({ id }) => id);
 }

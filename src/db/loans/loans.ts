@@ -3,6 +3,7 @@ import type { Loan, LoanFields } from '../../domain/loans/loans';
 import type { ScheduleRevision } from '../../domain/loans/loanSchedule';
 import type { Db, SqlValue } from '../Db';
 import { insertRow, insertRows, updateRow } from '../queries';
+import { LOCKED_THROUGH_DATE } from '../subqueries';
 
 type LoanRow = Omit<Loan, 'revisions' | 'payments'> & { revisions: string; payments: string };
 
@@ -29,7 +30,7 @@ export async function listLoans(db: Db): Promise<Loan[]> {
        EXISTS (
          SELECT 1 FROM entry_line AS l CROSS JOIN entry AS e ON e.id = l.entry_id
          WHERE l.account_id = loan.account_id
-           AND l.date <= (SELECT max(end_date) FROM fiscal_year WHERE locked_at NOTNULL)
+           AND l.date <= ${LOCKED_THROUGH_DATE}
            AND (e.kind = 'opening' OR e.id IN (SELECT entry_id FROM loan_payment)
              OR e.id IN (SELECT entry_id FROM loan_revision))
        ) AS isLocked

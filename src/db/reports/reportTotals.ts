@@ -3,6 +3,7 @@ import type { MonthlyCashFlow, UnclassifiedSummary } from '../../domain/reports/
 import type { YearMovement } from '../../domain/reports/yearSummaries';
 import type { Db } from '../Db';
 import { getRow } from '../queries';
+import { SUSPENSE_ACCOUNT_ID } from '../subqueries';
 
 /** The months of `range` that have an inflow or an outflow. */
 export function listCashFlowTotals(db: Db, range: DateRange): Promise<MonthlyCashFlow[]> {
@@ -46,7 +47,7 @@ export function sumSuspenseLines(
     `SELECT count(DISTINCT entry_id) AS entryCount,
        coalesce(sum(credit_cents), 0) AS inflowCents, coalesce(sum(debit_cents), 0) AS outflowCents
      FROM entry_line
-     WHERE account_id = (SELECT id FROM account WHERE role = 'suspense') AND date BETWEEN ? AND ?`,
+     WHERE account_id = ${SUSPENSE_ACCOUNT_ID} AND date BETWEEN ? AND ?`,
     [startDate, endDate],
   );
 }

@@ -5,7 +5,7 @@ import type { EntryKind } from '../entries';
 import { AppError } from '../errors';
 import { isDateLocked } from '../fiscalYears';
 import type { ExpectedPayment } from '../linkedAccounts/matchPayments';
-import { MAX_AMOUNT_CENTS, sumCents } from '../money';
+import { isValidAmount, sumCents } from '../money';
 
 export const FIXED_ASSET_KINDS = ['housing', 'vehicle', 'other'] as const;
 export type FixedAssetKind = (typeof FIXED_ASSET_KINDS)[number];
@@ -133,7 +133,7 @@ export function assertValidFixedAsset(fields: FixedAssetFields, latestDate: IsoD
 }
 
 export function assertValidValue(valueCents: number): void {
-  if (!Number.isInteger(valueCents) || valueCents < 0 || valueCents > MAX_AMOUNT_CENTS) {
+  if (!isValidAmount(valueCents, 0)) {
     throw new AppError('fixedAssetInvalid', { valueCents });
   }
 }

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, toDayNumber, type IsoDate } from '../dates';
+import { addDays, compareDates, countDaysBetween, toDayNumber, type IsoDate } from '../dates';
 import { sumCents } from '../money';
 import { getBalanceDate, isCashAccount, type CashHistory } from './cashHistory';
 import { calculateDailyAverages, MIN_HISTORY_DAY_COUNT } from './dailyAverages';
@@ -107,7 +107,7 @@ export function findFirstOverdraft(forecast: ReadyForecast): Projection | undefi
   return forecast.accounts
     .filter(({ firstNegativeDate }) => firstNegativeDate !== null)
     .sort((first, second) =>
-      countDaysBetween(second.firstNegativeDate ?? '', first.firstNegativeDate ?? ''),
+      compareDates(first.firstNegativeDate ?? '', second.firstNegativeDate ?? ''),
     )[0];
 }
 

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, toDayNumber, type IsoDate } from '../dates';
+import { addDays, compareDates, toDayNumber, type IsoDate } from '../dates';
 import { MATCH_WINDOW_DAYS } from '../matchWindow';
 import { estimateSettlementCents } from './cardSettlements';
 import { getBalanceDate, getObservedDate, isCashAccount, type CashHistory } from './cashHistory';
@@ -13,6 +13,7 @@ export interface ExpectedInstalment {
   date: IsoDate;
   payingAccountId: number;
   loanAccountId: number;
+  /** Positive, with insurance. */
   totalCents: number;
 }
 
@@ -47,7 +48,7 @@ export function listForecastItems(
   ]
     .filter(({ accountId, dueDate }) => isCashAccount(history, accountId) && dueDate <= endDate)
     .flatMap((item) => scheduleItem(history, item) ?? [])
-    .sort((first, second) => countDaysBetween(second.date, first.date));
+    .sort((first, second) => compareDates(first.date, second.date));
 }
 
 function listSeriesItems(history: CashHistory, endDate: IsoDate): DueItem[] {

@@ -1,8 +1,7 @@
-import type { Account } from '../accounts';
+import { isPaymentAccount, type Account } from '../accounts';
 import { findMerchant, getMerchantName } from '../classify/merchants';
 import { groupByKey } from '../collections';
-import { addDays, addMonths, countDaysBetween, type IsoDate } from '../dates';
-import { isPaymentAccount } from '../journal/categories';
+import { addDays, addMonths, compareDates, type IsoDate } from '../dates';
 import { sumCents } from '../money';
 import { listDueDates } from './dueDates';
 import { findPaymentChains, type PaymentChain } from './findPaymentChains';
@@ -61,7 +60,7 @@ export function detectRecurringSeries(
       const chains = findPaymentChains(payments);
       return chains.flatMap((chain) => describeChain(chain, chains.length === 1, context) ?? []);
     })
-    .sort((first, second) => countDaysBetween(second.nextDate, first.nextDate));
+    .sort((first, second) => compareDates(first.nextDate, second.nextDate));
 }
 
 export function getSeriesGroup({ dismissalId, status, kind }: RecurringSeries): SeriesGroup {

@@ -1,4 +1,4 @@
-import type { Account } from '../accounts';
+import { isPaymentAccount, type Account } from '../accounts';
 import type { IsoDate } from '../dates';
 import type { StatementFormat } from './statement';
 
@@ -23,6 +23,6 @@ export interface ImportBatch {
 }
 
 /** A bank account, a savings account or a card. */
-export function canReceiveStatement({ type, role, isArchived }: Account): boolean {
-  return (type === 'asset' || type === 'liability') && role === null && !isArchived;
+export function canReceiveStatement(account: Account): boolean {
+  return isPaymentAccount(account) && account.role === null && !account.isArchived;
 }

@@ -139,7 +139,7 @@ export interface BalanceProjection {
 }
 
 /** The account's balance on the statement's closing date, once the rows are imported. */
-export function projectBalance(
+export function projectClosingBalance(
   rows: readonly PreviewRow[],
   balance: BalancePreview,
   decisions?: RowDecisions,

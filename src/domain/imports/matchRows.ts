@@ -1,5 +1,12 @@
 import { mapInChunks } from '../chunks';
-import { addDays, type DateRange, getEarlierDate, type IsoDate, toDayNumber } from '../dates';
+import {
+  addDays,
+  countDaysBetween,
+  getEarlierDate,
+  toDayNumber,
+  type DateRange,
+  type IsoDate,
+} from '../dates';
 import { MATCH_WINDOW_DAYS } from '../matchWindow';
 import { collapseWhitespace } from '../text';
 import { findLastDate, type StatementFormat, type StatementRow } from './statement';
@@ -36,8 +43,8 @@ interface MatchInput {
   instalmentToleranceCents: number;
 }
 
-type Movement = Pick<StatementRow, 'date' | 'amountCents' | 'description'>;
-type KeyBuilder = (item: Movement & { fitId?: string | null }) => string | null;
+type RowIdentity = Pick<StatementRow, 'date' | 'amountCents' | 'description'>;
+type KeyBuilder = (item: RowIdentity & { fitId?: string | null }) => string | null;
 
 const buildAmountKey: KeyBuilder = ({ amountCents }) => String(amountCents);
 const buildFitIdKey: KeyBuilder = ({ amountCents, fitId }) =>
@@ -46,7 +53,7 @@ const buildFitIdAndIdentityKey: KeyBuilder = (item) =>
   item.fitId ? `${item.fitId}|${buildIdentityText(item)}` : null;
 
 /** What makes two rows the same transaction when there is no FITID. */
-export function buildIdentityText({ date, amountCents, description }: Movement): string {
+export function buildIdentityText({ date, amountCents, description }: RowIdentity): string {
   return `${date}|${amountCents}|${collapseWhitespace(description).normalize().toLowerCase()}`;
 }
 
@@ -75,14 +82,14 @@ export async function findOppositeRows(
  * Pairs rows with the linked lines that they are nearer to than the row that each one holds. In
  * `heldRows`, `date` is the bank's and `lineDate` the line's.
  */
-export async function findNearerRows<HeldRow extends Movement & { lineDate: IsoDate }>(
+export async function findNearerRows<HeldRow extends RowIdentity & { lineDate: IsoDate }>(
   rows: readonly StatementRow[],
   heldRows: readonly HeldRow[],
 ): Promise<[StatementRow, HeldRow][]> {
   const lines = heldRows.map((heldRow) => ({ ...heldRow, date: heldRow.lineDate, heldRow }));
   const pairs = await pairNearest(rows, lines, buildAmountKey, MATCH_WINDOW_DAYS);
   return pairs
-    .filter(([row, line]) => countDays(row, line) < countDays(line.heldRow, line))
+    .filter(([row, line]) => countDaysApart(row, line) < countDaysApart(line.heldRow, line))
     .map(([row, { heldRow }]) => [row, heldRow]);
 }
 
@@ -123,15 +130,17 @@ export async function matchRows(input: MatchInput): Promise<Map<number, RowMatch
     if (line.interestAccountId === null || matchedLineIds.has(line.lineId)) continue;
     const [row] = input.rows
       .filter(({ amountCents }) => isSimilarAmount(amountCents, line, input))
-      .filter((row) => !matches.has(row.rowNumber) && countDays(row, line) <= MATCH_WINDOW_DAYS)
-      .sort((first, second) => countDays(first, line) - countDays(second, line));
+      .filter(
+        (row) => !matches.has(row.rowNumber) && countDaysApart(row, line) <= MATCH_WINDOW_DAYS,
+      )
+      .sort((first, second) => countDaysApart(first, line) - countDaysApart(second, line));
     if (row) matches.set(row.rowNumber, asSimilarEntry(line));
   }
   return matches;
 }
 
 /** Pairs rows and lines of equal key, same-day pairs first, then one day apart, and so on. */
-async function pairNearest<Line extends Movement>(
+async function pairNearest<Line extends RowIdentity>(
   rows: readonly StatementRow[],
   lines: readonly Line[],
   buildKey: KeyBuilder,
@@ -175,6 +184,6 @@ function isSimilarAmount(amountCents: number, line: BookLine, input: MatchInput)
   );
 }
 
-function countDays(row: Movement, line: Movement): number {
-  return Math.abs(toDayNumber(row.date) - toDayNumber(line.date));
+function countDaysApart(row: RowIdentity, line: RowIdentity): number {
+  return Math.abs(countDaysBetween(line.date, row.date));
 }

@@ -1,4 +1,4 @@
-import type { Account, DebitCredit } from '../accounts';
+import { isCategoryAccount, type Account, type DebitCredit } from '../accounts';
 import type { LineDraft } from '../entries';
 
 export type AccountsById<Item extends Account = Account> = ReadonlyMap<number, Item>;
@@ -8,16 +8,6 @@ export function findAccount<Item extends Account>(
   accountId: number | null | undefined,
 ): Item | undefined {
   return typeof accountId === 'number' ? accountsById.get(accountId) : undefined;
-}
-
-/** What money was for: an income or expense account, or suspense while that is unknown. */
-export function isCategoryAccount({ type, role }: Account): boolean {
-  return type === 'income' || type === 'expense' || role === 'suspense';
-}
-
-/** Where money is held or owed. */
-export function isPaymentAccount({ type }: Account): boolean {
-  return type === 'asset' || type === 'liability';
 }
 
 export function listCategoryLines<Line extends LineDraft>(

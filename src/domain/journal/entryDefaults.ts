@@ -1,7 +1,7 @@
-import type { Account, AccountTotals } from '../accounts';
+import { isPaymentAccount, type Account, type AccountTotals } from '../accounts';
 import type { Entry } from '../entries';
 import type { SeedKey } from '../seedAccounts';
-import { isPaymentAccount, listCategoryLines, type AccountsById } from './categories';
+import { listCategoryLines, type AccountsById } from './categories';
 import type { SimpleKind } from './entryForm';
 
 /** What the editor proposes, learnt from the books. */

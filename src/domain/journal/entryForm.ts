@@ -1,8 +1,8 @@
-import type { Account } from '../accounts';
+import { isCategoryAccount, isPaymentAccount, type Account } from '../accounts';
 import type { IsoDate } from '../dates';
 import type { EntryDraft } from '../entries';
 import { parseAmountCents } from '../money';
-import { findAccount, isCategoryAccount, isPaymentAccount, type AccountsById } from './categories';
+import { findAccount, type AccountsById } from './categories';
 import { EMPTY_LINE, isBlankLine, type LineValues } from './lineValues';
 
 export const SIMPLE_KINDS = ['expense', 'income', 'transfer'] as const;

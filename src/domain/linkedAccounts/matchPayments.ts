@@ -1,4 +1,4 @@
-import { countDaysBetween, type IsoDate } from '../dates';
+import { compareDates, countDaysBetween, type IsoDate } from '../dates';
 import type { StatementRow } from '../imports/statement';
 import { MATCH_WINDOW_DAYS } from '../matchWindow';
 
@@ -58,7 +58,7 @@ export function selectBestMatches<Match extends Omit<PaymentMatch, 'isLocked'>>(
     matchedEntryIds.add(match.entryId);
   }
   return [...matchesByPaymentIndex.values()].sort((first, second) =>
-    countDaysBetween(second.date, first.date),
+    compareDates(first.date, second.date),
   );
 }
 

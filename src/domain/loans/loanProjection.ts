@@ -1,4 +1,11 @@
-import { addMonths, countDaysBetween, getLaterDate, splitDate, type IsoDate } from '../dates';
+import {
+  addMonths,
+  compareDates,
+  countDaysBetween,
+  getLaterDate,
+  splitDate,
+  type IsoDate,
+} from '../dates';
 import { sumCents } from '../money';
 import { calculateRemainingCents } from './loans';
 import type { LoanStatus } from './loanStatus';
@@ -45,7 +52,7 @@ export function buildLoanProjection(
     points: [{ date: today, remainingCents }, ...sampleDates.map(buildPoint)],
     loanEnds: owedStatuses
       .filter(({ endDate }) => endDate > today && endDate < debtFreeDate)
-      .sort((first, second) => countDaysBetween(second.endDate, first.endDate))
+      .sort((first, second) => compareDates(first.endDate, second.endDate))
       .map(({ loan, endDate }) => ({ ...buildPoint(endDate), loanName: loan.name })),
     tickDates: listTickDates(today, debtFreeDate),
   };

@@ -8,7 +8,7 @@ import {
   type ScheduleRevision,
   type ScheduleRow,
 } from './loanSchedule';
-import { MAX_AMOUNT_CENTS, sumCents } from '../money';
+import { isValidAmount, sumCents } from '../money';
 
 const MAX_RATE_PCT = 100;
 const MAX_TERM_MONTHS = 600;
@@ -65,8 +65,8 @@ export function assertValidLoan(fields: LoanFields): void {
   const isValid =
     name.trim() !== '' &&
     name.length <= MAX_ACCOUNT_NAME_LENGTH &&
-    isAmountAtLeast(principalCents, 1) &&
-    isAmountAtLeast(insuranceCents, 0) &&
+    isValidAmount(principalCents, 1) &&
+    isValidAmount(insuranceCents, 0) &&
     isValidRate(annualRatePct) &&
     isValidTerm(termMonths);
   if (!isValid) {
@@ -152,13 +152,9 @@ export function findNewRevisionError(
   const isValid =
     revision.kind === 'rateChange'
       ? isValidRate(revision.annualRatePct)
-      : isAmountAtLeast(revision.amountCents, 1);
+      : isValidAmount(revision.amountCents, 1);
   if (!isValid) return new AppError('loanTermsInvalid');
   const error = findRevisionError(addScheduleRevision(input, revision));
   const hasInvalidDate = error?.params.revisionDate === revision.date;
   return hasInvalidDate ? new AppError('revisionDateInvalid', { value: revision.date }) : error;
-}
-
-function isAmountAtLeast(cents: number, minimumCents: number): boolean {
-  return Number.isInteger(cents) && cents >= minimumCents && cents <= MAX_AMOUNT_CENTS;
 }

@@ -1,5 +1,5 @@
 import { groupByKey } from '../collections';
-import { countDaysBetween, type IsoDate } from '../dates';
+import { compareDates, type IsoDate } from '../dates';
 import { getFiscalYearId, getFiscalYearLabel } from '../fiscalYears';
 import { buildLoanSchedule, type ScheduleInput, type ScheduleRow } from './loanSchedule';
 import { sumCents } from '../money';
@@ -62,7 +62,7 @@ export function listScheduleLines({ loan, instalments }: LoanStatus): ScheduleLi
   // By balance first, so that a repayment follows the instalment of its day.
   return [...instalmentLines, ...repaymentLines].sort(
     (first, second) =>
-      second.remainingCents - first.remainingCents || countDaysBetween(second.date, first.date),
+      second.remainingCents - first.remainingCents || compareDates(first.date, second.date),
   );
 }
 

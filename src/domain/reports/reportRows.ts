@@ -1,5 +1,6 @@
 import {
   calculateAccountBalance,
+  sumBalances,
   type Account,
   type AccountType,
   type DebitCredit,
@@ -68,20 +69,14 @@ export function buildReportSection(
   return { ...sumRows(rows), rows };
 }
 
-function sumBalances(
-  accounts: readonly Account[],
-  type: AccountType,
-  totals: TotalsByAccountId,
-): number {
-  return sumCents(
-    accounts.filter((account) => account.type === type),
-    (account) => calculateAccountBalance(type, totals.get(account.id)),
-  );
-}
-
 /** Income minus expenses. */
 export function calculateSurplus(accounts: readonly Account[], totals: TotalsByAccountId): number {
-  return sumBalances(accounts, 'income', totals) - sumBalances(accounts, 'expense', totals);
+  const sumType = (type: AccountType): number =>
+    sumBalances(
+      accounts.filter((account) => account.type === type),
+      ({ id }) => totals.get(id),
+    );
+  return sumType('income') - sumType('expense');
 }
 
 /** Both are null without a prior year; the ratio is also null when the prior amount is zero. */

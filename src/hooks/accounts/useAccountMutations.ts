@@ -15,9 +15,7 @@ import {
   type BalanceInput,
 } from '../../services/accounts/knownBalances';
 import { useLedgerMutation } from '../ledger/useLedgerMutation';
-import type { Action } from '../useAction';
-
-const FORM_OPTIONS = { hasInlineError: true, runsOnce: true };
+import { SUBMIT_OPTIONS, type Action } from '../useAction';
 
 /** Creates an account when `id` is undefined. Resolves to the account's id. */
 export function useSaveAccount(id: number | undefined): Action<NewAccount, number> {
@@ -25,7 +23,7 @@ export function useSaveAccount(id: number | undefined): Action<NewAccount, numbe
     if (id === undefined) return createAccount(ledger, { ...fields, type });
     await updateAccount(ledger, id, fields);
     return id;
-  }, FORM_OPTIONS);
+  }, SUBMIT_OPTIONS);
 }
 
 export function useSetAccountArchived(id: number): Action<boolean, void> {
@@ -35,7 +33,7 @@ export function useSetAccountArchived(id: number): Action<boolean, void> {
 }
 
 export function useDeleteAccount(): Action<number, void> {
-  return useLedgerMutation(deleteAccount, FORM_OPTIONS);
+  return useLedgerMutation(deleteAccount, SUBMIT_OPTIONS);
 }
 
 /** Creates a bank when `id` is undefined. Resolves to the bank's id. */
@@ -44,7 +42,7 @@ export function useSaveBank(id: number | undefined): Action<string, number> {
     if (id === undefined) return createBank(ledger, name);
     await renameBank(ledger, { id, name });
     return id;
-  }, FORM_OPTIONS);
+  }, SUBMIT_OPTIONS);
 }
 
 export function useDeleteBank(): Action<number, void> {
@@ -55,7 +53,7 @@ export function useSaveKnownBalance(isOpening: boolean): Action<BalanceInput, vo
   return useLedgerMutation(
     (ledger, input: BalanceInput) =>
       isOpening ? setOpeningBalances(ledger, [input]) : addBalanceAssertion(ledger, input),
-    FORM_OPTIONS,
+    SUBMIT_OPTIONS,
   );
 }
 

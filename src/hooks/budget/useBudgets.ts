@@ -10,7 +10,7 @@ import {
 } from '../../services/budget/budgets';
 import { useLedgerMutation } from '../ledger/useLedgerMutation';
 import { useLedgerQuery, type LedgerQuery } from '../ledger/useLedgerQuery';
-import type { Action } from '../useAction';
+import { SUBMIT_OPTIONS, type Action } from '../useAction';
 
 export type { BudgetPlan };
 
@@ -25,7 +25,7 @@ export function useBudgetPlan(month: IsoMonth): LedgerQuery<BudgetPlan> {
 }
 
 export function useSaveBudgets(): Action<BudgetInput, void> {
-  return useLedgerMutation(saveBudgets, { hasInlineError: true, runsOnce: true });
+  return useLedgerMutation(saveBudgets, SUBMIT_OPTIONS);
 }
 
 export function useRemoveBudget(): Action<{ accountId: number; startMonth: IsoMonth }, void> {

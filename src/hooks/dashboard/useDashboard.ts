@@ -1,5 +1,5 @@
 import { useFiscalYears } from '../../contexts/LedgerContext';
-import { addDays } from '../../domain/dates';
+import { findFirstUnlockedDate } from '../../domain/fiscalYears';
 import type { Dashboard } from '../../domain/reports/dashboard';
 import type { YearSummary } from '../../domain/reports/yearSummaries';
 import {
@@ -21,7 +21,7 @@ export function useYearSummaries(): LedgerQuery<YearSummary[]> {
 /** The entries that Classify can still change: those of every unlocked year. */
 export function useClassifiableCount(): number {
   const { lockedThroughDate } = useFiscalYears();
-  const startDate = lockedThroughDate ? addDays(lockedThroughDate, 1) : undefined;
+  const startDate = findFirstUnlockedDate(lockedThroughDate);
   const { data } = useLedgerQuery(['classifiableSummary', startDate], (ledger) =>
     getUnclassifiedSummary(ledger, { startDate }),
   );

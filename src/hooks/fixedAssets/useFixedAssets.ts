@@ -16,9 +16,7 @@ import {
 } from '../../services/fixedAssets/fixedAssets';
 import { useLedgerMutation } from '../ledger/useLedgerMutation';
 import { useLedgerQuery, type LedgerQuery } from '../ledger/useLedgerQuery';
-import type { Action } from '../useAction';
-
-const IN_FORM = { hasInlineError: true, runsOnce: true };
+import { SUBMIT_OPTIONS, type Action } from '../useAction';
 
 export function useFixedAssets(): LedgerQuery<FixedAsset[]> {
   return useLedgerQuery(['fixedAssets'], getFixedAssets);
@@ -40,16 +38,16 @@ export function useSaveFixedAsset(id: number | undefined): Action<NewFixedAsset,
   return useLedgerMutation<NewFixedAsset, unknown>(
     (ledger, input) =>
       id === undefined ? createFixedAsset(ledger, input) : updateFixedAsset(ledger, id, input),
-    IN_FORM,
+    SUBMIT_OPTIONS,
   );
 }
 
 export function useDeleteFixedAsset(): Action<number, void> {
-  return useLedgerMutation(deleteFixedAsset, IN_FORM);
+  return useLedgerMutation(deleteFixedAsset, SUBMIT_OPTIONS);
 }
 
 export function useRevalueFixedAsset(): Action<ValuationInput, void> {
-  return useLedgerMutation(revalueFixedAsset, IN_FORM);
+  return useLedgerMutation(revalueFixedAsset, SUBMIT_OPTIONS);
 }
 
 export function useDeleteValuation(fixedAssetId: number): Action<number, void> {
@@ -59,7 +57,7 @@ export function useDeleteValuation(fixedAssetId: number): Action<number, void> {
 }
 
 export function useSellFixedAsset(): Action<SaleInput, void> {
-  return useLedgerMutation(sellFixedAsset, IN_FORM);
+  return useLedgerMutation(sellFixedAsset, SUBMIT_OPTIONS);
 }
 
 export function useCancelSale(): Action<number, void> {

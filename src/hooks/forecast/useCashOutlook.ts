@@ -9,7 +9,7 @@ import {
 } from '../../services/forecast/forecast';
 import { useLedgerMutation } from '../ledger/useLedgerMutation';
 import { useLedgerQuery, type LedgerQuery } from '../ledger/useLedgerQuery';
-import type { Action } from '../useAction';
+import { SUBMIT_OPTIONS, type Action } from '../useAction';
 
 /**
  * It reads thousands of lines, so it starts after the screen's other queries, and a change to the
@@ -34,6 +34,6 @@ export function useToggleDismissal(): Action<RecurringSeries, void> {
       dismissalId === null
         ? dismissSeries(ledger, lastPayment)
         : restoreSeries(ledger, dismissalId),
-    { hasInlineError: true, runsOnce: true },
+    SUBMIT_OPTIONS,
   );
 }

@@ -11,7 +11,7 @@ import {
 } from '../../domain/imports/importPreview';
 import { importStatement } from '../../services/imports/importStatement';
 import { useLedgerMutation } from '../ledger/useLedgerMutation';
-import type { Action } from '../useAction';
+import { SUBMIT_OPTIONS, type Action } from '../useAction';
 import type { ImportReview } from './useImportFlow';
 
 export interface ImportConfirmation {
@@ -44,14 +44,11 @@ export function useImportConfirmation({ source, previews }: ImportReview): Impor
     };
   }, [previews, decisions]);
 
-  const confirm = useLedgerMutation(
-    (ledger) => {
-      setProgress(0);
-      const request = { ...source, decisions, openingAccountIds };
-      return importStatement(ledger, crypto, request, setProgress);
-    },
-    { hasInlineError: true, runsOnce: true },
-  );
+  const confirm = useLedgerMutation((ledger) => {
+    setProgress(0);
+    const request = { ...source, decisions, openingAccountIds };
+    return importStatement(ledger, crypto, request, setProgress);
+  }, SUBMIT_OPTIONS);
 
   return {
     decisions,

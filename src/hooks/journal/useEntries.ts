@@ -10,7 +10,7 @@ import {
 import { getEntryDefaults, suggestEntries } from '../../services/entries/entryHistory';
 import { useLedgerMutation } from '../ledger/useLedgerMutation';
 import { useLedgerQuery, type LedgerQuery } from '../ledger/useLedgerQuery';
-import type { Action } from '../useAction';
+import { SUBMIT_OPTIONS, type Action } from '../useAction';
 
 export interface EntryEditorData {
   /** Null without an `entryId`, or when that entry no longer exists. */
@@ -34,17 +34,14 @@ export function useEntrySuggestions(typedText: string): Entry[] {
 
 /** Creates the entry, or updates `entryId`. */
 export function useSaveEntry(entryId: number | undefined): Action<EntryDraft, void> {
-  return useLedgerMutation(
-    async (ledger, draft: EntryDraft) => {
-      if (entryId === undefined) await createEntries(ledger, [draft]);
-      else await updateEntry(ledger, entryId, draft);
-    },
-    { hasInlineError: true, runsOnce: true },
-  );
+  return useLedgerMutation(async (ledger, draft: EntryDraft) => {
+    if (entryId === undefined) await createEntries(ledger, [draft]);
+    else await updateEntry(ledger, entryId, draft);
+  }, SUBMIT_OPTIONS);
 }
 
 export function useDeleteEntries(): Action<readonly number[], void> {
-  return useLedgerMutation(deleteEntries, { hasInlineError: true, runsOnce: true });
+  return useLedgerMutation(deleteEntries, SUBMIT_OPTIONS);
 }
 
 export function useRecategorizeEntries(): Action<{ ids: number[]; accountId: number }, void> {

@@ -13,21 +13,19 @@ import {
   type RepaymentInput,
 } from '../../services/loans/revisions';
 import { useLedgerMutation } from '../ledger/useLedgerMutation';
-import type { Action } from '../useAction';
-
-const IN_FORM = { hasInlineError: true, runsOnce: true };
+import { SUBMIT_OPTIONS, type Action } from '../useAction';
 
 /** Creates a loan when `loanId` is undefined. */
 export function useSaveLoan(loanId: number | undefined): Action<NewLoan, unknown> {
   return useLedgerMutation<NewLoan, unknown>(
     (ledger, input) =>
       loanId === undefined ? createLoan(ledger, input) : updateLoan(ledger, loanId, input),
-    IN_FORM,
+    SUBMIT_OPTIONS,
   );
 }
 
 export function useDeleteLoan(): Action<number, void> {
-  return useLedgerMutation(deleteLoan, IN_FORM);
+  return useLedgerMutation(deleteLoan, SUBMIT_OPTIONS);
 }
 
 export function useAcceptInstalmentSplits(): Action<readonly number[], void> {
@@ -35,7 +33,7 @@ export function useAcceptInstalmentSplits(): Action<readonly number[], void> {
 }
 
 export function useRecordInstalment(): Action<InstalmentRecord, void> {
-  return useLedgerMutation(recordInstalment, IN_FORM);
+  return useLedgerMutation(recordInstalment, SUBMIT_OPTIONS);
 }
 
 export function useCancelInstalment(loanId: number): Action<number, void> {
@@ -43,11 +41,11 @@ export function useCancelInstalment(loanId: number): Action<number, void> {
 }
 
 export function useRepayLoanEarly(): Action<RepaymentInput, void> {
-  return useLedgerMutation(repayLoanEarly, IN_FORM);
+  return useLedgerMutation(repayLoanEarly, SUBMIT_OPTIONS);
 }
 
 export function useChangeLoanRate(): Action<RateChangeInput, void> {
-  return useLedgerMutation(changeLoanRate, IN_FORM);
+  return useLedgerMutation(changeLoanRate, SUBMIT_OPTIONS);
 }
 
 export function useDeleteLoanRevision(loanId: number): Action<number, void> {

@@ -6,7 +6,7 @@ import { disableBiometrics, enableBiometrics } from '../../services/profiles/bio
 import { changePassword, type PasswordChange } from '../../services/profiles/changePassword';
 import { deleteProfile } from '../../services/profiles/deleteProfile';
 import { renameProfile, updatePreferences } from '../../services/profiles/profileList';
-import { useAction, type Action } from '../useAction';
+import { SUBMIT_OPTIONS, useAction, type Action } from '../useAction';
 import { useErrorMessage } from '../useErrorMessage';
 import { useSnackbar } from '../useSnackbar';
 import { useProfile, useRequiredOpenProfile, useSessionActions } from './useProfiles';
@@ -82,23 +82,20 @@ export function useChangePassword(): Action<Omit<PasswordChange, 'biometricPromp
   const { enterProfile, lockProfile, refreshProfiles } = useSessionActions();
   const getErrorMessage = useErrorMessage();
   const showSnackbar = useSnackbar();
-  return useAction(
-    async (passwords) => {
-      const change = { ...passwords, biometricPrompt: t('profiles.biometricPrompt') };
-      try {
-        await enterProfile(await changePassword(registry, openProfile, change), openProfile);
-        showSnackbar({ message: t('settings.password.done') });
-      } catch (error) {
-        // This error leaves the database closed.
-        if (hasErrorCode(error, 'passwordChangeInterrupted')) {
-          await lockProfile('user');
-          showSnackbar({ message: getErrorMessage(error), tone: 'error' });
-        }
-        // A failed change can have turned biometric unlock off.
-        await refreshProfiles();
-        throw error;
+  return useAction(async (passwords) => {
+    const change = { ...passwords, biometricPrompt: t('profiles.biometricPrompt') };
+    try {
+      await enterProfile(await changePassword(registry, openProfile, change), openProfile);
+      showSnackbar({ message: t('settings.password.done') });
+    } catch (error) {
+      // This error leaves the database closed.
+      if (hasErrorCode(error, 'passwordChangeInterrupted')) {
+        await lockProfile('user');
+        showSnackbar({ message: getErrorMessage(error), tone: 'error' });
       }
-    },
-    { hasInlineError: true, runsOnce: true },
-  );
+      // A failed change can have turned biometric unlock off.
+      await refreshProfiles();
+      throw error;
+    }
+  }, SUBMIT_OPTIONS);
 }

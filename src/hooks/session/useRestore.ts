@@ -16,7 +16,7 @@ import {
 } from '../../services/backup/stageBackup';
 import type { OpenProfile } from '../../services/profiles/OpenProfile';
 import { useLedgerQuery, type LedgerQuery } from '../ledger/useLedgerQuery';
-import { useAction, type Action } from '../useAction';
+import { SUBMIT_OPTIONS, useAction, type Action } from '../useAction';
 import { useSnackbar } from '../useSnackbar';
 import { useFilePick } from './useFilePick';
 import { useOpenProfile, useSessionActions } from './useProfiles';
@@ -72,19 +72,13 @@ export function useRestoreFlow(): RestoreFlow {
       setPickedBackup(backup);
     },
   );
-  const restoreAsNew = useAction(
-    async () => {
-      if (stagedBackup) await completeRestore(restoreAsNewProfile(registry, stagedBackup));
-    },
-    { hasInlineError: true, runsOnce: true },
-  );
-  const replaceProfile = useAction(
-    async (password: string) => {
-      if (!stagedBackup || !openProfile) return;
-      await completeRestore(restoreInPlace(registry, stagedBackup, openProfile, password));
-    },
-    { hasInlineError: true, runsOnce: true },
-  );
+  const restoreAsNew = useAction(async () => {
+    if (stagedBackup) await completeRestore(restoreAsNewProfile(registry, stagedBackup));
+  }, SUBMIT_OPTIONS);
+  const replaceProfile = useAction(async (password: string) => {
+    if (!stagedBackup || !openProfile) return;
+    await completeRestore(restoreInPlace(registry, stagedBackup, openProfile, password));
+  }, SUBMIT_OPTIONS);
 
   return {
     fileName: pickedBackup?.name ?? null,

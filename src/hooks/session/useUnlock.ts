@@ -7,7 +7,7 @@ import { createProfile, type NewProfile } from '../../services/profiles/createPr
 import { getLockoutDeadline } from '../../services/profiles/passwordLockout';
 import { verifyPassword } from '../../services/profiles/passwords';
 import { unlockProfile, unlockProfileWithBiometrics } from '../../services/profiles/unlockProfile';
-import { useAction, type Action } from '../useAction';
+import { SUBMIT_OPTIONS, useAction, type Action } from '../useAction';
 import { useSessionActions } from './useProfiles';
 
 const COUNTDOWN_INTERVAL_MS = 250;
@@ -15,10 +15,10 @@ const COUNTDOWN_INTERVAL_MS = 250;
 export function useCreateProfile(): Action<NewProfile, void> {
   const { registry } = useSession();
   const { enterProfile } = useSessionActions();
-  return useAction(async (newProfile) => enterProfile(await createProfile(registry, newProfile)), {
-    hasInlineError: true,
-    runsOnce: true,
-  });
+  return useAction(
+    async (newProfile) => enterProfile(await createProfile(registry, newProfile)),
+    SUBMIT_OPTIONS,
+  );
 }
 
 export function usePasswordUnlock(profileId: string): Action<string, void> {
@@ -26,7 +26,7 @@ export function usePasswordUnlock(profileId: string): Action<string, void> {
   const { enterProfile } = useSessionActions();
   return useAction(
     async (password) => enterProfile(await unlockProfile(registry, profileId, password)),
-    { hasInlineError: true, runsOnce: true },
+    SUBMIT_OPTIONS,
   );
 }
 

@@ -8,7 +8,12 @@ import { SwitchRow } from '../../components/Switch';
 import { useAccounts } from '../../contexts/LedgerContext';
 import { getTypeAppearance } from '../../domain/accountDefaults';
 import { listPossibleParents } from '../../domain/accountRules';
-import { ACCOUNT_TYPES, type AccountType, type NamedAccount } from '../../domain/accounts';
+import {
+  ACCOUNT_TYPES,
+  isPaymentAccount,
+  type AccountType,
+  type NamedAccount,
+} from '../../domain/accounts';
 import { useSaveAccount } from '../../hooks/accounts/useAccountMutations';
 import { spacing } from '../../theme';
 import { FormSheet } from '../shared/FormSheet';
@@ -44,7 +49,7 @@ export function AccountEditorSheet({
     control,
     name: ['type', 'parentId', 'bankId', 'isCash', 'icon', 'color'],
   });
-  const canHaveBank = (type === 'asset' || type === 'liability') && !account?.role;
+  const canHaveBank = isPaymentAccount({ type }) && !account?.role;
 
   const submitForm = form.handleSubmit(({ name, ...values }) => {
     // An unchanged seeded name keeps following the language.

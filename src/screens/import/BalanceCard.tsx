@@ -9,7 +9,7 @@ import { SwitchRow } from '../../components/Switch';
 import { ToneIcon } from '../../components/ToneIcon';
 import { useFormatters } from '../../contexts/FormattersContext';
 import { useAccounts } from '../../contexts/LedgerContext';
-import { type AccountPreview, projectBalance } from '../../domain/imports/importPreview';
+import { type AccountPreview, projectClosingBalance } from '../../domain/imports/importPreview';
 import type { ImportConfirmation } from '../../hooks/imports/useImportConfirmation';
 import { spacing } from '../../theme';
 
@@ -27,7 +27,7 @@ export function BalanceCard({ preview, confirmation }: BalanceCardProps): ReactE
   const { decisions } = confirmation;
   const isOpeningSet = confirmation.openingAccountIds.includes(accountId);
   const projection = useMemo(
-    () => balance && projectBalance(rows, balance, decisions, isOpeningSet),
+    () => balance && projectClosingBalance(rows, balance, decisions, isOpeningSet),
     [rows, balance, decisions, isOpeningSet],
   );
   if (!balance || !projection) return null;

@@ -39,14 +39,11 @@ export function getTotalsByAccount(
 }
 
 export function createAccount(ledger: Ledger, newAccount: NewAccount): Promise<number> {
-  return runLedgerCommand(ledger, { action: 'createAccount' }, (db) => addAccount(db, newAccount));
-}
-
-/** `createAccount` as one part of a larger command. */
-export async function addAccount(db: Db, newAccount: NewAccount): Promise<number> {
-  const fields = { ...newAccount, isArchived: false };
-  assertValidAccount(fields, await listAccounts(db));
-  return insertAccount(db, fields);
+  return runLedgerCommand(ledger, { action: 'createAccount' }, async (db) => {
+    const fields = { ...newAccount, isArchived: false };
+    assertValidAccount(fields, await listAccounts(db));
+    return insertAccount(db, fields);
+  });
 }
 
 export function updateAccount(ledger: Ledger, id: number, changes: AccountChanges): Promise<void> {

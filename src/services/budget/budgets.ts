@@ -7,7 +7,6 @@ import {
   upsertBudgetChanges,
 } from '../../db/budget/budgets';
 import type { Db } from '../../db/Db';
-import { getLedgerDates } from '../../db/ledger/fiscalYears';
 import {
   calculateSpendingAverages,
   listReferenceMonths,
@@ -25,8 +24,8 @@ import {
 import { indexById } from '../../domain/collections';
 import { isIsoDate, listMonths, type IsoMonth } from '../../domain/dates';
 import { AppError } from '../../domain/errors';
-import { isDateLocked } from '../../domain/fiscalYears';
-import { MAX_AMOUNT_CENTS } from '../../domain/money';
+import { isValidAmount } from '../../domain/money';
+import { assertDateUnlocked } from '../ledger/fiscalYears';
 import { getToday, type Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
 
@@ -81,7 +80,7 @@ export function saveBudgets(ledger: Ledger, { startMonth, amounts }: BudgetInput
       if (account?.type !== 'expense' || account.isArchived) {
         throw new AppError('budgetAccountInvalid', { accountId });
       }
-      if (!Number.isInteger(amountCents) || amountCents < 0 || amountCents > MAX_AMOUNT_CENTS) {
+      if (!isValidAmount(amountCents, 0)) {
         throw new AppError('budgetAmountInvalid', { amountCents });
       }
     }
@@ -106,6 +105,5 @@ export function removeBudget(
 async function assertMonthEditable(db: Db, month: IsoMonth): Promise<void> {
   const startDate = `${month}-01`;
   if (!isIsoDate(startDate)) throw new AppError('dateInvalid', { value: month });
-  const { lockedThroughDate } = await getLedgerDates(db);
-  if (isDateLocked(startDate, lockedThroughDate)) throw new AppError('yearLocked');
+  await assertDateUnlocked(db, startDate);
 }

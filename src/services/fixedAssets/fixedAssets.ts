@@ -26,6 +26,7 @@ import {
   type SaleTerms,
 } from '../../domain/fixedAssets/fixedAssets';
 import type { DeletionEffects } from '../../domain/linkedAccounts/deletionEffects';
+import { assertDateUnlocked } from '../ledger/fiscalYears';
 import { getToday, type Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
 import {
@@ -41,7 +42,7 @@ import {
   releasePayments,
   unclassifyPayments,
 } from '../linkedAccounts/linkedEntries';
-import { assertDateUnlocked, removeValuation } from './synchronizeFixedAssets';
+import { removeValuation } from './synchronizeFixedAssets';
 
 export interface FixedAssetInput extends FixedAssetFields {
   /** Records a valuation dated today. */
@@ -98,7 +99,7 @@ export function updateFixedAsset(
     assertValidFixedAsset(input, getLatestAcquisitionDate(asset, getToday(ledger)));
     const hasNewPurchase =
       input.costCents !== asset.costCents || input.acquiredOn !== asset.acquiredOn;
-    if (hasNewPurchase && (await isLocked(db, asset))) throw new AppError('yearLocked');
+    if (hasNewPurchase && (await hasLockedEntries(db, asset))) throw new AppError('yearLocked');
 
     await rewriteFixedAsset(db, id, input);
     await renameLinkedAccount(db, asset, input.name);
@@ -156,7 +157,7 @@ export async function getFixedAssetDeletionEffects(
   const asset = await loadFixedAsset(db, id);
   const entryIds = listProceedsEntryIds(asset);
   return {
-    isLocked: await isLocked(db, asset),
+    isLocked: await hasLockedEntries(db, asset),
     unclassifiedCount: entryIds.length,
     keptCount: await countOtherEntries(db, asset.accountId, entryIds),
   };
@@ -200,7 +201,7 @@ async function assertValidValuation(
   if (!isIsoDate(date) || date < earliestDate || date > getToday(ledger)) {
     throw new AppError('valuationDateInvalid', { earliestDate });
   }
-  await assertDateUnlocked(db, { date });
+  await assertDateUnlocked(db, date);
 }
 
 async function postProceeds(
@@ -221,7 +222,7 @@ function listProceedsEntryIds(asset: FixedAsset): number[] {
   return asset.valuations.flatMap(({ proceedsEntryId }) => proceedsEntryId ?? []);
 }
 
-async function isLocked(db: Db, asset: FixedAsset): Promise<boolean> {
+async function hasLockedEntries(db: Db, asset: FixedAsset): Promise<boolean> {
   return isFixedAssetLocked(asset, (await getLedgerDates(db)).lockedThroughDate);
 }
 

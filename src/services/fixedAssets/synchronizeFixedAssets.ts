@@ -9,8 +9,6 @@ import {
 } from '../../db/fixedAssets/fixedAssets';
 import { getLedgerDates } from '../../db/ledger/fiscalYears';
 import { buildLinePair } from '../../domain/entries';
-import { AppError } from '../../domain/errors';
-import { isDateLocked } from '../../domain/fiscalYears';
 import { findSale, type FixedAsset, type Valuation } from '../../domain/fixedAssets/fixedAssets';
 import {
   buildAssetOpeningTarget,
@@ -19,6 +17,7 @@ import {
   type ValuationChange,
 } from '../../domain/fixedAssets/valuations';
 import type { OpeningTarget } from '../../domain/openingEntries';
+import { assertDateUnlocked } from '../ledger/fiscalYears';
 import type { Ledger } from '../ledger/Ledger';
 import { changeLinkedAccount } from '../linkedAccounts/linkedAccounts';
 
@@ -42,18 +41,13 @@ export async function synchronizeFixedAssets(db: Db, ledger: Ledger): Promise<vo
   }
 }
 
-export async function assertDateUnlocked(db: Db, { date }: Pick<Valuation, 'date'>): Promise<void> {
-  const { lockedThroughDate } = await getLedgerDates(db);
-  if (isDateLocked(date, lockedThroughDate)) throw new AppError('yearLocked');
-}
-
 /** Removes a valuation with its entry. Removing a sale puts the asset's account back in use. */
 export async function removeValuation(
   db: Db,
   asset: FixedAsset,
   valuation: Valuation,
 ): Promise<void> {
-  await assertDateUnlocked(db, valuation);
+  await assertDateUnlocked(db, valuation.date);
   await deleteValuationById(db, valuation.id);
   if (valuation.entryId !== null) await deleteEntriesById(db, [valuation.entryId]);
   if (valuation.isSale) {

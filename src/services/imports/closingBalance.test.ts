@@ -9,7 +9,7 @@ import {
   importTestStatement,
   type RowTuple,
 } from '../../../test/statementFiles';
-import { projectBalance } from '../../domain/imports/importPreview';
+import { projectClosingBalance } from '../../domain/imports/importPreview';
 import { getKnownBalances, setOpeningBalances } from '../accounts/knownBalances';
 import { findEntry, updateEntry } from '../entries/entries';
 import { lockFiscalYear, unlockFiscalYear } from '../yearLock/yearLock';
@@ -102,7 +102,7 @@ describe('closing balance', () => {
     const [preview] = await previewImport(ledger, buildImportRequest(MARCH_ROWS, options));
     await importTestStatement(ledger, MARCH_ROWS, options);
 
-    expect(projectBalance(preview!.rows, preview!.balance!).afterCents).toBe(50000);
+    expect(projectClosingBalance(preview!.rows, preview!.balance!).afterCents).toBe(50000);
     expect(await getBalance(ledger, 'checking', '2026-03-31')).toBe(50000);
   });
 });
@@ -112,7 +112,7 @@ describe('a line that the bank dates differently', () => {
 
   async function previewDifference(ledger, rows, options) {
     const [preview] = await previewImport(ledger, buildImportRequest(rows, options));
-    return projectBalance(preview!.rows, preview!.balance!).differenceCents;
+    return projectClosingBalance(preview!.rows, preview!.balance!).differenceCents;
   }
 
   async function createLedgerWithPendingPurchase() {

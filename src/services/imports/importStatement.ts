@@ -9,7 +9,7 @@ import {
   getRowAction,
   type ImportRequest,
   type ImportResult,
-  projectBalance,
+  projectClosingBalance,
 } from '../../domain/imports/importPreview';
 import { findLastDate } from '../../domain/imports/statement';
 import type { CryptoProvider } from '../../platform/CryptoProvider';
@@ -86,7 +86,7 @@ async function importAccount(
 
   if (csvMapping) await saveCsvMapping(db, accountId, csvMapping);
   if (balance) {
-    const { lateCents } = projectBalance(rows, balance, decisions);
+    const { lateCents } = projectClosingBalance(rows, balance, decisions);
     const { type } = accountStatement.account;
     if (lateCents !== 0)
       await addToOpeningBalance(db, accountId, applyAccountSign(type, lateCents));

@@ -1,7 +1,7 @@
 import { findSoleAccountGroup, type JournalQuery } from '../../db/journal/journalConditions';
 import { getNetCentsThrough } from '../../db/journal/journalRows';
 import { applyAccountSign, isBalanceSheetType, type AccountType } from '../../domain/accounts';
-import { toIsoMonth, type IsoDate, type IsoMonth } from '../../domain/dates';
+import { compareDates, toIsoMonth, type IsoDate, type IsoMonth } from '../../domain/dates';
 import { getFiscalYearId, getFiscalYearRange } from '../../domain/fiscalYears';
 import type { JournalRow } from '../../domain/journal/journal';
 import type { Ledger } from '../ledger/Ledger';
@@ -41,8 +41,9 @@ export async function addRunningBalances(
 
 /** Newest first. An opening entry starts its day, although it was calculated after the others. */
 function compareRows(first: JournalRow, second: JournalRow): number {
-  if (first.date !== second.date) return first.date < second.date ? 1 : -1;
   return (
-    Number(first.kind === 'opening') - Number(second.kind === 'opening') || second.id - first.id
+    compareDates(second.date, first.date) ||
+    Number(first.kind === 'opening') - Number(second.kind === 'opening') ||
+    second.id - first.id
   );
 }

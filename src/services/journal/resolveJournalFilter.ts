@@ -1,9 +1,8 @@
 import { listAccounts } from '../../db/accounts/accounts';
 import type { Db } from '../../db/Db';
 import type { JournalQuery } from '../../db/journal/journalConditions';
-import type { AccountType } from '../../domain/accounts';
+import { isPaymentAccount, type AccountType } from '../../domain/accounts';
 import { listSubtreeIds } from '../../domain/accountTree';
-import { isPaymentAccount } from '../../domain/journal/categories';
 import type { JournalFilter } from '../../domain/journal/journal';
 import { negateCents } from '../../domain/money';
 

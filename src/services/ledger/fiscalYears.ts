@@ -1,6 +1,7 @@
 import type { Db } from '../../db/Db';
 import { getLedgerDates, replaceFiscalYears, type LedgerDates } from '../../db/ledger/fiscalYears';
 import { getEarlierDate, type IsoDate } from '../../domain/dates';
+import { AppError } from '../../domain/errors';
 import {
   buildFiscalYears,
   getFiscalYearId,
@@ -37,6 +38,12 @@ export async function synchronizeFiscalYears(
   extraDates: readonly IsoDate[] = [],
 ): Promise<void> {
   await replaceFiscalYears(db, buildCoveringYears(ledger, await getLedgerDates(db), extraDates));
+}
+
+/** For a dated row that is not an entry: the lock triggers guard only entries and their lines. */
+export async function assertDateUnlocked(db: Db, date: IsoDate): Promise<void> {
+  const { lockedThroughDate } = await getLedgerDates(db);
+  if (isDateLocked(date, lockedThroughDate)) throw new AppError('yearLocked');
 }
 
 function buildCoveringYears(

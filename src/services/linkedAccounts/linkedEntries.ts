@@ -10,7 +10,7 @@ import {
   listImportedEntryIds,
   listPaymentCandidates,
 } from '../../db/linkedAccounts/paymentMatches';
-import { getSystemAccount } from '../../domain/accounts';
+import { getSystemAccount, isPaymentAccount } from '../../domain/accounts';
 import {
   assertValidEntry,
   buildLine,
@@ -94,7 +94,7 @@ export async function unclassifyPayments(
   const accounts = await listAccounts(db);
   const suspenseAccountId = getSystemAccount(accounts, 'suspense').id;
   const bankAccountIds = accounts
-    .filter(({ id, type }) => id !== linkedAccountId && (type === 'asset' || type === 'liability'))
+    .filter((account) => account.id !== linkedAccountId && isPaymentAccount(account))
     .map(({ id }) => id);
 
   const changes = (await listEntriesById(db, entryIds)).map((entry) => {

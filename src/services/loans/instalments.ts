@@ -4,6 +4,7 @@ import { deletePaymentLinks, insertPaymentLinks, listLoans } from '../../db/loan
 import { indexById } from '../../domain/collections';
 import { isDateInRange, type DateRange, type IsoDate } from '../../domain/dates';
 import { AppError } from '../../domain/errors';
+import type { ExpectedInstalment } from '../../domain/forecast/forecastItems';
 import type { ExpectedPayment } from '../../domain/linkedAccounts/matchPayments';
 import {
   buildExpectedDebit,
@@ -41,14 +42,8 @@ export interface InstalmentRecord {
   isNewEntry?: boolean;
 }
 
-export interface UpcomingInstalment {
+export interface UpcomingInstalment extends ExpectedInstalment {
   loanId: number;
-  loanName: string;
-  date: IsoDate;
-  payingAccountId: number;
-  loanAccountId: number;
-  /** Positive, with insurance. */
-  totalCents: number;
 }
 
 /** The debits in the books that match an instalment, classified or not, oldest first. */

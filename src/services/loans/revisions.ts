@@ -4,11 +4,11 @@ import { getLedgerDates } from '../../db/ledger/fiscalYears';
 import { deleteRevisionById, insertRevision } from '../../db/loans/loans';
 import type { IsoDate } from '../../domain/dates';
 import { buildLine, omitZeroLines } from '../../domain/entries';
-import { AppError } from '../../domain/errors';
 import { isDateLocked } from '../../domain/fiscalYears';
 import { buildExpectedDebit } from '../../domain/loans/instalmentSplits';
 import { findNewRevisionError, type Loan } from '../../domain/loans/loans';
 import type { EarlyRepayment, RateChange, ScheduleRevision } from '../../domain/loans/loanSchedule';
+import { assertDateUnlocked } from '../ledger/fiscalYears';
 import { getToday, type Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
 import { ensureSeedAccount } from '../linkedAccounts/linkedAccounts';
@@ -99,6 +99,5 @@ async function assertValidRevision(db: Db, loan: Loan, revision: ScheduleRevisio
 
 /** A locked date is open to a loan that has nothing in the locked years: that is its history. */
 async function assertRevisionUnlocked(db: Db, loan: Loan, date: IsoDate): Promise<void> {
-  const { lockedThroughDate } = await getLedgerDates(db);
-  if (loan.isLocked && isDateLocked(date, lockedThroughDate)) throw new AppError('yearLocked');
+  if (loan.isLocked) await assertDateUnlocked(db, date);
 }

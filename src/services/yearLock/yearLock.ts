@@ -1,4 +1,4 @@
-import { lockYearsThrough, unlockYearsFrom } from '../../db/reports/yearLocks';
+import { lockYearsThrough, unlockYearsFrom } from '../../db/ledger/fiscalYears';
 import { getFiscalYearRange } from '../../domain/fiscalYears';
 import { synchronizeFiscalYears } from '../ledger/fiscalYears';
 import { getToday, type Ledger } from '../ledger/Ledger';
