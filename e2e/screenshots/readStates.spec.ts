@@ -42,7 +42,9 @@ test('read states of the account screens', async ({ app, captureReadStates }) =>
 test('read states of the journal’s screens', async ({ app, page, captureReadStates }) => {
   const { t } = app;
   await app.openDemo();
-  await captureReadStates('classify', () => app.getButton(t('dashboard.classify.action')).click());
+  const classifyButton = app.getButton(t('dashboard.classify.action'));
+  await classifyButton.waitFor();
+  await captureReadStates('classify', () => classifyButton.click());
   await captureReadStates('rules', () => app.getButton(t('classify.rules.title')).click());
   await goBack(app);
   await app.getButton(t('common.close')).click();

@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useLayout } from '../../theme';
+
+/** Below this width, in points, the amount moves under the title. */
+const MIN_TITLE_WIDTH = 120;
 
 interface CardHeadingProps {
   title: string;
@@ -11,9 +14,10 @@ interface CardHeadingProps {
 }
 
 export function CardHeading({ title, details, children }: CardHeadingProps): ReactElement {
+  const { fontScale } = useLayout();
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { minWidth: MIN_TITLE_WIDTH * fontScale }]}>
         <AppText weight="semibold" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
@@ -30,8 +34,10 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    alignContent: 'center',
+    columnGap: spacing.xs,
   },
   texts: {
     flex: 1,

@@ -155,13 +155,15 @@ function SettingButton({ label, text, letters = [], onPress }: SettingButtonProp
       style={styles.row}
     >
       <AppText style={styles.label}>{label}</AppText>
-      {letters.map((letter) => (
-        <ColumnLetter key={letter} letter={letter} />
-      ))}
-      <AppText weight="semibold" color="primaryText" numberOfLines={1} style={styles.value}>
-        {text}
-      </AppText>
-      <Icon name="chevron-down" size={16} color="primaryText" />
+      <View style={styles.choice}>
+        {letters.map((letter) => (
+          <ColumnLetter key={letter} letter={letter} />
+        ))}
+        <AppText weight="semibold" color="primaryText" numberOfLines={1} style={styles.value}>
+          {text}
+        </AppText>
+        <Icon name="chevron-down" size={16} color="primaryText" />
+      </View>
     </AppPressable>
   );
 }
@@ -181,12 +183,17 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.field,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  label: { flexGrow: 1, maxWidth: '55%', marginRight: 'auto' },
+  label: { flexGrow: 1, flexShrink: 1 },
+  // A choice that does not fit beside its label moves under it.
+  choice: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   value: { flexShrink: 1 },
   letter: { minWidth: 22, alignItems: 'center', paddingVertical: 3, borderRadius: 6 },
   options: { marginHorizontal: -spacing.md, gap: spacing.xs },
