@@ -37,6 +37,15 @@ test('read states of the account screens', async ({ app, captureReadStates }) =>
     await app.getButton(t('accounts.banks.title')).click();
   }
   await captureReadStates('banks', openBanks, 'FROM bank ');
+  await goBack(app);
+  await captureReadStates('account-detail', () => app.getButton(/5110/).click());
+});
+
+test('read states of the opening balances', async ({ app, captureReadStates }) => {
+  await app.openEmptyProfile();
+  const prompt = app.getButton(new RegExp(app.t('accounts.balances.prompt')));
+  await prompt.waitFor();
+  await captureReadStates('opening-balances', () => prompt.click());
 });
 
 test('read states of the journal’s screens', async ({ app, page, captureReadStates }) => {

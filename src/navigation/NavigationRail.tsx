@@ -10,13 +10,19 @@ import { useTheme } from '../contexts/ThemeContext';
 import { useClassifiableCount } from '../hooks/dashboard/useDashboard';
 import { BrandMark } from '../screens/shared/BrandMark';
 import { useTourTarget } from '../screens/tour/tourTargets';
-import { radii, sizes, spacing } from '../theme';
+import { radii, sizes, spacing, useLayout } from '../theme';
 import { TAB_GROUPS, TAB_ICONS, type TabName } from './tabs';
 import { useNewEntryAction } from './useNewEntryAction';
+
+const MAX_LABEL_SCALE = 1.3;
+/** The longest label at a font scale of 1, in points. The rail grows by what large text adds to it. */
+const LABEL_WIDTH = 120;
 
 export function NavigationRail({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useLayout();
+  const extraWidth = LABEL_WIDTH * (Math.min(Math.max(fontScale, 1), MAX_LABEL_SCALE) - 1);
   const newEntry = useNewEntryAction();
   const tabsRef = useTourTarget('tabs');
   const journalTabRef = useTourTarget('journalTab');
@@ -37,7 +43,12 @@ export function NavigationRail({ state, navigation, insets }: BottomTabBarProps)
         style={[styles.tab, isSelected && { backgroundColor: colors.onHeader }]}
       >
         <Icon name={TAB_ICONS[tab][isSelected ? 'selectedIcon' : 'icon']} color={color} />
-        <AppText color={color} weight={isSelected ? 'semibold' : 'medium'} style={styles.label}>
+        <AppText
+          color={color}
+          weight={isSelected ? 'semibold' : 'medium'}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {tab === 'Journal' && classifiableCount > 0 && (
@@ -52,7 +63,9 @@ export function NavigationRail({ state, navigation, insets }: BottomTabBarProps)
   }
 
   return (
-    <View style={{ width: sizes.railWidth + insets.left, backgroundColor: colors.tabBar }}>
+    <View
+      style={{ width: sizes.railWidth + extraWidth + insets.left, backgroundColor: colors.tabBar }}
+    >
       <ScrollView
         contentContainerStyle={[
           styles.content,

@@ -111,7 +111,7 @@ function AccountFigure({
   const { t } = useTranslation();
   const { accounts } = useAccounts();
   const { label: year } = useFiscalYears().selectedYear;
-  const { data: totals } = useAccountTotals(range);
+  const { data: totals, isError } = useAccountTotals(range);
   const bank = useBanks().data?.find(({ id }) => id === account.bankId);
   const details = [t(`accounts.editor.types.${account.type}`), account.code, bank?.name];
   const balanceLabel = t(
@@ -123,6 +123,7 @@ function AccountFigure({
       label={
         isBalanceSheetType(account.type) ? balanceLabel : t('accounts.detail.yearTotal', { year })
       }
+      isError={isError}
       cents={totals && calculateSubtreeBalance(accounts, account.id, ({ id }) => totals.get(id))}
     >
       <AppText variant="footnote" color="onHeaderMuted">

@@ -25,7 +25,7 @@ export function CardHeading({ title, details, children }: CardHeadingProps): Rea
           {details}
         </AppText>
       </View>
-      {children}
+      <View style={styles.amount}>{children}</View>
     </View>
   );
 }
@@ -45,6 +45,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  amount: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     paddingVertical: spacing.sm,
   },
   title: { flexShrink: 1 },

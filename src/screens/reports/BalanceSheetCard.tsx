@@ -33,7 +33,7 @@ export function BalanceSheetCard({
 }: BalanceSheetCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatPercent } = useFormatters();
-  const { isWide } = useLayout();
+  const { hasRail } = useLayout();
   const rows = assignDistinctColors(accountRows);
   const shares = allocateProportionally(
     SHARE_TOTAL,
@@ -72,7 +72,7 @@ export function BalanceSheetCard({
       {rows.map((row) => (
         <ExpandableRow
           firstIndent={spacing.lg}
-          isInitiallyExpanded={isWide}
+          isInitiallyExpanded={hasRail}
           key={row.key}
           row={row}
           getAccessibilityLabel={describeRow}

@@ -28,7 +28,7 @@ import { COLUMN_GAP, useTableWidths, type TableWidths } from './useTableWidths';
 import { useYearLabels } from './useYearLabels';
 
 /** The icon and a name of usual length, in points. */
-const MIN_INLINE_NAME_WIDTH = 170;
+const MIN_INLINE_NAME_WIDTH = 200;
 const MAX_INLINE_COLUMN_WIDTH = 120;
 /** The width of "In EUR" relative to a column's, which follows the font scale too. */
 const GUTTER_RATIO = 0.8;
