@@ -1,10 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildOfxText } from '../../../test/buildOfxText';
 import { getBalance, postEntry } from '../../../test/createTestLedger';
 import { renderProfileApp } from '../../../test/renderProfileApp';
 import { pressControl } from '../../../test/screenSteps';
 import { importTestStatement } from '../../../test/statementFiles';
-import { yieldToEventLoop } from '../../domain/chunks';
 import type { Ledger } from '../../services/ledger/Ledger';
 
 const ROW: [string, number, string, string] = ['2026-06-10', -900, 'CB FOURNIL', 'F1'];
@@ -19,8 +18,8 @@ async function openImport(arrange?: (ledger: Ledger) => Promise<unknown>) {
 async function pickFile(text: string, arrange?: (ledger: Ledger) => Promise<unknown>) {
   const { ledger, platform } = await openImport(arrange);
   platform.userFiles.fileToPick = { name: 'statement', bytes: Buffer.from(text) };
-  await pressControl('Choose a file');
-  await act(yieldToEventLoop);
+  fireEvent.press(await screen.findByRole('button', { name: 'Choose a file' }));
+  await screen.findAllByRole('button', { name: /^Import into/ });
   return ledger;
 }
 
