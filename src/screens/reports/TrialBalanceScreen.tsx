@@ -104,6 +104,8 @@ function TrialBalanceTable({ report }: { report: TrialBalance }): ReactElement {
       <SortHeader sort={sort} onChange={handleColumnSort} layout={layout} />
       <FlatList
         ref={listRef}
+        // A row holds up to six amounts, and the default mounts ten screens of rows ahead.
+        windowSize={3}
         data={rows}
         keyExtractor={(row) => String(row.accountId)}
         renderItem={({ item, index }) => (
