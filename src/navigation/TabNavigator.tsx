@@ -12,6 +12,7 @@ import { useLayout } from '../theme';
 import { NavigationRail } from './NavigationRail';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
+import { TabQueryScope } from './TabQueryScope';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       backBehavior="history"
       tabBar={(props) => (hasRail ? <NavigationRail {...props} /> : <TabBar {...props} />)}
+      screenLayout={({ children }) => <TabQueryScope>{children}</TabQueryScope>}
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />

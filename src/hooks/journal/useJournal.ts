@@ -14,6 +14,7 @@ import type {
   JournalSummary,
 } from '../../domain/journal/journal';
 import { getJournalPage, getJournalSummary } from '../../services/journal/journal';
+import { useTabMeta } from '../ledger/hiddenTabQueries';
 import { useLedgerQuery, type LedgerQuery } from '../ledger/useLedgerQuery';
 
 /** Longer than the gap between two keystrokes. */
@@ -24,6 +25,7 @@ export function useJournalItems(filter: JournalFilter): UseInfiniteQueryResult<J
   return useInfiniteQuery({
     queryKey: ['journalPages', filter],
     queryFn: ({ pageParam }) => getJournalPage(ledger, filter, pageParam),
+    meta: useTabMeta(),
     initialPageParam: null as JournalCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: selectItems,

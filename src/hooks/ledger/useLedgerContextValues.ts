@@ -30,10 +30,11 @@ export function useFiscalYearsValue(): FiscalYears | null {
   const { data: calendar, error } = useLedgerQuery(['fiscalCalendar'], getFiscalCalendar);
   if (error && !calendar) throw error;
 
+  const findYear = (id: number | null | undefined) =>
+    calendar?.fiscalYears.find((fiscalYear) => fiscalYear.id === id);
+  const selectedYear = findYear(selectedId) ?? findYear(calendar?.defaultFiscalYearId);
+
   return useMemo(() => {
-    const findYear = (id: number | null | undefined) =>
-      calendar?.fiscalYears.find((fiscalYear) => fiscalYear.id === id);
-    const selectedYear = findYear(selectedId) ?? findYear(calendar?.defaultFiscalYearId);
     if (!calendar || !selectedYear) return null;
 
     const selectYear = (id: number): void => store.setState({ selectedId: id });
@@ -44,5 +45,5 @@ export function useFiscalYearsValue(): FiscalYears | null {
       selectYear,
       selectYearOfDate: (date) => selectYear(getFiscalYearId(date, fiscalYearStartMonth)),
     };
-  }, [calendar, selectedId, store, fiscalYearStartMonth]);
+  }, [calendar, selectedYear, store, fiscalYearStartMonth]);
 }

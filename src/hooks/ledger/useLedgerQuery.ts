@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useLedger } from '../../contexts/LedgerContext';
 import type { Ledger } from '../../services/ledger/Ledger';
+import { useTabMeta } from './hiddenTabQueries';
 
 export type LedgerQuery<Data> = UseQueryResult<Data>;
 
@@ -22,6 +23,7 @@ export function useLedgerQuery<Data>(
   return useQuery({
     queryKey,
     queryFn: () => load(ledger),
+    meta: useTabMeta(),
     enabled: isEnabled,
     placeholderData: keepPreviousData,
   });
