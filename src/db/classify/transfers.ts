@@ -64,7 +64,8 @@ export function deleteBrokenPairs(db: Db): Promise<(TransferPair & { isLocked: n
 /** The imported rows that the current command posted straight to an account that has imports. */
 export function listChangedDirectTransfers(db: Db): Promise<DirectTransfer[]> {
   return db.getAll(
-    `SELECT ${SIDE_COLUMNS}, counter.account_id AS targetAccountId
+    `SELECT ${SIDE_COLUMNS}, counter.account_id AS targetAccountId,
+       (SELECT description FROM entry WHERE id = bank.entry_id) AS description
      FROM changed_entry CROSS JOIN entry_line AS bank ON bank.entry_id = changed_entry.id
      ${JOIN_COUNTER_LINE}
      WHERE counter.account_id IN (SELECT account_id FROM import_batch)

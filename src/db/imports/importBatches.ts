@@ -38,15 +38,12 @@ export async function listImportBatches(
        (SELECT count(*) FROM bank_row WHERE import_batch_id = b.id AND is_linked) AS linkedCount,
        (SELECT min(date) FROM bank_row WHERE import_batch_id = b.id) AS startDate,
        (SELECT max(date) FROM bank_row WHERE import_batch_id = b.id) AS endDate,
-       EXISTS (SELECT 1 FROM entry WHERE import_batch_id = b.id AND date <= ?) AS isLocked
+       EXISTS (SELECT 1 FROM entry WHERE import_batch_id = b.id AND date <= ?1)
+         OR EXISTS (SELECT 1 FROM bank_row WHERE import_batch_id = b.id AND date <= ?1) AS isLocked
      FROM import_batch AS b ORDER BY b.id DESC`,
     [lockedThroughDate],
   );
   return batches.map((batch) => ({ ...batch, isLocked: Boolean(batch.isLocked) }));
-}
-
-export async function hasImportBatch(db: Db, id: number): Promise<boolean> {
-  return (await findRow(db, 'SELECT 1 FROM import_batch WHERE id = ?', [id])) !== null;
 }
 
 export async function findFirstBatchId(db: Db, accountId: number): Promise<number | null> {

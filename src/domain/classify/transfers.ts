@@ -1,5 +1,6 @@
 import { groupByKey } from '../collections';
 import { toDayNumber, type IsoDate } from '../dates';
+import { findMerchant } from './merchants';
 import { MATCH_WINDOW_DAYS } from '../matchWindow';
 
 /** A movement of one of the household's own accounts. */
@@ -69,6 +70,7 @@ export function pairOppositeSides<Side extends TransferSide, Candidate extends T
 /** An imported row that is posted, or about to be, straight to another own account. */
 export interface DirectTransfer extends TransferSide {
   targetAccountId: number;
+  description: string;
 }
 
 /** An imported row that no pair or link accounts for yet. */
@@ -79,6 +81,29 @@ export interface ImportedSide extends TransferSide {
   hasCategory: boolean;
   isUnclassified: boolean;
   isLocked: boolean;
+}
+
+/**
+ * The unclassified repeats of `transfers`, as if they went to the same account: those with the same
+ * account, amount and payee, such as the other weeks of a standing order.
+ */
+export function listRepeatedTransfers(
+  transfers: readonly DirectTransfer[],
+  unclassifiedEntries: readonly Omit<DirectTransfer, 'targetAccountId'>[],
+): DirectTransfer[] {
+  const getAmountKey = ({ accountId, amountCents }: TransferSide) => `${accountId}|${amountCents}`;
+  const getPayeeKey = (description: string) => findMerchant(description)?.key ?? description;
+  const transfersByAmount = groupByKey(transfers, getAmountKey);
+  const transferEntryIds = new Set(transfers.map(({ entryId }) => entryId));
+
+  return unclassifiedEntries
+    .filter(({ entryId }) => !transferEntryIds.has(entryId))
+    .flatMap((entry) => {
+      const transfer = transfersByAmount
+        .get(getAmountKey(entry))
+        ?.find(({ description }) => getPayeeKey(description) === getPayeeKey(entry.description));
+      return transfer ? { ...entry, targetAccountId: transfer.targetAccountId } : [];
+    });
 }
 
 /** Finds each transfer's row in its target account, preferring rows that a pair overrides least. */

@@ -18,7 +18,7 @@ export interface ImportBatch {
   /** The bank's dates of the first and last rows that remain. */
   startDate: IsoDate | null;
   endDate: IsoDate | null;
-  /** True when an entry of this import is in a locked fiscal year. */
+  /** True when an entry or a row of this import is in a locked fiscal year. */
   isLocked: boolean;
 }
 

@@ -1,10 +1,10 @@
 import { getSystemAccountId, listAccounts } from '../../db/accounts/accounts';
-import { listImportedSides } from '../../db/classify/transfers';
 import { moveLines } from '../../db/classify/unclassifiedEntries';
 import type { Db } from '../../db/Db';
-import { matchImportedSides, type DirectTransfer } from '../../domain/classify/transfers';
+import type { DirectTransfer } from '../../domain/classify/transfers';
 import { indexById } from '../../domain/collections';
 import { AppError } from '../../domain/errors';
+import { matchDirectTransfers } from './matchDirectTransfers';
 
 /** An unclassified entry and the account that takes its suspense line. */
 export type Assignment = DirectTransfer;
@@ -34,7 +34,7 @@ export async function assignAccounts(
 ): Promise<number> {
   const candidates = assignments.filter((entry) => entry.targetAccountId !== entry.accountId);
   const skippedEntryIds = new Set(
-    matchImportedSides(candidates, await listImportedSides(db, candidates))
+    (await matchDirectTransfers(db, candidates))
       .filter(([, side]) => side.isLocked || (author === 'rule' && side.hasCategory))
       .map(([transfer]) => transfer.entryId),
   );

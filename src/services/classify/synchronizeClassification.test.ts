@@ -5,7 +5,7 @@ import {
   listProposals,
 } from '../../../test/classifyQueue';
 import { ACCOUNT_IDS, createTestLedger, getBalance } from '../../../test/createTestLedger';
-import { importRows } from '../../../test/importRows';
+import { importRows, type TestRow } from '../../../test/importRows';
 import { buildLinePair } from '../../domain/entries';
 import { deleteEntries, findEntry, updateEntry } from '../entries/entries';
 import { deleteImport, getImportHistory } from '../imports/importHistory';
@@ -208,5 +208,35 @@ describe('a side sent straight to the other account', () => {
     await lockFiscalYear(ledger, 2025);
     await classifyByDescription(ledger, 'VIR LIVRET', savings);
     expect(await getBalance(ledger, 'savings')).toBe(40000);
+  });
+});
+
+describe('a weekly transfer whose last side is not imported yet', () => {
+  const OUTGOING_ROWS: TestRow[] = [
+    ['2026-03-02', -5000, 'VIR LIVRET'],
+    ['2026-03-09', -5000, 'VIR LIVRET'],
+  ];
+
+  async function importSavings() {
+    const ledger = await createTestLedger();
+    await importRows(ledger, savings, [['2026-03-03', 5000, 'VIR COMPTE JOINT']]);
+    return ledger;
+  }
+
+  it('leaves the week before its side when it is classified', async () => {
+    const ledger = await importSavings();
+    await importRows(ledger, checking, OUTGOING_ROWS);
+    const [group] = await listGroups(ledger);
+    await classifyEntries(ledger, {
+      choices: [{ entryIds: [group.entries[0].entryId], accountId: savings }],
+    });
+    expect(await listProposals(ledger)).toMatchObject([{ outgoing: { date: '2026-03-02' } }]);
+  });
+
+  it('leaves the week before its side when a rule posts it', async () => {
+    const ledger = await importSavings();
+    await saveRule(ledger, SAVINGS_RULE);
+    await importRows(ledger, checking, OUTGOING_ROWS);
+    expect(await listProposals(ledger)).toMatchObject([{ outgoing: { date: '2026-03-02' } }]);
   });
 });

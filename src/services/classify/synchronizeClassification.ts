@@ -5,15 +5,15 @@ import {
   deleteOrphanedDeclinedPairs,
   insertPairs,
   listChangedDirectTransfers,
-  listImportedSides,
 } from '../../db/classify/transfers';
 import { moveLines } from '../../db/classify/unclassifiedEntries';
 import type { Db } from '../../db/Db';
 import { mapInChunks } from '../../domain/chunks';
 import { findMerchant } from '../../domain/classify/merchants';
 import { getChoiceKey } from '../../domain/classify/suggestions';
-import { buildTransferPair, matchImportedSides } from '../../domain/classify/transfers';
+import { buildTransferPair } from '../../domain/classify/transfers';
 import { AppError } from '../../domain/errors';
+import { matchDirectTransfers } from './matchDirectTransfers';
 
 /** Keeps transfer pairs and past choices true to the changed entries, whichever feature wrote them. */
 export async function synchronizeClassification(db: Db): Promise<void> {
@@ -41,7 +41,7 @@ async function dissolveBrokenPairs(db: Db): Promise<void> {
 /** A row posted straight to an account that already holds its other side would count twice there. */
 async function pairDirectTransfers(db: Db): Promise<void> {
   const transfers = await listChangedDirectTransfers(db);
-  const matches = matchImportedSides(transfers, await listImportedSides(db, transfers));
+  const matches = await matchDirectTransfers(db, transfers);
   if (matches.length === 0) return;
   if (matches.some(([, side]) => side.isLocked)) throw new AppError('transferSideLocked');
 

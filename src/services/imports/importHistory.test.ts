@@ -91,6 +91,14 @@ describe('deleteImport', () => {
     expect(await getBalance(ledger, 'savings')).toBe(30000);
   });
 
+  it('rejects an import that only linked rows of a locked year', async () => {
+    const ledger = await createTestLedger();
+    await postEntry(ledger, '2025-03-02', 'groceries', 'checking', 900);
+    await importTestStatement(ledger, ROWS.slice(0, 1));
+    await lockFiscalYear(ledger, 2025);
+    await expect(deleteImport(ledger, 1)).rejects.toMatchObject({ code: 'yearLocked' });
+  });
+
   it('rejects an import with entries in a locked year', async () => {
     const ledger = await createTestLedger();
     await importTestStatement(ledger, ROWS);

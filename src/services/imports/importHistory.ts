@@ -10,7 +10,6 @@ import { listSharedBankRows } from '../../db/imports/bankRows';
 import {
   deleteImportBatchById,
   findFirstBatchId,
-  hasImportBatch,
   listBatchEntryIds,
   listImportBatches,
 } from '../../db/imports/importBatches';
@@ -33,7 +32,12 @@ export async function getImportHistory(ledger: Ledger): Promise<ImportBatch[]> {
  */
 export function deleteImport(ledger: Ledger, batchId: number): Promise<void> {
   return runLedgerCommand(ledger, { action: 'deleteImport' }, async (db) => {
-    if (!(await hasImportBatch(db, batchId))) throw new AppError('importNotFound', { batchId });
+    const { lockedThroughDate } = await getLedgerDates(db);
+    const batch = (await listImportBatches(db, lockedThroughDate)).find(({ id }) => id === batchId);
+    if (!batch) throw new AppError('importNotFound', { batchId });
+    // The lock triggers miss linked rows, which could not be imported again.
+    if (batch.isLocked) throw new AppError('yearLocked');
+
     const sharedRows = await listSharedBankRows(db, batchId);
     await deleteImportBatchById(db, batchId);
     await deleteEntriesById(db, await listBatchEntryIds(db, batchId));
