@@ -59,6 +59,10 @@ export const reports = {
       '{{first}} will be locked too, because its entries count in this year’s balances.',
     earlierYears_other:
       '{{first}} to {{last}} will be locked too, because their entries count in this year’s balances.',
+    unknownBalances:
+      'No opening balance yet for {{names}}. The balance sheet is incomplete without it.',
+    provisionalBalances:
+      '{{names}}: Foyer starts from a balance dated after {{year}}. Import your latest statements first, or what moved since stays in this balance sheet.',
     notEnded:
       '{{year}} has not ended. You will not be able to add or import its remaining entries.',
     unclassified_one: '{{count, number}} entry is not classified, and will stay so while locked.',

@@ -14,7 +14,7 @@ export const dashboard: typeof english = {
     surplus: 'Excédent',
     versus: 'vs {{year}}',
     period: 'Du {{start}} au {{end}}',
-    samePeriod: 'Du {{start}} au {{end}}, comparé à la même période de l’an dernier',
+    samePeriod: 'Du {{start}} au {{end}}, vs même période l’an dernier',
   },
   classify: {
     title: '{{count, number}} à classer',

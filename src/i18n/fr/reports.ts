@@ -64,6 +64,9 @@ export const reports: typeof english = {
       'L’exercice {{first}} sera aussi verrouillé, car ses écritures entrent dans les soldes de celui-ci.',
     earlierYears_other:
       'Les exercices {{first}} à {{last}} seront aussi verrouillés, car leurs écritures entrent dans les soldes de celui-ci.',
+    unknownBalances: 'Solde d’ouverture non saisi : {{names}}. Sans lui, le bilan est incomplet.',
+    provisionalBalances:
+      '{{names}} : Foyer part d’un solde postérieur à {{year}}. Importez d’abord vos derniers relevés, sinon les mouvements survenus depuis resteront dans ce bilan.',
     notEnded:
       'L’exercice {{year}} n’est pas terminé. Vous ne pourrez ni saisir ni importer ses prochaines écritures.',
     unclassified_one:

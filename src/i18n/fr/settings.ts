@@ -1,7 +1,7 @@
 import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
-  profileSummary: '{{currencyCode}}, début d’exercice en {{month}}',
+  profileSummary: '{{currencyCode}}, exercice dès {{month}}',
   switch: 'Changer',
   sections: {
     appearance: 'Apparence',

@@ -13,6 +13,7 @@ import { useToday } from '../../hooks/useToday';
 import { PasswordSheet } from '../shared/PasswordSheet';
 import { useSheet, type SheetState } from '../shared/useSheet';
 import { useTourTarget } from '../tour/tourTargets';
+import { LockBalanceWarnings } from './LockBalanceWarnings';
 
 /** The sheet's subject is the list of the years that change, oldest first. */
 interface YearSheetProps {
@@ -99,6 +100,7 @@ function LockYearSheet({ sheet }: YearSheetProps): ReactElement {
           message={t('reports.lock.unclassified', { count: unclassifiedCount })}
         />
       )}
+      <LockBalanceWarnings />
     </ConfirmSheet>
   );
 }
