@@ -13,7 +13,8 @@ export interface FieldSchemas {
   toCents(text: string): number;
 }
 
-const EXAMPLE_CENTS = 4250;
+/** Four digits, to show that an amount takes no thousands separator. */
+const EXAMPLE_CENTS = 123_450;
 
 /** The yup rules that forms share, with translated messages. `minimumCents` defaults to 1. */
 export function useFieldSchemas(): FieldSchemas {
