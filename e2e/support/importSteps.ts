@@ -12,12 +12,21 @@ export async function openImport(app: AppDriver): Promise<void> {
   await app.getButton(app.t('imports.file.choose')).waitFor();
 }
 
-export async function pickFile(app: AppDriver, { name, content }: TestFile): Promise<void> {
+/** Presses the button that opens the file chooser, and gives it the file. */
+export async function chooseFile(
+  app: AppDriver,
+  buttonName: RegExp,
+  { name, content }: TestFile,
+): Promise<void> {
   const fileChooser = app.page.waitForEvent('filechooser');
-  const labels = [app.t('imports.file.choose'), app.t('imports.file.chooseAnother')];
-  await app.getButton(new RegExp(`^(${labels.join('|')})$`)).click();
+  await app.getButton(buttonName).click();
   const buffer = Buffer.from(content);
   await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
+
+export async function pickFile(app: AppDriver, file: TestFile): Promise<void> {
+  const labels = [app.t('imports.file.choose'), app.t('imports.file.chooseAnother')];
+  await chooseFile(app, new RegExp(`^(${labels.join('|')})$`), file);
 }
 
 export async function chooseImportAccount(

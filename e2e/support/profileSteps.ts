@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { DEMO_PASSWORD } from '../../dev/demoLogin';
 import type { AppDriver } from './AppDriver';
-import type { TestFile } from './importSteps';
+import { chooseFile, type TestFile } from './importSteps';
 
 export async function openSettings(app: AppDriver): Promise<void> {
   await app.getButton(app.t('navigation.settings')).click();
@@ -36,12 +36,9 @@ export async function saveBackup(app: AppDriver): Promise<TestFile> {
   return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }
 
-export async function pickBackup(app: AppDriver, { name, content }: TestFile): Promise<void> {
-  const fileChooser = app.page.waitForEvent('filechooser');
+export async function pickBackup(app: AppDriver, file: TestFile): Promise<void> {
   const labels = [app.t('backup.restore.file.choose'), app.t('backup.restore.chooseAnother')];
-  await app.getButton(new RegExp(`(${labels.join('|')})$`)).click();
-  const buffer = Buffer.from(content);
-  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+  await chooseFile(app, new RegExp(`(${labels.join('|')})$`), file);
 }
 
 export async function submitBackupPassword(app: AppDriver, password: string): Promise<void> {

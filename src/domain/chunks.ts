@@ -18,3 +18,12 @@ export async function mapInChunks<Item, Result>(
   }
   return chunks.flat();
 }
+
+/** `items.filter(isKept)` that yields as `mapInChunks` does. */
+export async function filterInChunks<Item>(
+  items: readonly Item[],
+  isKept: (item: Item) => boolean,
+): Promise<Item[]> {
+  const flags = await mapInChunks(items, isKept);
+  return items.filter((_, index) => flags[index]);
+}

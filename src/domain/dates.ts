@@ -54,8 +54,22 @@ export function toDayNumber(date: IsoDate): number {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
+export function fromDayNumber(dayNumber: number): IsoDate {
+  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return new Date((toDayNumber(date) + dayCount) * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  return fromDayNumber(toDayNumber(date) + dayCount);
+}
+
+export function isWeekend(dayNumber: number): boolean {
+  // Day 0, 1970-01-01, was a Thursday, so days 2 and 3 are a Saturday and a Sunday.
+  return dayNumber % 7 === 2 || dayNumber % 7 === 3;
+}
+
+/** Moves a Saturday or a Sunday to the next Monday (`direction` 1) or the previous Friday (-1). */
+export function shiftOffWeekend(date: IsoDate, direction: number): IsoDate {
+  return isWeekend(toDayNumber(date)) ? shiftOffWeekend(addDays(date, direction), direction) : date;
 }
 
 /** Keeps the day of the month, clamped to the last day of the resulting month. */

@@ -82,7 +82,10 @@ async function observeCommits(driver: DbDriver, onCommit: () => Promise<void>): 
   let committedRevision = await readRevision(driver);
   let isInTransaction = false;
 
-  async function observe<Result>(sql: string, execution: Promise<Result>): Promise<Result> {
+  async function observeStatement<Result>(
+    sql: string,
+    execution: Promise<Result>,
+  ): Promise<Result> {
     if (sql === 'BEGIN') isInTransaction = true;
     if (sql === 'COMMIT' || sql === 'ROLLBACK') isInTransaction = false;
     const result = await execution;
@@ -94,9 +97,9 @@ async function observeCommits(driver: DbDriver, onCommit: () => Promise<void>): 
   }
 
   return {
-    exec: (sql) => observe(sql, driver.exec(sql)),
-    run: (sql, params) => observe(sql, driver.run(sql, params)),
-    getAll: (sql, params) => observe(sql, driver.getAll(sql, params)),
+    exec: (sql) => observeStatement(sql, driver.exec(sql)),
+    run: (sql, params) => observeStatement(sql, driver.run(sql, params)),
+    getAll: (sql, params) => observeStatement(sql, driver.getAll(sql, params)),
     close: driver.close,
   };
 }

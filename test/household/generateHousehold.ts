@@ -1,6 +1,6 @@
 import { groupByKey } from '../../src/domain/collections';
 import { addDays, addMonths, listMonths, type DateRange } from '../../src/domain/dates';
-import { compareByDate } from './calendar';
+import { compareByDate } from './compareByDate';
 import { createLabelFormatter } from './createLabelFormatter';
 import { createRandom, type Random } from './createRandom';
 import { generatePurchases } from './generatePurchases';

@@ -3,10 +3,10 @@ import {
   addMonths,
   countDaysBetween,
   isDateInRange,
+  shiftOffWeekend,
   type DateRange,
   type IsoDate,
 } from '../../src/domain/dates';
-import { shiftOffWeekend } from './calendar';
 import type { Random } from './createRandom';
 import { EMPLOYER_NAMES, type SeriesTemplate } from './recurringCatalog';
 import type { OwnAccountKey, Schedule } from './types';

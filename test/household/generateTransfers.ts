@@ -6,11 +6,12 @@ import {
   isDateInRange,
   listMonths,
   shiftMonth,
+  shiftOffWeekend,
   toIsoMonth,
   type DateRange,
   type IsoDate,
 } from '../../src/domain/dates';
-import { compareByDate, shiftOffWeekend } from './calendar';
+import { compareByDate } from './compareByDate';
 import type { Random } from './createRandom';
 import type { ExternalPayment, OwnAccountKey, Payment, Schedule } from './types';
 

@@ -1,17 +1,16 @@
-import { addDays, toDayNumber, type IsoDate } from '../dates';
+import { fromDayNumber, isWeekend, shiftOffWeekend, toDayNumber, type IsoDate } from '../dates';
 import type { PaymentChain } from './findPaymentChains';
 import { addIntervals, INTERVAL_RULES } from './intervals';
 import { getMedian } from './statistics';
 
 const SAMPLE_SIZE = 7;
-const WEEKEND_DAYS = [2, 3];
 
 /** The dates of the payments that would follow `chain`, up to the first one after `endDate`. */
 export function listDueDates(chain: PaymentChain, endDate: IsoDate): IsoDate[] {
   const direction = findWeekendDirection(chain);
   const dates: IsoDate[] = [];
   for (let step = 1; (dates.at(-1) ?? '') <= endDate; step += 1) {
-    const date = addDays('1970-01-01', getMedian(projectPayments(chain, step)));
+    const date = fromDayNumber(getMedian(projectPayments(chain, step)));
     dates.push(direction === 0 ? date : shiftOffWeekend(date, direction));
   }
   return dates;
@@ -38,13 +37,4 @@ function findWeekendDirection(chain: PaymentChain): number {
   const dayNumbers = projectPayments(chain, 0);
   const usualDayNumber = getMedian(dayNumbers);
   return Math.sign(dayNumbers.reduce((sum, dayNumber) => sum + dayNumber - usualDayNumber, 0));
-}
-
-function shiftOffWeekend(date: IsoDate, direction: number): IsoDate {
-  return isWeekend(toDayNumber(date)) ? shiftOffWeekend(addDays(date, direction), direction) : date;
-}
-
-/** Day 0, 1970-01-01, was a Thursday. */
-function isWeekend(dayNumber: number): boolean {
-  return WEEKEND_DAYS.includes(dayNumber % 7);
 }

@@ -142,18 +142,23 @@ function readRow(
   currency: Currency | null,
 ): StatementRow | SkippedRow {
   const { rowNumber, description } = record;
-  const skip = (reason: SkipReason, value: string) => ({ rowNumber, description, reason, value });
+  const buildSkippedRow = (reason: SkipReason, value: string) => ({
+    rowNumber,
+    description,
+    reason,
+    value,
+  });
 
   const status = getCell(record, mapping.statusColumn);
-  if (isNotPostedStatus(status)) return skip('notPosted', status);
+  if (isNotPostedStatus(status)) return buildSkippedRow('notPosted', status);
   const dateText = getCell(record, mapping.dateColumn);
   const date = parseCsvDate(dateText, mapping.dateOrder);
-  if (!date) return skip('invalidDate', dateText);
-  if (amountCents === null) return skip('invalidAmount', getAmountText(record, mapping));
-  if (amountCents === 0) return skip('zeroAmount', getAmountText(record, mapping));
+  if (!date) return buildSkippedRow('invalidDate', dateText);
+  if (amountCents === null) return buildSkippedRow('invalidAmount', getAmountText(record, mapping));
+  if (amountCents === 0) return buildSkippedRow('zeroAmount', getAmountText(record, mapping));
   const currencyCode = getCell(record, mapping.currencyColumn).toUpperCase();
   if (currencyCode !== currency?.code && findCurrency(currencyCode)) {
-    return skip('otherCurrency', currencyCode);
+    return buildSkippedRow('otherCurrency', currencyCode);
   }
   return { rowNumber, date, amountCents, description, fitId: null };
 }

@@ -1,4 +1,4 @@
-import { mapInChunks } from '../../domain/chunks';
+import { filterInChunks } from '../../domain/chunks';
 import type { Currency } from '../../domain/currencies';
 import type { DateOrder } from '../../domain/dates';
 import type { CsvAmbiguity, CsvMapping } from '../../domain/imports/csvMapping';
@@ -44,11 +44,10 @@ export async function inferCsvMapping(
 
   const dateColumn = inferDateColumn(columns);
   const statusColumn = inferStatusColumn(columns);
-  const postedRecords = (
-    await mapInChunks(dataRecords, (record) =>
-      isNotPostedStatus(getCell(record, statusColumn)) ? null : record,
-    )
-  ).filter((record) => record !== null);
+  const postedRecords = await filterInChunks(
+    dataRecords,
+    (record) => !isNotPostedStatus(getCell(record, statusColumn)),
+  );
   const amountColumns = inferAmountColumns(columns, postedRecords);
   if (dateColumn === null || !amountColumns) return null;
 
@@ -90,11 +89,8 @@ export async function inferCsvMapping(
 }
 
 /** Balance, total and footer lines would distort what the columns appear to hold. */
-async function selectDataRecords(records: readonly CsvRecord[]): Promise<CsvRecord[]> {
+function selectDataRecords(records: readonly CsvRecord[]): Promise<CsvRecord[]> {
   const isSummary = ({ cells }: CsvRecord) =>
     cells.some((cell) => classifyLabel(cell) === 'summary');
-  const dataRecords = await mapInChunks(records, (record) =>
-    isDataRecord(record) && !isSummary(record) ? record : null,
-  );
-  return dataRecords.filter((record) => record !== null);
+  return filterInChunks(records, (record) => isDataRecord(record) && !isSummary(record));
 }

@@ -6,19 +6,21 @@ const MEBIBYTE = 1_048_576;
 const KEY = new Uint8Array(32).fill(7);
 const HEADER = Uint8Array.of(1, 2, 3);
 
-async function encrypt(archive: Uint8Array) {
+async function encryptTestArchive(archive: Uint8Array) {
   return (await encryptSegments(nodeCrypto, KEY, HEADER, archive)).subarray(HEADER.length);
 }
 
 it.each([1, MEBIBYTE, MEBIBYTE + 1, 2.5 * MEBIBYTE])('round-trips %i bytes', async (length) => {
   const archive = randomBytes(length);
   expect(
-    archive.equals(await decryptSegments(nodeCrypto, KEY, HEADER, await encrypt(archive))),
+    archive.equals(
+      await decryptSegments(nodeCrypto, KEY, HEADER, await encryptTestArchive(archive)),
+    ),
   ).toBe(true);
 });
 
 it('rejects segments that have been swapped', async () => {
-  const sealed = await encrypt(randomBytes(2 * MEBIBYTE));
+  const sealed = await encryptTestArchive(randomBytes(2 * MEBIBYTE));
   const swapped = Buffer.concat([
     sealed.subarray(sealed.length / 2),
     sealed.subarray(0, sealed.length / 2),
@@ -27,7 +29,7 @@ it('rejects segments that have been swapped', async () => {
 });
 
 it('rejects segments under another header', async () => {
-  const sealed = await encrypt(randomBytes(100));
+  const sealed = await encryptTestArchive(randomBytes(100));
   await expect(decryptSegments(nodeCrypto, KEY, Uint8Array.of(1, 2, 4), sealed)).rejects.toThrow(
     'authenticate',
   );

@@ -5,6 +5,7 @@ import type { Db } from '../../db/Db';
 import type { AccountChoice, ClassifyRequest } from '../../domain/classify/classifyRequest';
 import type { TransferPair } from '../../domain/classify/transfers';
 import { AppError } from '../../domain/errors';
+import type { UndoLabel } from '../../domain/undo';
 import type { Ledger } from '../ledger/Ledger';
 import { runLedgerCommand } from '../ledger/runLedgerCommand';
 import { applyInstalmentSplits } from '../loans/instalments';
@@ -17,19 +18,18 @@ import { saveAndRunRules } from './rules';
  */
 export function classifyEntries(ledger: Ledger, request: ClassifyRequest): Promise<number> {
   const { choices = [], transfers = [], instalmentEntryIds = [] } = request;
-  // The count is known only once the command has run, and the step reads its label after that.
-  const label = { action: 'classifyEntries' as const, count: 0 };
-  return runLedgerCommand(ledger, label, async (db) => {
-    label.count += await splitInstalments(db, ledger, instalmentEntryIds);
-    label.count += await confirmTransfers(db, transfers);
-    label.count += await applyChoices(db, choices);
-    if (label.count === 0) throw await buildNothingClassifiedError(db, choices);
+  const buildLabel = (count: number): UndoLabel => ({ action: 'classifyEntries', count });
+  return runLedgerCommand(ledger, buildLabel, async (db) => {
+    let entryCount = await splitInstalments(db, ledger, instalmentEntryIds);
+    entryCount += await confirmTransfers(db, transfers);
+    entryCount += await applyChoices(db, choices);
+    if (entryCount === 0) throw await buildNothingClassifiedError(db, choices);
 
     const ruleDrafts = choices.flatMap(({ rulePattern, accountId }) =>
       rulePattern ? { pattern: rulePattern, accountId, isMerchantOnly: true } : [],
     );
-    label.count += await saveAndRunRules(db, ledger, ruleDrafts);
-    return label.count;
+    entryCount += await saveAndRunRules(db, ledger, ruleDrafts);
+    return entryCount;
   });
 }
 

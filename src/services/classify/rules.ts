@@ -27,8 +27,9 @@ export function getRules(ledger: Ledger): Promise<ClassifyRule[]> {
 
 /** Adds a rule, or replaces the one with `id`. Returns how many entries it classified. */
 export function saveRule(ledger: Ledger, rule: RuleDraft & { id?: number }): Promise<number> {
-  const label: UndoLabel = { action: 'saveRule' };
-  return runLedgerCommand(ledger, label, async (db) => {
+  const buildLabel = (count: number): UndoLabel =>
+    count > 0 ? { action: 'saveAndRunRule', count } : { action: 'saveRule' };
+  return runLedgerCommand(ledger, buildLabel, async (db) => {
     const pattern = collapseWhitespace(rule.pattern);
     const searchText = normalizeSearchText(pattern);
     const minimum = getMinimumPatternLength(rule.isMerchantOnly);
@@ -40,10 +41,7 @@ export function saveRule(ledger: Ledger, rule: RuleDraft & { id?: number }): Pro
     await assertAssignableAccounts(db, [rule.accountId]);
 
     if (rule.id !== undefined) await deleteRulesById(db, [rule.id]);
-    const count = await saveAndRunRules(db, ledger, [{ ...rule, pattern }]);
-    // The step reads its label after the command, so the snackbar can say what the rule did.
-    if (count > 0) Object.assign(label, { action: 'saveAndRunRule', count });
-    return count;
+    return saveAndRunRules(db, ledger, [{ ...rule, pattern }]);
   });
 }
 

@@ -34,13 +34,17 @@ function addRule(ledger: Ledger, pattern: string, accountId: number) {
 
 /** Calls `onStatement` before each SQL statement of a transaction. */
 function observeStatements(ledger: Ledger, onStatement: () => void): Ledger {
-  const observe = (db: Db): Db => ({
-    exec: async (sql) => (onStatement(), db.exec(sql)),
-    run: async (sql, params) => (onStatement(), db.run(sql, params)),
-    getAll: async (sql, params) => (onStatement(), db.getAll(sql, params)),
+  async function runObserved<Result>(runStatement: () => Promise<Result>): Promise<Result> {
+    onStatement();
+    return runStatement();
+  }
+  const observeDb = (db: Db): Db => ({
+    exec: (sql) => runObserved(() => db.exec(sql)),
+    run: (sql, params) => runObserved(() => db.run(sql, params)),
+    getAll: (sql, params) => runObserved(() => db.getAll(sql, params)),
   });
   const transaction: Ledger['db']['transaction'] = (work) =>
-    ledger.db.transaction((db) => work(observe(db)));
+    ledger.db.transaction((db) => work(observeDb(db)));
   return { ...ledger, db: { ...ledger.db, transaction } };
 }
 

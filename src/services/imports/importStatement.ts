@@ -42,7 +42,7 @@ export function importStatement(
       const context = { ledger, crypto, onRowsWritten };
       results.push(await importAccount(db, context, accountStatement, request));
     }
-    return addResults(results);
+    return sumResults(results);
   });
 }
 
@@ -102,14 +102,14 @@ async function importAccount(
   return { ...counts, unclassifiedCount, lastDate: findLastDate(writtenRows) };
 }
 
-function addResults(results: readonly ImportResult[]): ImportResult {
-  const add = (key: Exclude<keyof ImportResult, 'lastDate'>) =>
+function sumResults(results: readonly ImportResult[]): ImportResult {
+  const sumCounts = (key: Exclude<keyof ImportResult, 'lastDate'>) =>
     results.reduce((count, result) => count + result[key], 0);
   return {
-    createdCount: add('createdCount'),
-    linkedCount: add('linkedCount'),
-    duplicateCount: add('duplicateCount'),
-    unclassifiedCount: add('unclassifiedCount'),
+    createdCount: sumCounts('createdCount'),
+    linkedCount: sumCounts('linkedCount'),
+    duplicateCount: sumCounts('duplicateCount'),
+    unclassifiedCount: sumCounts('unclassifiedCount'),
     lastDate: findLastDate(results.flatMap(({ lastDate }) => (lastDate ? { date: lastDate } : []))),
   };
 }

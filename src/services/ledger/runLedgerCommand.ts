@@ -15,12 +15,12 @@ import type { Ledger } from './Ledger';
 
 /**
  * The only way to write to the books: one transaction and one undo step, over every table that
- * `command` touches. A null `label` makes the change permanent and clears the undo history.
- * `command` must query through the `db` that it receives, not `ledger.db`.
+ * `command` touches. A null `labelSource` makes the change permanent and clears the undo
+ * history. `command` must query through the `db` that it receives, not `ledger.db`.
  */
 export function runLedgerCommand<Result>(
   ledger: Ledger,
-  label: UndoLabel | null,
+  labelSource: UndoLabel | null | ((result: Result) => UndoLabel),
   command: (db: Db) => Promise<Result>,
 ): Promise<Result> {
   return commitStep(ledger, async (db, stepId, { undoSteps, redoSteps }) => {
@@ -31,6 +31,7 @@ export function runLedgerCommand<Result>(
     const changedTables = await listChangedTables(db, ledger.undoTables, stepId);
     if (changedTables.length === 0) return { result };
 
+    const label = typeof labelSource === 'function' ? labelSource(result) : labelSource;
     const step = { id: stepId, changedTables };
     const keptSteps = label ? [...undoSteps, { ...step, label }].slice(-MAX_UNDO_STEP_COUNT) : [];
     const discardedSteps = [...undoSteps, ...redoSteps, step].filter(

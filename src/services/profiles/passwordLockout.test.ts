@@ -11,9 +11,9 @@ import { getLockoutDeadline } from './passwordLockout';
 import { verifyPassword } from './passwords';
 import { unlockProfile, unlockProfileWithBiometrics } from './unlockProfile';
 
-type Device = Awaited<ReturnType<typeof launch>>;
+type Device = Awaited<ReturnType<typeof launchWithBiometrics>>;
 
-function launch() {
+function launchWithBiometrics() {
   return launchWithProfile(createFakePlatformServices(), { biometricPrompt: 'Unlock' });
 }
 
@@ -27,7 +27,7 @@ async function enterWrongPasswords({ registry, id }: Device, attemptCount: numbe
 }
 
 it('counts down the attempts, then locks out on the fifth', async () => {
-  expect(await enterWrongPasswords(await launch(), 5)).toMatchObject([
+  expect(await enterWrongPasswords(await launchWithBiometrics(), 5)).toMatchObject([
     { code: 'wrongPassword', params: { remainingAttemptCount: 4 } },
     { code: 'wrongPassword', params: { remainingAttemptCount: 3 } },
     { code: 'wrongPassword', params: { remainingAttemptCount: 2 } },
@@ -37,13 +37,13 @@ it('counts down the attempts, then locks out on the fifth', async () => {
 });
 
 it('exposes a deadline 30 seconds ahead', async () => {
-  const device = await launch();
+  const device = await launchWithBiometrics();
   await enterWrongPasswords(device, 5);
   expect(getLockoutDeadline(device.registry, device.id)).toEqual(new Date(2026, 5, 15, 12, 0, 30));
 });
 
 it('accepts the right password after 30 seconds', async () => {
-  const device = await launch();
+  const device = await launchWithBiometrics();
   await enterWrongPasswords(device, 5);
   device.platform.clock.advanceSeconds(30);
   const { profile } = await unlockProfile(device.registry, device.id, DEMO_PASSWORD);
@@ -51,7 +51,7 @@ it('accepts the right password after 30 seconds', async () => {
 });
 
 it('resets the count after the right password', async () => {
-  const device = await launch();
+  const device = await launchWithBiometrics();
   await enterWrongPasswords(device, 4);
   await verifyPassword(device.registry, device.id, DEMO_PASSWORD);
   await enterWrongPasswords(device, 4);
@@ -59,7 +59,7 @@ it('resets the count after the right password', async () => {
 });
 
 it('does not lock out another profile', async () => {
-  const device = await launch();
+  const device = await launchWithBiometrics();
   const { profile } = await createTestProfile(device.registry, { name: 'Durand' });
   await enterWrongPasswords(device, 5);
   expect(getLockoutDeadline(device.registry, profile.id)).toBeNull();
@@ -85,7 +85,7 @@ it.each<[string, (device: Device) => Promise<unknown>]>([
       }),
   ],
 ])('refuses %s in the last second of the lockout', async (_name, attempt) => {
-  const device = await launch();
+  const device = await launchWithBiometrics();
   await enterWrongPasswords(device, 5);
   device.platform.clock.advanceSeconds(29);
   await expect(attempt(device)).rejects.toMatchObject({
@@ -95,7 +95,7 @@ it.each<[string, (device: Device) => Promise<unknown>]>([
 });
 
 it('refuses a restore in place during the lockout', async () => {
-  const device = await launch();
+  const device = await launchWithBiometrics();
   const { registry, openProfile } = device;
   const { file } = await createBackup(registry, openProfile, DEMO_PASSWORD);
   const backup = await stageBackup(registry, file.bytes, DEMO_PASSWORD);
