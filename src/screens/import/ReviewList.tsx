@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppList } from '../../components/AppList';
@@ -30,7 +30,9 @@ export function ReviewList({ previews, confirmation }: ReviewListProps): ReactEl
   const [selectedGroup, setSelectedGroup] = useState<ReviewGroup | null>(null);
   const items = useMemo(() => listReviewItems(previews), [previews]);
   const itemsByGroup = useMemo(() => groupByKey(items, ({ group }) => group), [items]);
-  const shownItems = (selectedGroup && itemsByGroup.get(selectedGroup)) ?? items;
+  const groupItems = (selectedGroup && itemsByGroup.get(selectedGroup)) ?? items;
+  // Laying out thousands of rows gets a task of its own, after the header has painted.
+  const shownItems = useDeferredValue(groupItems, []);
   const { decisions } = confirmation;
 
   const header = (
