@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { HeaderFigure } from '../../components/HeaderFigure';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -8,7 +7,6 @@ import { useFiscalYears } from '../../contexts/LedgerContext';
 import { isDateInRange } from '../../domain/dates';
 import { useToday } from '../../hooks/useToday';
 import { TabScreenHeader } from '../../navigation/TabScreenHeader';
-import { useLayout } from '../../theme';
 
 interface WealthTabLayoutProps {
   label: string;
@@ -23,25 +21,22 @@ interface WealthTabLayoutProps {
 
 export function WealthTabLayout(props: WealthTabLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
   const isCurrentYear = isDateInRange(useToday(), useFiscalYears().selectedYear);
   const hero = (
-    <View style={isWide && styles.wideFigure}>
-      <HeaderFigure
-        label={isCurrentYear ? props.label : props.todayLabel}
-        cents={props.totalCents}
-        isError={props.isError}
-        accessory={
-          <Button
-            variant="header"
-            icon="add"
-            label={t('common.add')}
-            accessibilityLabel={props.addLabel}
-            onPress={props.onAdd}
-          />
-        }
-      />
-    </View>
+    <HeaderFigure
+      label={isCurrentYear ? props.label : props.todayLabel}
+      cents={props.totalCents}
+      isError={props.isError}
+      accessory={
+        <Button
+          variant="header"
+          icon="add"
+          label={t('common.add')}
+          accessibilityLabel={props.addLabel}
+          onPress={props.onAdd}
+        />
+      }
+    />
   );
   return (
     <ScreenLayout isTab topBar={<TabScreenHeader />} hero={hero}>
@@ -49,8 +44,3 @@ export function WealthTabLayout(props: WealthTabLayoutProps): ReactElement {
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  // Keeps the button beside the figure, away from the profile's controls.
-  wideFigure: { maxWidth: 380 },
-});
