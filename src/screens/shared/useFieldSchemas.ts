@@ -13,7 +13,7 @@ export interface FieldSchemas {
   toCents(text: string): number;
 }
 
-/** Four digits, to show that an amount takes no thousands separator. */
+/** Four digits without grouping, since "200,000" is refused as ambiguous. */
 const EXAMPLE_CENTS = 123_450;
 
 /** The yup rules that forms share, with translated messages. `minimumCents` defaults to 1. */
