@@ -10,7 +10,7 @@ import {
   createSqlCipherPlatformServices,
   type SqlCipherPlatformServices,
 } from './fakes/createSqlCipherPlatformServices';
-import { getBalance } from './createTestLedger';
+import { createTestLedger, getBalance } from './createTestLedger';
 
 const FIXTURE_DIRECTORY = join(__dirname, 'fixtures/format-1');
 let platform: SqlCipherPlatformServices;
@@ -44,6 +44,13 @@ describe.each([
     expect(await Promise.all(accounts.map((account) => getBalance(ledger, account)))).toEqual([
       239_755, 250_000, 4_235, 6_010,
     ]);
+  });
+
+  it('has the schema of a new profile, so no released migration has changed', async () => {
+    const schemaSql = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
+    const { ledger } = await openFixture();
+    const newLedger = await createTestLedger();
+    expect(await ledger.db.getAll(schemaSql)).toEqual(await newLedger.db.getAll(schemaSql));
   });
 
   it('has its entries', async () => {
