@@ -80,10 +80,10 @@ export async function deleteAccountById(db: Db, id: number): Promise<void> {
 }
 
 /** An archived balance-sheet account must stay at a zero balance. */
-export function findArchivedAccountWithBalance(db: Db): Promise<{ id: number } | null> {
+export function findArchivedAccountWithBalance(db: Db): Promise<{ code: string } | null> {
   return findRow(
     db,
-    `SELECT id FROM account
+    `SELECT code FROM account
      WHERE is_archived AND type NOT IN ('income', 'expense') AND (
        SELECT sum(debit_cents - credit_cents) FROM account_month_total WHERE account_id = account.id
      ) <> 0

@@ -25,7 +25,8 @@ export const errors: Record<AppErrorCode | 'diskFull' | 'unexpected', string> = 
   accountHasLines: 'This account has entries, so it can be archived but not deleted.',
   bankNameTaken: '“{{name}}” is already in your banks.',
   balanceDateInFuture: 'Choose today or an earlier date.',
-  accountArchived: 'This would change the balance of an archived account. Unarchive it first.',
+  accountArchived:
+    'This would change the balance of the archived account {{code}}. Unarchive it in Accounts first.',
   // Import
   fileUnrecognized: 'File not recognised',
   fileTypeUnsupported:

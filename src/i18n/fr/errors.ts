@@ -27,7 +27,8 @@ export const errors: typeof english = {
   accountHasLines: 'Ce compte a des écritures : il peut être archivé, mais pas supprimé.',
   bankNameTaken: '« {{name}} » figure déjà dans vos banques.',
   balanceDateInFuture: 'Choisissez aujourd’hui ou une date passée.',
-  accountArchived: 'Cela modifierait le solde d’un compte archivé. Désarchivez-le d’abord.',
+  accountArchived:
+    'Cela modifierait le solde du compte archivé {{code}}. Désarchivez-le d’abord dans Comptes.',
   // Import
   fileUnrecognized: 'Fichier non reconnu',
   fileTypeUnsupported:

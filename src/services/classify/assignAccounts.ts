@@ -17,7 +17,7 @@ export async function assertAssignableAccounts(
   for (const accountId of accountIds) {
     const account = accountsById.get(accountId);
     if (!account) throw new AppError('accountNotFound', { accountId });
-    if (account.isArchived) throw new AppError('accountArchived', { accountId });
+    if (account.isArchived) throw new AppError('accountArchived', { code: account.code });
     if (account.role) throw new AppError('classifyAccountInvalid', { accountId });
   }
 }

@@ -26,5 +26,5 @@ export async function finalizeLedgerCommand(db: Db, ledger: Ledger): Promise<voi
     throw new Error(`Entry lines are unbalanced or misdated: entryId=${inconsistentEntry.id}`);
   }
   const archivedAccount = await findArchivedAccountWithBalance(db);
-  if (archivedAccount) throw new AppError('accountArchived', { accountId: archivedAccount.id });
+  if (archivedAccount) throw new AppError('accountArchived', { code: archivedAccount.code });
 }
