@@ -53,12 +53,12 @@ export function useJournalFilter(drillDown: JournalDrillDown | undefined): Journ
 
   const changeChoices = useCallback(
     (changes: JournalChoices) => setStoredChoices((current) => ({ ...current, ...changes })),
-    [],
+    [setStoredChoices],
   );
   const clearAll = useCallback(() => {
     setStoredChoices({});
     setSearchText('');
-  }, []);
+  }, [setStoredChoices, setSearchText]);
 
   const deferredText = useDeferredValue(searchText);
   const controls = useMemo(() => {
