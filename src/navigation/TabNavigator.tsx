@@ -13,6 +13,7 @@ import { NavigationRail } from './NavigationRail';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 import { TabQueryScope } from './TabQueryScope';
+import { TabYearScope } from './TabYearScope';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -23,7 +24,11 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       backBehavior="history"
       tabBar={(props) => (hasRail ? <NavigationRail {...props} /> : <TabBar {...props} />)}
-      screenLayout={({ children }) => <TabQueryScope>{children}</TabQueryScope>}
+      screenLayout={({ children }) => (
+        <TabQueryScope>
+          <TabYearScope>{children}</TabYearScope>
+        </TabQueryScope>
+      )}
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
