@@ -38,7 +38,8 @@ export function HeroAmountInput({
   const suffix = language === 'en' ? '' : `\u00a0${currency.symbol}`;
   const { fontSize, lineHeight, letterSpacing } = typography.amountInput;
   const naturalWidth = estimateTextWidth(prefix + (value || placeholder) + suffix, fontSize);
-  const scale = availableWidth > 0 ? Math.min(1, availableWidth / naturalWidth) : 1;
+  const textWidth = availableWidth - CARET_WIDTH;
+  const scale = textWidth > 0 ? Math.min(1, textWidth / naturalWidth) : 1;
   const font = { fontSize: fontSize * scale, letterSpacing: letterSpacing * scale };
   const valueColor = sign === '+' ? 'onHeaderPositive' : 'onHeader';
   const textProps = {
